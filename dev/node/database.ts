@@ -1,0 +1,56 @@
+import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
+
+import type { Database, DatabaseDriver, SqlStatement } from '../../src/core/ports/database';
+import { toPromise } from './to-promise';
+
+function openConnection(path: string, key: Uint8Array | null): SqliteDatabase.Database {
+  const connection = new SqliteDatabase(path);
+  try {
+    if (key !== null) {
+      // These settings produce the file format of SQLCipher 4, which the phone uses.
+      connection.pragma("cipher = 'sqlcipher'");
+      connection.pragma('legacy = 4');
+      connection.pragma(`key = "x'${Buffer.from(key).toString('hex')}'"`);
+    }
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+    connection.pragma('temp_store = MEMORY');
+    return connection;
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+}
+
+function createDatabase(connection: SqliteDatabase.Database): Database {
+  // Each statement is prepared on every call, as op-sqlite does.
+  function executeStatement({ sql, parameters = [] }: SqlStatement): unknown[] {
+    const statement = connection.prepare(sql);
+    if (statement.reader) {
+      return statement.all(...parameters);
+    }
+    statement.run(...parameters);
+    return [];
+  }
+
+  const executeTransaction = connection.transaction((statements: readonly SqlStatement[]) => {
+    statements.forEach(executeStatement);
+  });
+
+  return {
+    query: (sql, parameters) => toPromise(() => executeStatement({ sql, parameters }) as never[]),
+    executeBatch: (statements) =>
+      toPromise(() => {
+        executeTransaction(statements);
+      }),
+    close: () =>
+      toPromise(() => {
+        connection.close();
+      }),
+  };
+}
+
+export const nodeDatabaseDriver: DatabaseDriver = {
+  open: (path, key) => toPromise(() => createDatabase(openConnection(path, key))),
+};

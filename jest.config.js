@@ -1,0 +1,44 @@
+const ESM_PACKAGES = [
+  '@exodus/bytes',
+  '@noble',
+  'birpc',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+  'postal-mime',
+  'standard-navigation',
+];
+const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@gorhom', '@shopify', 'lucide'];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})`,
+];
+
+const createScreenProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  transformIgnorePatterns,
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/setup/screen-environment.ts'],
+});
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};

@@ -1,0 +1,9 @@
+const [nodeProject] = require('./jest.config').projects;
+
+module.exports = {
+  ...nodeProject,
+  displayName: 'e2e',
+  testMatch: ['<rootDir>/test/e2e/**/*.e2e.ts'],
+  testTimeout: 180_000,
+  maxWorkers: 1,
+};
