@@ -36,6 +36,8 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      resolver: '<rootDir>/test/setup/phone-restrictions-resolver.js',
+      setupFiles: ['<rootDir>/dev/node/phone-restrictions.ts'],
       transformIgnorePatterns,
     },
     createScreenProject('ios'),
