@@ -4,13 +4,20 @@ export interface Address {
   address: string;
 }
 
+export type HeaderMap = ReadonlyMap<string, readonly string[]>;
+
 /** A part with no child parts. An attached message is a leaf. */
 export interface LeafPart {
   /** Lower case, such as "text/plain". */
   mimeType: string;
   /** Lower case, such as "base64". */
   transferEncoding: string;
+  /** The declared label, unnormalized. */
   charset: string | null;
+  /** The text has soft line breaks (RFC 3676); "flowedDelsp" also deletes the space before each. */
+  textFormat: 'fixed' | 'flowed' | 'flowedDelsp';
+  /** The part has `Content-Disposition: attachment`. */
+  hasAttachmentDisposition: boolean;
   filename: string | null;
   /** Without angle brackets. */
   contentId: string | null;
@@ -21,8 +28,10 @@ export interface LeafPart {
 
 export interface ParsedMessage {
   rawMessage: Uint8Array;
+  /** The user's choice, which replaces the charset of every text part and raw 8-bit header. */
+  charsetOverride: string | null;
   /** Unfolded, trimmed, undecoded values (one character per byte), keyed by lower-case name. */
-  headers: ReadonlyMap<string, readonly string[]>;
+  headers: HeaderMap;
   /** Without angle brackets, comments and whitespace. Null if the header is missing or empty. */
   messageId: string | null;
   subject: string;
@@ -36,7 +45,7 @@ export interface ParsedMessage {
   isBodyParsed: boolean;
   /** Every leaf in file order. Only multipart preambles and epilogues are in no leaf. */
   leafParts: LeafPart[];
-  /** The text/html and text/plain leaves to display, in order, preferring HTML alternatives. */
+  /** The leaves to display, in order. Every type other than text/html is plain text. */
   bodyParts: LeafPart[];
   /** The leaves to list as attachments. Excludes images that an HTML body embeds. */
   attachments: LeafPart[];

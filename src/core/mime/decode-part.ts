@@ -1,0 +1,68 @@
+import type { Encoding } from '../ports/encoding';
+import { decodeCharset } from './charset';
+import { unwrapFlowedText } from './flowed-text';
+import { decodeBase64, decodeQuotedPrintable, decodeUuencode } from './transfer-encoding';
+import type { LeafPart, ParsedMessage } from './types';
+
+const META_SCAN_BYTES = 2048;
+const META_CHARSET = /<meta\s[^<>]*charset\s*=\s*["']?([\w.:-]+)/i;
+/** 57 bytes become 76 base64 digits and a line ending of one or two bytes. */
+const BASE64_SIZE_RATIO = 57 / 77.5;
+
+export interface DecodedText {
+  text: string;
+  /** The text holds U+FFFD, so its charset is probably wrong or missing. */
+  hasDecodingErrors: boolean;
+}
+
+/** Reverses the transfer encoding. The result may share memory with the raw message. */
+export function decodePartBytes(
+  { rawMessage }: Pick<ParsedMessage, 'rawMessage'>,
+  part: LeafPart,
+  encoding: Encoding,
+): Uint8Array {
+  const content = rawMessage.subarray(part.startOffset, part.endOffset);
+  switch (part.transferEncoding) {
+    case 'base64':
+      return decodeBase64(encoding.decodeLatin1(content), encoding);
+    case 'quoted-printable':
+      return decodeQuotedPrintable(content, encoding);
+    case 'uuencode':
+      return decodeUuencode(encoding.decodeLatin1(content)) ?? content;
+    default:
+      return content;
+  }
+}
+
+/** Estimates the decoded size without reading the content. Exact for an unencoded part. */
+export function estimateDecodedSize(part: LeafPart): number {
+  const length = part.endOffset - part.startOffset;
+  const hasSixBitDigits = ['base64', 'uuencode'].includes(part.transferEncoding);
+  return hasSixBitDigits ? Math.round(length * BASE64_SIZE_RATIO) : length;
+}
+
+/** HTML may declare its charset in a meta element. One that is readable as ASCII is not UTF-16. */
+function findMetaCharset(html: Uint8Array, encoding: Encoding): string | null {
+  const charset = META_CHARSET.exec(encoding.decodeLatin1(html.subarray(0, META_SCAN_BYTES)))?.[1];
+  return charset === undefined || /utf-?16|unicode/i.test(charset) ? null : charset;
+}
+
+export function decodePartText(
+  message: ParsedMessage,
+  part: LeafPart,
+  encoding: Encoding,
+): DecodedText {
+  const bytes = decodePartBytes(message, part, encoding);
+  const charset =
+    message.charsetOverride ??
+    part.charset ??
+    (part.mimeType === 'text/html' ? findMetaCharset(bytes, encoding) : null);
+  const text = decodeCharset(bytes, charset);
+  return {
+    text:
+      part.textFormat === 'fixed'
+        ? text
+        : unwrapFlowedText(text, part.textFormat === 'flowedDelsp'),
+    hasDecodingErrors: text.includes('\ufffd'),
+  };
+}

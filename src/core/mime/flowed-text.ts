@@ -1,0 +1,32 @@
+const SIGNATURE_SEPARATOR = '-- ';
+
+/** Joins the soft line breaks of format=flowed text (RFC 3676). Lines of the result end with LF. */
+export function unwrapFlowedText(text: string, deletesSpace: boolean): string {
+  const paragraphs: string[] = [];
+  let paragraph: string | null = null;
+  let paragraphDepth = 0;
+
+  for (const line of text.replaceAll('\r\n', '\n').split('\n')) {
+    let depth = 0;
+    while (line[depth] === '>') {
+      depth++;
+    }
+    const content = line.slice(line[depth] === ' ' ? depth + 1 : depth);
+    if (paragraph !== null && (depth !== paragraphDepth || content === SIGNATURE_SEPARATOR)) {
+      paragraphs.push(paragraph);
+      paragraph = null;
+    }
+    const isFlowed = content.endsWith(' ') && content !== SIGNATURE_SEPARATOR;
+    paragraph ??= depth === 0 ? '' : `${line.slice(0, depth)} `;
+    paragraph += isFlowed && deletesSpace ? content.slice(0, -1) : content;
+    paragraphDepth = depth;
+    if (!isFlowed) {
+      paragraphs.push(paragraph);
+      paragraph = null;
+    }
+  }
+  if (paragraph !== null) {
+    paragraphs.push(paragraph);
+  }
+  return paragraphs.join('\n');
+}

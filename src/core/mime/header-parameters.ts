@@ -1,0 +1,91 @@
+import type { Encoding } from '../ports/encoding';
+import { decodeCharset } from './charset';
+import { removeComments, trimAsciiWhitespace } from './header-block';
+import { decodeHeaderValue } from './header-text';
+
+/** A Content-Type or Content-Disposition value. */
+export interface ParameterizedValue {
+  /** The token before the parameters, in lower case. */
+  token: string;
+  /** Unquoted, undecoded values, keyed by lower-case name with any RFC 2231 suffix. */
+  parameters: ReadonlyMap<string, string>;
+}
+
+/**
+ * A name, then a quoted or an unquoted value. As senders omit semicolons and quotes, an unquoted
+ * value may hold spaces, and a parameter may follow whitespace.
+ */
+const PARAMETER = /[;\s]([\w*.-]{1,100})[ \t]*=[ \t]*(?:"((?:\\.|[^"\\])*)"?|([^;]*))/g;
+const NEXT_PARAMETER = /[ \t](?:charset|format|delsp|boundary|type|name|filename|size)=/i;
+const EXTENDED_VALUE_PREFIX = /^([^']*)'[^']*'/;
+
+export function parseParameterizedValue(value: string): ParameterizedValue {
+  const parameters = new Map<string, string>();
+  PARAMETER.lastIndex = 0;
+  for (let match = PARAMETER.exec(value); match; match = PARAMETER.exec(value)) {
+    const [, name = '', quotedValue, unquotedValue = ''] = match;
+    const nextIndex = unquotedValue.search(NEXT_PARAMETER);
+    // Other backslashes stay, because senders write Windows paths without escaping them.
+    const parameterValue =
+      quotedValue?.replace(/\\(["\\])/g, '$1') ??
+      trimAsciiWhitespace(nextIndex === -1 ? unquotedValue : unquotedValue.slice(0, nextIndex));
+    if (!parameters.has(name.toLowerCase())) {
+      parameters.set(name.toLowerCase(), parameterValue);
+    }
+    if (nextIndex !== -1) {
+      PARAMETER.lastIndex -= unquotedValue.length - nextIndex;
+    }
+  }
+  const token = /[^\s;,"]+/.exec(removeComments(value.split(';', 1).join('')))?.[0] ?? '';
+  return { token: token.toLowerCase(), parameters };
+}
+
+function decodePercentEscapes(value: string): string {
+  return value.replace(/%([0-9a-f]{2})/gi, (_escape, hexDigits: string) =>
+    String.fromCharCode(parseInt(hexDigits, 16)),
+  );
+}
+
+interface JoinedParameter {
+  /** One character per byte. */
+  value: string;
+  charset: string | null;
+}
+
+/** Joins the RFC 2231 sections of the parameter `name`, which take precedence over a plain value. */
+export function joinParameter({ parameters }: ParameterizedValue, name: string): JoinedParameter {
+  const sectionNames = parameters.has(`${name}*`)
+    ? [`${name}*`]
+    : [...parameters.keys()].filter((key) => key.startsWith(`${name}*`));
+  const getSectionNumber = (key: string) => parseInt(key.slice(name.length + 1), 10);
+  sectionNames.sort((left, right) => getSectionNumber(left) - getSectionNumber(right));
+
+  let value = '';
+  let charset: string | null = null;
+  for (const sectionName of sectionNames) {
+    const section = parameters.get(sectionName) ?? '';
+    if (sectionName.endsWith('*')) {
+      const prefix = value === '' ? EXTENDED_VALUE_PREFIX.exec(section) : null;
+      charset ??= prefix?.[1] || null;
+      value += decodePercentEscapes(section.slice(prefix?.[0].length));
+    } else {
+      value += section;
+    }
+  }
+  return value === '' ? { value: parameters.get(name) ?? '', charset: null } : { value, charset };
+}
+
+/** Decodes a file name parameter. RFC 2047 forbids encoded words there, but most senders use them. */
+export function decodeParameter(
+  parameterizedValue: ParameterizedValue,
+  name: string,
+  encoding: Encoding,
+  headerCharset: string | null,
+): string {
+  const { value, charset } = joinParameter(parameterizedValue, name);
+  const text =
+    charset === null || value.startsWith('=?')
+      ? decodeHeaderValue(value, encoding, headerCharset)
+      : decodeCharset(encoding.encodeLatin1(value), charset);
+  return text.trim();
+}

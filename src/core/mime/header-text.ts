@@ -1,0 +1,70 @@
+import { addressParser, decodeWords } from 'postal-mime';
+
+import type { Encoding } from '../ports/encoding';
+import { decodeCharset } from './charset';
+import { decodeBase64 } from './transfer-encoding';
+import type { Address } from './types';
+
+/** ESC starts an ISO-2022-JP sequence. */
+const NON_ASCII_BYTE = /[\x1b\x80-\xff]/;
+const ENCODED_WORD = /=\?([^?\s]+)\?([bq])\?([^?]*)\?=/gi;
+
+/** Decodes the bytes of a header value (one character per byte) and leaves encoded words. */
+function decodeRawBytes(value: string, encoding: Encoding, charset: string | null): string {
+  return NON_ASCII_BYTE.test(value) ? decodeCharset(encoding.encodeLatin1(value), charset) : value;
+}
+
+/**
+ * decodeWords joins a character that is split across two words only if they spell the charset
+ * alike and the first has no base64 padding. Q words with a lower-case charset always qualify.
+ */
+function convertToQWords(value: string, encoding: Encoding): string {
+  return value.replace(ENCODED_WORD, (_word, charset: string, scheme: string, content: string) => {
+    const escapeByte = (byte: number) => `=${byte.toString(16).padStart(2, '0')}`;
+    const qContent =
+      scheme.toLowerCase() === 'q'
+        ? content
+        : Array.from(decodeBase64(content, encoding), escapeByte).join('');
+    return `=?${charset.toLowerCase()}?q?${qContent}?=`;
+  });
+}
+
+/** Applies `decode` to `value`, and again with joinable words if a character was left split. */
+function decodeEncodedWords(value: string, encoding: Encoding): string {
+  if (!value.includes('=?')) {
+    return value;
+  }
+  const text = decodeWords(value);
+  return text.includes('\ufffd') ? decodeWords(convertToQWords(value, encoding)) : text;
+}
+
+/**
+ * Decodes an unstructured header value (one character per byte): RFC 2047 encoded words, and raw
+ * 8-bit text in `charset`, which defaults to UTF-8.
+ */
+export function decodeHeaderValue(
+  value: string,
+  encoding: Encoding,
+  charset: string | null = null,
+): string {
+  return decodeEncodedWords(decodeRawBytes(value, encoding, charset), encoding);
+}
+
+/** Returns the mailboxes of an address header, with the members of each group in its place. */
+export function parseAddresses(
+  value: string,
+  encoding: Encoding,
+  charset: string | null,
+): Address[] {
+  if (value === '') {
+    return [];
+  }
+  const text = decodeRawBytes(value, encoding, charset);
+  let mailboxes = addressParser(text, { flatten: true });
+  if (mailboxes.some(({ name }) => name.includes('\ufffd'))) {
+    mailboxes = addressParser(convertToQWords(text, encoding), { flatten: true });
+  }
+  return mailboxes
+    .map(({ name, address }) => ({ name, address: address ?? '' }))
+    .filter(({ name, address }) => name !== '' || address !== '');
+}

@@ -1,0 +1,101 @@
+import { removeComments } from './header-block';
+
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MAX_DATE_LENGTH = 200;
+const MINUTE_MILLISECONDS = 60_000;
+
+/** RFC 5322's zone names, then other common names that have one meaning. */
+const ZONE_OFFSET_HOURS = new Map(
+  Object.entries({
+    ...{ est: -5, edt: -4, cst: -6, cdt: -5, mst: -7, mdt: -6, pst: -8, pdt: -7 },
+    ...{ ast: -4, adt: -3, akst: -9, akdt: -8, hst: -10, bst: 1, west: 1, cet: 1, cest: 2 },
+    ...{ met: 1, mest: 2, mez: 1, mesz: 2, eet: 2, eest: 3, msk: 3, hkt: 8, sgt: 8 },
+    ...{ jst: 9, kst: 9, aest: 10, aedt: 11, nzst: 12, nzdt: 13 },
+  }),
+);
+
+const TIME = /(\d{1,2}): ?(\d{1,2})(?:: ?(\d{1,2})(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?/;
+const DOTTED_TIME = /(?:^| )(\d{1,2})\.(\d{2})\.(\d{2})(?= |$)/;
+const NUMERIC_ZONE = /([+-])(\d{1,2}):?(\d{2})?(?!\d)/;
+const YEAR_FIRST_DATE = /(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})/;
+const YEAR_LAST_DATE = /(\d{1,2})([-/.])(\d{1,2})\2(\d{2,4})/;
+
+interface CalendarDate {
+  year: number;
+  monthIndex: number;
+  day: number;
+}
+
+/** RFC 5322, section 4.3. Three digits come from software that printed the year minus 1900. */
+function expandYear(year: number): number {
+  if (year < 50) {
+    return year + 2000;
+  }
+  return year < 1000 ? year + 1900 : year;
+}
+
+function parseCalendarDate(text: string): CalendarDate | null {
+  const monthIndex = (text.match(/[a-z]{3,}/g) ?? [])
+    .map((word) => MONTH_NAMES.indexOf(word.slice(0, 3)))
+    .find((index) => index !== -1);
+  if (monthIndex !== undefined) {
+    const [first, second] = (text.match(/\d+/g) ?? []).map(Number);
+    if (first === undefined || second === undefined) {
+      return null;
+    }
+    const [day, year] = first > 31 ? [second, first] : [first, second];
+    return { year: expandYear(year), monthIndex, day };
+  }
+
+  const yearFirst = YEAR_FIRST_DATE.exec(text);
+  if (yearFirst) {
+    const [, year, month, day] = yearFirst;
+    return { year: Number(year), monthIndex: Number(month) - 1, day: Number(day) };
+  }
+  const yearLast = YEAR_LAST_DATE.exec(text);
+  if (!yearLast) {
+    return null;
+  }
+  // Dots are the European order. Slashes are the American one unless the month would exceed 12.
+  const [, first, separator, second, year] = yearLast;
+  const [day, month] = separator === '.' || Number(first) > 12 ? [first, second] : [second, first];
+  return { year: expandYear(Number(year)), monthIndex: Number(month) - 1, day: Number(day) };
+}
+
+/** `text` is what follows the time. A missing or unknown zone is UTC (RFC 5322, section 4.3). */
+function parseZoneOffsetMinutes(text: string): number {
+  const match = NUMERIC_ZONE.exec(text);
+  if (match) {
+    const [, sign, hours, minutes = '0'] = match;
+    const offsetMinutes = Number(hours) * 60 + Number(minutes);
+    return Number(hours) > 23 ? 0 : offsetMinutes * (sign === '-' ? -1 : 1);
+  }
+  return (ZONE_OFFSET_HOURS.get(/[a-z]+/.exec(text)?.[0] ?? '') ?? 0) * 60;
+}
+
+/**
+ * Parses an RFC 5322 date with its obsolete and commonly broken forms, an mbox separator's asctime
+ * date (without the sender), an IMAP INTERNALDATE or an ISO 8601 date. Returns milliseconds since
+ * the Unix epoch, or null if `value` names no valid day from 1900 to 9999.
+ */
+export function parseMailDate(value: string): number | null {
+  const text = removeComments(value.slice(0, MAX_DATE_LENGTH)).toLowerCase().replace(/\s+/g, ' ');
+  const time = TIME.exec(text) ?? DOTTED_TIME.exec(text);
+  const textBeforeTime = time ? text.slice(0, time.index) : text;
+  const textAfterTime = time ? text.slice(time.index + time[0].length) : '';
+  // asctime puts the year after the time and any zone.
+  const date = parseCalendarDate(`${textBeforeTime} ${textAfterTime.replace(NUMERIC_ZONE, '')}`);
+  if (!date || date.year < 1900 || date.year > 9999) {
+    return null;
+  }
+
+  const [, hourDigits = '0', minutes = '0', seconds = '0', meridiem] = time ?? [];
+  const hours = meridiem ? (Number(hourDigits) % 12) + (meridiem === 'p' ? 12 : 0) : +hourDigits;
+  const midnight = Date.UTC(date.year, date.monthIndex, date.day);
+  const isValidDay = new Date(midnight).getUTCMonth() === date.monthIndex && date.day <= 31;
+  if (!isValidDay || hours > 24 || Number(minutes) > 59 || Number(seconds) > 61) {
+    return null;
+  }
+  const utcMinutes = hours * 60 + Number(minutes) - parseZoneOffsetMinutes(textAfterTime);
+  return midnight + utcMinutes * MINUTE_MILLISECONDS + Number(seconds) * 1000;
+}
