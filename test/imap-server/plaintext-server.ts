@@ -1,0 +1,21 @@
+import { createServer } from 'node:net';
+
+import { listenOnLoopback, type LoopbackServer } from './loopback-server';
+import { toBinaryString } from './wire-format';
+
+export interface PlaintextServer extends LoopbackServer {
+  /** Everything that clients sent, one character per byte. */
+  getReceivedText(): string;
+}
+
+/** Greets without TLS, as a server on port 143 does. */
+export async function startPlaintextServer(): Promise<PlaintextServer> {
+  let receivedText = '';
+  const server = createServer((socket) => {
+    socket.on('data', (chunk: Uint8Array) => {
+      receivedText += toBinaryString(chunk);
+    });
+    socket.write('* OK [CAPABILITY IMAP4rev1 STARTTLS AUTH=PLAIN] Ready.\r\n');
+  });
+  return { ...(await listenOnLoopback(server)), getReceivedText: () => receivedText };
+}
