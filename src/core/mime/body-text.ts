@@ -1,8 +1,12 @@
-import type { Encoding } from '../ports/encoding';
-import { decodePartText } from './decode-part';
-import { convertHtmlToText } from './html-text';
-import type { ParsedMessage } from './types';
+import { decodeHTML } from 'entities/decode';
 
+import type { Encoding } from '../ports/encoding';
+import { decodeCharset, isAsciiCompatible } from './charset';
+import { decodePartText, readPartContent } from './decode-part';
+import { stripTags } from './html-text';
+import type { LeafPart, ParsedMessage } from './types';
+
+const UTF16_BYTE_ORDER_MARKS = ['\xff\xfe', '\xfe\xff'];
 const MAX_PREVIEW_LENGTH = 140;
 const PREVIEW_CHUNK_LENGTH = 200;
 const MAX_PREVIEW_SCAN_LENGTH = 20_000;
@@ -14,13 +18,24 @@ const INVISIBLE_CHARACTERS =
 const SPACING =
   /[\u200c\u200d]?[\s\0-\x1f\u2800\u3164][\s\0-\x1f\u2800\u3164\u200c\u200d]*|[\u200c\u200d]{2,}/g;
 
+function extractHtmlText(message: ParsedMessage, part: LeafPart, encoding: Encoding): string {
+  const { byteText, charset } = readPartContent(message, part, encoding);
+  // Markup is most of a newsletter, so the charset decoder has far less to do after stripTags.
+  const text =
+    isAsciiCompatible(charset) && !UTF16_BYTE_ORDER_MARKS.includes(byteText.slice(0, 2))
+      ? decodeCharset(stripTags(byteText), charset, encoding)
+      : stripTags(decodeCharset(byteText, charset, encoding));
+  return decodeHTML(text);
+}
+
 /** Returns the text that the viewer shows for the body. Whitespace is not normalized. */
 export function extractBodyText(message: ParsedMessage, encoding: Encoding): string {
   return message.bodyParts
-    .map((part) => {
-      const { text } = decodePartText(message, part, encoding);
-      return part.mimeType === 'text/html' ? convertHtmlToText(text) : text;
-    })
+    .map((part) =>
+      part.mimeType === 'text/html'
+        ? extractHtmlText(message, part, encoding)
+        : decodePartText(message, part, encoding).text,
+    )
     .join('\n')
     .trim();
 }

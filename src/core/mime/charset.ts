@@ -1,4 +1,7 @@
-import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { imapDecode } from 'emailjs-utf7';
+
+import type { Encoding } from '../ports/encoding';
 
 // postal-mime's decodeWords uses the global TextDecoder, and Expo's decodes only UTF-8.
 Object.assign(globalThis, { TextDecoder });
@@ -20,7 +23,10 @@ const CHARSET_ALIASES = new Map([
   ['latin-1', 'windows-1252'],
   ['shiftjis', 'shift_jis'],
   ['tis620', 'windows-874'],
+  ['unicode-1-1-utf-7', 'utf-7'],
+  ['utf-7', 'utf-7'],
 ]);
+const ASCII_INCOMPATIBLE_CHARSETS = ['iso-2022-jp', 'utf-16be', 'utf-16le', 'utf-7'];
 
 export interface CharsetChoice {
   /** The value to pass as `charsetOverride`. */
@@ -55,13 +61,41 @@ export const CHARSET_CHOICES: readonly CharsetChoice[] = [
   { charset: 'windows-1258', label: 'Vietnamese' },
 ];
 
-/** Returns the WHATWG name for `label`, or "utf-8" if `label` is null or has no decoder. */
-export function resolveCharset(label: string | null): string {
+/** Returns the WHATWG name for `label`, "utf-7", or "utf-8" if `label` is null or has no decoder. */
+function resolveCharset(label: string | null): string {
   const charset = label && (normalizeEncoding(label) ?? CHARSET_ALIASES.get(label.toLowerCase()));
   return !charset || charset === 'replacement' ? 'utf-8' : charset;
 }
 
-/** Each byte sequence that is invalid in the charset becomes U+FFFD. */
-export function decodeCharset(bytes: Uint8Array, label: string | null): string {
-  return new TextDecoder(resolveCharset(label)).decode(bytes);
+/** True if ASCII bytes such as "<" and "=" always stand for themselves in the charset. */
+export function isAsciiCompatible(label: string | null): boolean {
+  return !ASCII_INCOMPATIBLE_CHARSETS.includes(resolveCharset(label));
+}
+
+/** Compares lengths natively, which is faster on Hermes than inspecting the characters. */
+export function isAscii(text: string, encoding: Encoding): boolean {
+  return encoding.encodeUtf8(text).length === text.length;
+}
+
+/** The library's `decode` ends a sequence at "+", which is a base64 digit. `imapDecode` does not. */
+function decodeUtf7(text: string): string {
+  return text.replace(/\+([A-Za-z0-9+/]*)-?/g, (_sequence, digits: string) =>
+    digits === '' ? '+' : imapDecode(`&${digits}-`),
+  );
+}
+
+/**
+ * Decodes `byteText`, which holds one character per byte. Each sequence that is invalid in the
+ * charset becomes U+FFFD.
+ */
+export function decodeCharset(byteText: string, label: string | null, encoding: Encoding): string {
+  if (isAsciiCompatible(label) && isAscii(byteText, encoding)) {
+    return byteText;
+  }
+  const charset = resolveCharset(label);
+  if (charset === 'utf-7') {
+    return decodeUtf7(byteText);
+  }
+  // Unlike TextDecoder, this honours a byte order mark, which big-endian "utf-16" depends on.
+  return legacyHookDecode(encoding.encodeLatin1(byteText), charset);
 }

@@ -42,9 +42,23 @@ export function estimateDecodedSize(part: LeafPart): number {
 }
 
 /** HTML may declare its charset in a meta element. One that is readable as ASCII is not UTF-16. */
-function findMetaCharset(html: Uint8Array, encoding: Encoding): string | null {
-  const charset = META_CHARSET.exec(encoding.decodeLatin1(html.subarray(0, META_SCAN_BYTES)))?.[1];
+function findMetaCharset(html: string): string | null {
+  const charset = META_CHARSET.exec(html.slice(0, META_SCAN_BYTES))?.[1];
   return charset === undefined || /utf-?16|unicode/i.test(charset) ? null : charset;
+}
+
+/** Returns the content of a text part, one character per byte, and the charset to decode it with. */
+export function readPartContent(
+  message: ParsedMessage,
+  part: LeafPart,
+  encoding: Encoding,
+): { byteText: string; charset: string | null } {
+  const byteText = encoding.decodeLatin1(decodePartBytes(message, part, encoding));
+  const charset =
+    message.charsetOverride ??
+    part.charset ??
+    (part.mimeType === 'text/html' ? findMetaCharset(byteText) : null);
+  return { byteText, charset };
 }
 
 export function decodePartText(
@@ -52,12 +66,8 @@ export function decodePartText(
   part: LeafPart,
   encoding: Encoding,
 ): DecodedText {
-  const bytes = decodePartBytes(message, part, encoding);
-  const charset =
-    message.charsetOverride ??
-    part.charset ??
-    (part.mimeType === 'text/html' ? findMetaCharset(bytes, encoding) : null);
-  const text = decodeCharset(bytes, charset);
+  const { byteText, charset } = readPartContent(message, part, encoding);
+  const text = decodeCharset(byteText, charset, encoding);
   return {
     text:
       part.textFormat === 'fixed'

@@ -86,6 +86,6 @@ export function decodeParameter(
   const text =
     charset === null || value.startsWith('=?')
       ? decodeHeaderValue(value, encoding, headerCharset)
-      : decodeCharset(encoding.encodeLatin1(value), charset);
+      : decodeCharset(value, charset, encoding);
   return text.trim();
 }

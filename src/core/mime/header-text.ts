@@ -11,7 +11,7 @@ const ENCODED_WORD = /=\?([^?\s]+)\?([bq])\?([^?]*)\?=/gi;
 
 /** Decodes the bytes of a header value (one character per byte) and leaves encoded words. */
 function decodeRawBytes(value: string, encoding: Encoding, charset: string | null): string {
-  return NON_ASCII_BYTE.test(value) ? decodeCharset(encoding.encodeLatin1(value), charset) : value;
+  return NON_ASCII_BYTE.test(value) ? decodeCharset(value, charset, encoding) : value;
 }
 
 /**
@@ -29,7 +29,6 @@ function convertToQWords(value: string, encoding: Encoding): string {
   });
 }
 
-/** Applies `decode` to `value`, and again with joinable words if a character was left split. */
 function decodeEncodedWords(value: string, encoding: Encoding): string {
   if (!value.includes('=?')) {
     return value;

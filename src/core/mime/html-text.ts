@@ -1,30 +1,124 @@
-import { decodeHTML } from 'entities/decode';
+import { trimAsciiWhitespace } from './header-block';
 
-/** Elements that a word can span. Every other tag separates words. */
-const INLINE_ELEMENTS = new Set(
-  'a abbr b bdi bdo big cite code del em font i ins kbd mark nobr q s small span strike strong sub sup tt u wbr'.split(
-    ' ',
-  ),
+/** Elements that start a new line or cell. Any other element, known or not, is inline. */
+const SEPARATING_ELEMENTS = new Set(
+  `address article aside blockquote body br button caption center dd details dir div dl dt fieldset
+  figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr html img input legend li main menu nav
+  ol option p pre rt section select summary table td textarea th tr ul`.split(/\s+/),
 );
-/** Elements whose content is not rendered. */
-const UNRENDERED_ELEMENTS = new Set(['script', 'style', 'title']);
+/** Elements whose content is not rendered. They hold all the text of a valid head element. */
+const UNRENDERED_ELEMENTS = ['script', 'style', 'title'];
+const TAG_NAME = /^<\/?([a-z][\w:-]*)/i;
+const MAX_TAG_NAME_LENGTH = 12;
+const LOWER_CASE_BIT = 0x20;
 
-/** Returns the text of `html`, with a space wherever markup separates words. */
-export function convertHtmlToText(html: string): string {
+/** Returns the lower-case name of the start or end tag at `index`, or an empty string. */
+function readTagName(html: string, index: number): string {
+  const match = TAG_NAME.exec(html.slice(index, index + MAX_TAG_NAME_LENGTH + '</'.length));
+  return match?.[1]?.toLowerCase() ?? '';
+}
+
+/** In "a < b" and "<3", the bracket is text. */
+function isMarkupStart(character: string): boolean {
+  const isLetter = (character >= 'a' && character <= 'z') || (character >= 'A' && character <= 'Z');
+  return isLetter || character === '/' || character === '!' || character === '?';
+}
+
+/** Rules out all but "<sc", "<st" and "<ti" cheaply, since this runs for every tag. */
+function mayBeUnrendered(html: string, index: number): boolean {
+  const first = html.charCodeAt(index + 1) | LOWER_CASE_BIT;
+  const second = html.charCodeAt(index + 2) | LOWER_CASE_BIT;
+  return first === 0x73 ? second === 0x63 || second === 0x74 : first === 0x74 && second === 0x69;
+}
+
+/** Returns the index of the ">" that ends the tag, skipping one inside a quoted attribute value. */
+function findTagEnd(html: string, startIndex: number): number {
+  const endIndex = html.indexOf('>', startIndex);
+  if (endIndex === -1 || html[endIndex - 1] === '"') {
+    return endIndex;
+  }
+  const tag = html.slice(startIndex, endIndex);
+  const quoteIndex = tag.lastIndexOf('"');
+  const isValueOpen = tag[quoteIndex - 1] === '=' && tag.split('"').length % 2 === 0;
+  const closingQuoteIndex = isValueOpen ? html.indexOf('"', endIndex) : -1;
+  return closingQuoteIndex === -1 ? endIndex : html.indexOf('>', closingQuoteIndex);
+}
+
+/** Returns the offset after the tag or comment at `index`. */
+function skipMarkup(html: string, index: number): number {
+  if (html[index + 1] === '!' && html.startsWith('<!--', index)) {
+    const commentEndIndex = html.indexOf('-->', index + '<!'.length);
+    return commentEndIndex === -1 ? html.length : commentEndIndex + '-->'.length;
+  }
+  const endIndex = findTagEnd(html, index);
+  return endIndex === -1 ? html.length : endIndex + 1;
+}
+
+/** Returns the index of the end tag of the element `name`, or the length of `html`. */
+function findEndTag(html: string, name: string, offset: number): number {
+  let index = html.indexOf('</', offset);
+  while (index !== -1 && readTagName(html, index) !== name) {
+    index = html.indexOf('</', index + 1);
+  }
+  return index === -1 ? html.length : index;
+}
+
+/** Adjacent links and inline elements styled as blocks are laid out apart, as menus and buttons. */
+function separatesWords(html: string, startIndex: number, endIndex: number): boolean {
+  const name = readTagName(html, startIndex);
+  return (
+    SEPARATING_ELEMENTS.has(name) ||
+    (name === 'a' && html.endsWith('</a>', startIndex)) ||
+    html.slice(startIndex, endIndex).includes('block')
+  );
+}
+
+/**
+ * Returns the rendered text of `html` with its entities undecoded, and a space wherever markup
+ * separates words. Only ASCII is inspected, so `html` may hold one character per byte.
+ */
+export function stripTags(html: string): string {
   let text = '';
-  let offset = 0;
-  for (let index = html.indexOf('<'); index !== -1; index = html.indexOf('<', offset)) {
-    text += html.slice(offset, index);
-    const closer = html.startsWith('<!--', index) ? '-->' : '>';
-    const endIndex = html.indexOf(closer, index + 1);
-    offset = endIndex === -1 ? html.length : endIndex + closer.length;
-    const name = /^<\/?(\w*)/.exec(html.slice(index, index + 12))?.[1]?.toLowerCase() ?? '';
-    if (UNRENDERED_ELEMENTS.has(name) && html[index + 1] !== '/') {
-      const closeIndex = html.indexOf('</', offset);
-      offset = closeIndex === -1 ? html.length : closeIndex;
-    } else if (!INLINE_ELEMENTS.has(name)) {
-      text += ' ';
+  let endsWithSpace = true;
+  let textOffset = 0;
+
+  function appendSpace(): void {
+    text += endsWithSpace ? '' : ' ';
+    endsWithSpace = true;
+  }
+
+  function appendText(segment: string): void {
+    const content = trimAsciiWhitespace(segment);
+    if (content[0] !== segment[0]) {
+      appendSpace();
+    }
+    if (content !== '') {
+      text += content;
+      endsWithSpace = false;
+      if (content[content.length - 1] !== segment[segment.length - 1]) {
+        appendSpace();
+      }
     }
   }
-  return decodeHTML(text + html.slice(offset));
+
+  let index = html.indexOf('<');
+  while (index !== -1) {
+    if (!isMarkupStart(html[index + 1] ?? '')) {
+      index = html.indexOf('<', index + 1);
+      continue;
+    }
+    if (index > textOffset) {
+      appendText(html.slice(textOffset, index));
+    }
+    textOffset = skipMarkup(html, index);
+    const name = mayBeUnrendered(html, index) ? readTagName(html, index) : '';
+    if (name !== '' && UNRENDERED_ELEMENTS.includes(name) && html[textOffset - 2] !== '/') {
+      textOffset = findEndTag(html, name, textOffset);
+    } else if (!endsWithSpace && separatesWords(html, index, textOffset)) {
+      appendSpace();
+    }
+    index = html.indexOf('<', textOffset);
+  }
+  appendText(html.slice(textOffset));
+  return text;
 }

@@ -55,15 +55,18 @@ function createUnparsedLeaf(startOffset: number, endOffset: number): LeafPart {
   };
 }
 
-/** Raw 8-bit headers take the body's charset. US-ASCII says nothing about 8-bit bytes. */
-function findHeaderCharset(leafNodes: PartNode[]): string | null {
-  for (const node of leafNodes) {
-    const charset = node.mimeType.startsWith('text/') ? getDeclaredCharset(node) : null;
-    if (charset !== null && !/ascii|utf-?16/i.test(charset)) {
-      return charset;
-    }
-  }
-  return null;
+/**
+ * Returns the charset of raw 8-bit headers: the body's, or null for UTF-8 (RFC 6532). A multipart
+ * declares none, so it takes that of a text part. Labels that say nothing about the header do not
+ * count: US-ASCII, UTF-16, and on a child part ISO-8859-1, which mailers write by default.
+ */
+function findHeaderCharset(root: PartNode, leafNodes: PartNode[]): string | null {
+  const ignoredLabel = root.children.length === 0 ? /ascii|utf-?16/i : /ascii|utf-?16|8859-1$/i;
+  return (
+    [root, ...leafNodes.filter((node) => node.mimeType.startsWith('text/'))]
+      .map(getDeclaredCharset)
+      .find((label) => label !== null && !ignoredLabel.test(label)) ?? null
+  );
 }
 
 /** Each relay prepends its Received field, so the first readable one is the newest. */
@@ -89,7 +92,7 @@ export function parseMessage(
   const { headers } = header;
   const root = scanBody(text, header);
   const leafNodes = root ? listLeafNodes(root) : [];
-  const charset = charsetOverride ?? findHeaderCharset(leafNodes);
+  const charset = charsetOverride ?? (root && findHeaderCharset(root, leafNodes));
 
   const leafParts = new Map(
     leafNodes.map((node) => [node, createLeafPart(node, encoding, charset)]),
