@@ -1,0 +1,39 @@
+import { createPreview, extractBodyText } from '../../mime/body-text';
+import type { ParsedMessage } from '../../mime/types';
+import type { SqlStatement } from '../../ports/database';
+import type { Encoding } from '../../ports/encoding';
+import { createIndexStatements } from '../../search/search-index';
+import { createMessageInsert, type NewMessage } from '../../storage/messages';
+
+function deriveMessageFields(parsed: ParsedMessage, bodyText: string) {
+  const recipient = parsed.to[0] ?? parsed.cc[0] ?? parsed.bcc[0];
+  return {
+    messageIdHeader: parsed.messageId,
+    fromName: parsed.from?.name ?? '',
+    fromAddress: parsed.from?.address.toLowerCase() ?? '',
+    recipientName: recipient ? recipient.name || recipient.address : '',
+    subject: parsed.subject,
+    preview: createPreview(bodyText),
+    sizeBytes: parsed.rawMessage.length,
+    attachmentCount: parsed.attachments.length,
+    attachmentBytes: parsed.attachments.reduce(
+      (byteCount, part) => byteCount + part.endOffset - part.startOffset,
+      0,
+    ),
+  };
+}
+
+type GivenFields = Omit<NewMessage, keyof ReturnType<typeof deriveMessageFields>>;
+
+/** Returns the statements that insert the message's row and index its text. */
+export function createMessageStatements(
+  encoding: Encoding,
+  parsed: ParsedMessage,
+  fields: GivenFields,
+): SqlStatement[] {
+  const bodyText = extractBodyText(parsed, encoding);
+  return [
+    createMessageInsert({ ...fields, ...deriveMessageFields(parsed, bodyText) }),
+    ...createIndexStatements(fields.id, parsed, bodyText),
+  ];
+}

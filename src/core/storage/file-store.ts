@@ -1,0 +1,111 @@
+import { concatenateBytes } from '../bytes';
+import { ArchiveError } from '../errors/archive-error';
+import type { Ports } from '../ports';
+import { GCM_NONCE_BYTES } from '../ports/crypto';
+import { createRandomId } from '../random-id';
+
+/** What the database records about a file. `rawHash` is the SHA-256 of its plaintext. */
+export interface StoredFile {
+  fileId: string;
+  rawHash: string;
+}
+
+function getGroupId(fileId: string): string {
+  return fileId.slice(0, fileId.indexOf('/'));
+}
+
+/**
+ * The only module that touches message and image files, and so the only one that encrypts them.
+ * A file id is the relative path `groupId/randomId`. A run uses its id as the group, which tells
+ * recovery exactly which files it wrote.
+ */
+export class FileStore {
+  private readonly createdGroupIds = new Set<string>();
+
+  /** With a `key`, a file holds a nonce, the AES-256-GCM ciphertext and the tag. */
+  constructor(
+    private readonly ports: Ports,
+    private readonly directory: string,
+    private readonly key: Uint8Array | null,
+  ) {}
+
+  createFileId(groupId: string): string {
+    return `${groupId}/${createRandomId(this.ports.crypto)}`;
+  }
+
+  /** The file is not durable until `fsyncFiles`. */
+  async writeFile(fileId: string, bytes: Uint8Array): Promise<void> {
+    const groupId = getGroupId(fileId);
+    try {
+      if (!this.createdGroupIds.has(groupId)) {
+        await this.ports.fileSystem.createDirectory(this.getPath(groupId));
+        this.createdGroupIds.add(groupId);
+      }
+      await this.ports.fileSystem.writeFile(this.getPath(fileId), this.encryptFile(fileId, bytes));
+    } catch (cause) {
+      throw new ArchiveError('writeFailed', `Cannot write fileId ${fileId}`, { cause });
+    }
+  }
+
+  /** Throws `messageDamaged` unless the file is readable and matches `rawHash`. */
+  async readFile({ fileId, rawHash }: StoredFile): Promise<Uint8Array> {
+    let bytes: Uint8Array;
+    try {
+      bytes = this.decryptFile(fileId, await this.ports.fileSystem.readFile(this.getPath(fileId)));
+    } catch (cause) {
+      throw new ArchiveError('messageDamaged', `Cannot read fileId ${fileId}`, { cause });
+    }
+    if (this.ports.crypto.hashSha256(bytes) !== rawHash) {
+      throw new ArchiveError('messageDamaged', `fileId ${fileId} does not match its rawHash`);
+    }
+    return bytes;
+  }
+
+  isIntact(file: StoredFile): Promise<boolean> {
+    return this.readFile(file).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  /** Flushes the files and the directory entries that lead to them. */
+  async fsyncFiles(fileIds: readonly string[]): Promise<void> {
+    if (fileIds.length === 0) return;
+    const relativePaths = [...fileIds, ...new Set(fileIds.map(getGroupId))];
+    const paths = [...relativePaths.map((path) => this.getPath(path)), this.directory];
+    try {
+      await this.ports.fileSystem.fsyncPaths(paths);
+    } catch (cause) {
+      throw new ArchiveError('writeFailed', `Cannot fsync ${fileIds.length} files`, { cause });
+    }
+  }
+
+  removeFile(fileId: string): Promise<void> {
+    return this.ports.fileSystem.remove(this.getPath(fileId));
+  }
+
+  async listFileIds(groupId: string): Promise<string[]> {
+    const names = await this.ports.fileSystem.listDirectory(this.getPath(groupId));
+    return names.map((name) => `${groupId}/${name}`);
+  }
+
+  private getPath(relativePath: string): string {
+    return `${this.directory}/${relativePath}`;
+  }
+
+  private encryptFile(fileId: string, bytes: Uint8Array): Uint8Array {
+    if (this.key === null) return bytes;
+    const { crypto, encoding } = this.ports;
+    const nonce = crypto.getRandomBytes(GCM_NONCE_BYTES);
+    const parameters = { key: this.key, nonce, associatedData: encoding.encodeUtf8(fileId) };
+    return concatenateBytes([nonce, crypto.encryptAesGcm(bytes, parameters)]);
+  }
+
+  private decryptFile(fileId: string, bytes: Uint8Array): Uint8Array {
+    if (this.key === null) return bytes;
+    const { crypto, encoding } = this.ports;
+    const nonce = bytes.subarray(0, GCM_NONCE_BYTES);
+    const parameters = { key: this.key, nonce, associatedData: encoding.encodeUtf8(fileId) };
+    return crypto.decryptAesGcm(bytes.subarray(GCM_NONCE_BYTES), parameters);
+  }
+}

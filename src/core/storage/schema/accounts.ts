@@ -1,0 +1,26 @@
+export const ACCOUNTS_SCHEMA = [
+  `CREATE TABLE accounts (
+    id TEXT PRIMARY KEY,
+    label TEXT NOT NULL,
+    provider TEXT NOT NULL,
+    auth_method TEXT NOT NULL,
+    host TEXT NOT NULL,
+    port INTEGER NOT NULL,
+    username TEXT NOT NULL,
+    secret_ref TEXT NOT NULL,
+    root_mailbox_id TEXT REFERENCES mailboxes ON DELETE SET NULL,
+    selection_mode TEXT NOT NULL DEFAULT 'include',
+    from_day TEXT,
+    to_day TEXT,
+    archive_order TEXT NOT NULL DEFAULT 'oldest',
+    fetch_external INTEGER NOT NULL DEFAULT 0,
+    delete_after_archive INTEGER NOT NULL DEFAULT 0,
+    status TEXT NOT NULL DEFAULT 'idle',
+    last_run_at INTEGER,
+    last_added_count INTEGER NOT NULL DEFAULT 0,
+    last_error_code TEXT,
+    quota_used_bytes INTEGER,
+    quota_limit_bytes INTEGER,
+    created_at INTEGER NOT NULL
+  )`,
+];

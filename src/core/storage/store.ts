@@ -1,0 +1,53 @@
+import { ArchiveError } from '../errors/archive-error';
+import type { Ports } from '../ports';
+import type { Database } from '../ports/database';
+import { FileStore } from './file-store';
+import { getSchemaVersion, migrateDatabase } from './migrations';
+
+/** One directory that holds a database and the files that its rows point to. */
+export interface Store {
+  database: Database;
+  files: FileStore;
+}
+
+export interface StoreKeys {
+  databaseKey: Uint8Array;
+  fileKey: Uint8Array;
+}
+
+export function getDatabasePath(storeDirectory: string): string {
+  return `${storeDirectory}/archive.db`;
+}
+
+/** Opens or creates the store in `directory`. `keys` is null for a plaintext store. */
+export async function openStore(
+  ports: Ports,
+  directory: string,
+  keys: StoreKeys | null,
+): Promise<Store> {
+  const { fileSystem, databaseDriver } = ports;
+  const filesDirectory = `${directory}/files`;
+  const databasePath = getDatabasePath(directory);
+
+  // An empty database beside existing files would present the archive as empty.
+  const hasFiles = (await fileSystem.listDirectory(filesDirectory)).length > 0;
+  const missingDatabaseError = new ArchiveError(
+    'databaseMissing',
+    `${databasePath} is missing or empty while ${filesDirectory} has entries`,
+  );
+  if (hasFiles && !(await fileSystem.getFileSize(databasePath))) throw missingDatabaseError;
+
+  await fileSystem.createDirectory(filesDirectory);
+  const database = await databaseDriver.open(databasePath, keys?.databaseKey ?? null);
+  try {
+    if (hasFiles && (await getSchemaVersion(database)) === 0) throw missingDatabaseError;
+    // Without this, the text of deleted mail stays in free pages.
+    await database.query('PRAGMA secure_delete = ON');
+    await migrateDatabase(database);
+    await fileSystem.fsyncPaths([directory, fileSystem.dataDirectory]);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return { database, files: new FileStore(ports, filesDirectory, keys?.fileKey ?? null) };
+}
