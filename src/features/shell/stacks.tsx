@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../ui/theme';
+import { ToastProvider } from '../../ui/toast';
+
+// Each screen draws its own header, through the scaffolds in ui/screen.
+const SCREEN_OPTIONS = { headerShown: false };
+
+export function RootStack() {
+  const { colors, isDark } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      <ToastProvider>
+        <Stack screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(modal)" options={{ presentation: 'modal' }} />
+        </Stack>
+      </ToastProvider>
+    </ThemeProvider>
+  );
+}
+
+export function TabStack() {
+  return <Stack screenOptions={SCREEN_OPTIONS} />;
+}
+
+/** An iOS modal starts below the status bar, so it measures its own safe area. */
+export function ModalStack() {
+  return (
+    <SafeAreaProvider>
+      <Stack screenOptions={SCREEN_OPTIONS} />
+    </SafeAreaProvider>
+  );
+}

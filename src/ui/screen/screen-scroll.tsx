@@ -1,0 +1,71 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useContext, type PropsWithChildren, type Ref } from 'react';
+import {
+  ScrollView,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SPACING } from '../tokens';
+import { ScreenBodyContext } from './contexts';
+
+/** Returns the props that connect a scrolling view to its screen's header and safe area. */
+function useScrollProps(paddingHorizontal: number, gap?: number) {
+  const { bottomInset, setIsScrolled } = useContext(ScreenBodyContext);
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 16,
+    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
+      setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.sm),
+    contentContainerStyle: {
+      gap,
+      paddingHorizontal,
+      paddingTop: paddingHorizontal === 0 ? 0 : SPACING.xs,
+      paddingBottom: bottomInset + SPACING.lg,
+    },
+  } as const;
+}
+
+/** Scrolls a screen's content, with the screen margin and a gap between children. */
+export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps) {
+  const scrollProps = useScrollProps(SPACING.lg, SPACING.md);
+  return (
+    <ScrollView
+      {...scrollProps}
+      contentContainerStyle={[scrollProps.contentContainerStyle, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+export function FormScroll({ children }: PropsWithChildren) {
+  const { footerHeight } = useContext(ScreenBodyContext);
+  const scrollProps = useScrollProps(SPACING.lg, SPACING.md);
+  return (
+    // The offset leaves room for the focused field's error text.
+    <KeyboardAwareScrollView bottomOffset={footerHeight + SPACING.xxxl} {...scrollProps}>
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
+  /** Omits the screen margin, for rows that span the screen. */
+  isFullWidth?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualized list as a screen's content. GroupItem gives its rows the grouped look. */
+export function ScreenList<Item>({ isFullWidth = false, ...props }: ScreenListProps<Item>) {
+  const scrollProps = useScrollProps(isFullWidth ? 0 : SPACING.lg);
+  return (
+    <FlashList
+      // Anchoring would scroll a banner or a row that is inserted at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...scrollProps}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { Icon } from '../icon';
+import { goBack } from '../navigation';
+import { Text } from '../text';
+import { IS_ANDROID, MIN_TARGET_SIZE, SPACING } from '../tokens';
+import { Touchable } from '../touchable';
+import { HeaderButton, HeaderButtons, type HeaderAction } from './header-button';
+
+export interface StackHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** The text beside the back chevron on iOS: the previous screen's name. */
+  backLabel?: string;
+  /** Replaces the back button. Null leaves the position empty. */
+  leadingAction?: HeaderAction | null;
+  actions?: HeaderAction[];
+}
+
+export function StackHeader(props: StackHeaderProps) {
+  return IS_ANDROID ? <AppBar {...props} /> : <NavigationBar {...props} />;
+}
+
+function AppBar({
+  title,
+  subtitle,
+  leadingAction = { label: 'Back', icon: ArrowLeft, onPress: goBack },
+  actions = [],
+}: StackHeaderProps) {
+  return (
+    <View style={styles.appBar}>
+      {leadingAction && <HeaderButton action={leadingAction} />}
+      <View style={styles.appBarTitle}>
+        {title !== undefined && (
+          <Text role="heading" variant="title" weight="semibold" maxScale={1} numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textSecondary" maxScale={1} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <HeaderButtons actions={actions} />
+    </View>
+  );
+}
+
+function NavigationBar({
+  title,
+  subtitle,
+  backLabel = 'Back',
+  leadingAction,
+  actions = [],
+}: StackHeaderProps) {
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [trailingWidth, setTrailingWidth] = useState(0);
+  // Equal sides keep the title centred on the screen.
+  const side = { minWidth: Math.max(leadingWidth, trailingWidth) };
+  return (
+    <View style={styles.navigationBar}>
+      <View style={[side, styles.leading]}>
+        <View onLayout={(event) => setLeadingWidth(getWidth(event))}>
+          {leadingAction === undefined && <BackButton label={backLabel} />}
+          {leadingAction && <HeaderButton action={leadingAction} />}
+        </View>
+      </View>
+      <View style={styles.navigationBarTitle}>
+        {title !== undefined && (
+          <Text role="heading" variant="headline" align="center" maxScale={1} numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxScale={1}
+            numberOfLines={1}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={[side, styles.trailing]}>
+        <View onLayout={(event) => setTrailingWidth(getWidth(event))}>
+          <HeaderButtons actions={actions} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function BackButton({ label }: { label: string }) {
+  return (
+    <Touchable aria-label="Back" onPress={goBack} style={styles.backButton}>
+      <Icon icon={ChevronLeft} size={26} strokeWidth={2} />
+      <Text color="accent" maxScale={1} numberOfLines={1} style={styles.backLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function getWidth(event: LayoutChangeEvent): number {
+  return event.nativeEvent.layout.width;
+}
+
+const styles = StyleSheet.create({
+  appBar: { height: 64, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  appBarTitle: { flex: 1, paddingHorizontal: SPACING.md },
+  navigationBar: {
+    height: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  navigationBarTitle: { flex: 1 },
+  leading: { alignItems: 'flex-start' },
+  trailing: { alignItems: 'flex-end' },
+  backButton: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  backLabel: { maxWidth: 88 },
+});
