@@ -1,6 +1,11 @@
 import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
 
-import type { Database, DatabaseDriver, SqlStatement } from '../../src/core/ports/database';
+import type {
+  Database,
+  DatabaseDriver,
+  SqlStatement,
+  SqlValue,
+} from '../../src/core/ports/database';
 import { toPromise } from './to-promise';
 
 function openConnection(path: string, key: Uint8Array | null): SqliteDatabase.Database {
@@ -23,14 +28,20 @@ function openConnection(path: string, key: Uint8Array | null): SqliteDatabase.Da
   }
 }
 
+/** The addon binds every number as REAL, whereas op-sqlite binds a 32-bit integer as INTEGER. */
+export function toBoundValue(value: SqlValue): SqlValue | bigint {
+  return typeof value === 'number' && (value | 0) === value ? BigInt(value) : value;
+}
+
 function createDatabase(connection: SqliteDatabase.Database): Database {
   // Each statement is prepared on every call, as op-sqlite does.
   function executeStatement({ sql, parameters = [] }: SqlStatement): unknown[] {
     const statement = connection.prepare(sql);
+    const values = parameters.map(toBoundValue);
     if (statement.reader) {
-      return statement.all(...parameters);
+      return statement.all(values);
     }
-    statement.run(...parameters);
+    statement.run(values);
     return [];
   }
 

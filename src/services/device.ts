@@ -41,6 +41,9 @@ export interface Biometrics {
   deleteSecret(): Promise<void>;
 }
 
+/** The publisher registers this URI with the provider. Its scheme is `scheme` in app.json. */
+export const OAUTH_REDIRECT_URI = 'emailarchive://oauth';
+
 export interface AuthorizationRequest {
   authorizationEndpoint: string;
   clientId: string;
