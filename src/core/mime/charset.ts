@@ -26,6 +26,7 @@ const CHARSET_ALIASES = new Map([
   ['unicode-1-1-utf-7', 'utf-7'],
   ['utf-7', 'utf-7'],
 ]);
+const UTF8_ENCODER = new TextEncoder();
 const ASCII_INCOMPATIBLE_CHARSETS = ['iso-2022-jp', 'utf-16be', 'utf-16le', 'utf-7'];
 
 export interface CharsetChoice {
@@ -72,9 +73,9 @@ export function isAsciiCompatible(label: string | null): boolean {
   return !ASCII_INCOMPATIBLE_CHARSETS.includes(resolveCharset(label));
 }
 
-/** Compares lengths natively, which is faster on Hermes than inspecting the characters. */
-export function isAscii(text: string, encoding: Encoding): boolean {
-  return encoding.encodeUtf8(text).length === text.length;
+/** Hermes has a native TextEncoder, so this is faster than inspecting the characters. */
+export function isAscii(text: string): boolean {
+  return UTF8_ENCODER.encode(text).length === text.length;
 }
 
 /** The library's `decode` ends a sequence at "+", which is a base64 digit. `imapDecode` does not. */
@@ -89,7 +90,7 @@ function decodeUtf7(text: string): string {
  * charset becomes U+FFFD.
  */
 export function decodeCharset(byteText: string, label: string | null, encoding: Encoding): string {
-  if (isAsciiCompatible(label) && isAscii(byteText, encoding)) {
+  if (isAsciiCompatible(label) && isAscii(byteText)) {
     return byteText;
   }
   const charset = resolveCharset(label);

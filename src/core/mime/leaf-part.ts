@@ -61,3 +61,10 @@ export function createLeafPart(
     endOffset: node.endOffset,
   };
 }
+
+/** Some senders attach a message as application/octet-stream, which only its name reveals. */
+export function isAttachedMessage({ mimeType, filename }: LeafPart): boolean {
+  return (
+    mimeType === 'message/rfc822' || mimeType === 'message/global' || /\.eml$/i.test(filename ?? '')
+  );
+}

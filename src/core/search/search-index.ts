@@ -1,15 +1,32 @@
+import { truncateText } from '../mime/body-text';
 import type { Address, ParsedMessage } from '../mime/types';
-import type { SqlStatement } from '../ports/database';
+import type { Database, SqlStatement } from '../ports/database';
+import { JSON_LIST } from '../storage/sql';
+import { convertToIndexText, removeTokenSeparators } from './index-text';
+
+/** The whole body is indexed, but a snippet comes from this many characters at its start. */
+const MAX_SNIPPET_SOURCE_LENGTH = 50_000;
+
+export type SearchColumn = 'subject' | 'sender' | 'recipients' | 'body' | 'filenames';
 
 export const SEARCH_SCHEMA = [
+  // Marks (M*) are token characters so that words in Indic scripts stay whole.
   `CREATE VIRTUAL TABLE message_search USING fts5(
     subject, sender, recipients, body, filenames,
-    tokenize = 'unicode61 remove_diacritics 2'
+    original_body UNINDEXED, original_filenames UNINDEXED,
+    tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* Co'"
   )`,
   `CREATE TRIGGER unindex_deleted_message AFTER DELETE ON messages BEGIN
     DELETE FROM message_search WHERE rowid = old.id;
   END`,
+  `CREATE TABLE recent_searches (
+    id INTEGER PRIMARY KEY,
+    query TEXT NOT NULL UNIQUE COLLATE NOCASE
+  )`,
 ];
+
+/** Lower is better. The weights follow the column order of `message_search`. */
+export const RELEVANCE_RANK = 'bm25(message_search, 8, 5, 2, 1, 4)';
 
 function joinAddresses(addresses: readonly Address[]): string {
   return addresses.map(({ name, address }) => `${name} ${address}`).join(' ');
@@ -20,18 +37,61 @@ export function createIndexStatements(
   message: ParsedMessage,
   bodyText: string,
 ): SqlStatement[] {
+  const body = convertToIndexText(bodyText);
+  const filenames = convertToIndexText(
+    message.attachments.flatMap(({ filename }) => filename ?? []).join(', '),
+  );
   return [
     {
-      sql: `INSERT INTO message_search (rowid, subject, sender, recipients, body, filenames)
-        VALUES (?, ?, ?, ?, ?, ?)`,
+      sql: `INSERT INTO message_search (rowid, subject, sender, recipients, body, filenames,
+        original_body, original_filenames) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
       parameters: [
         messageId,
-        message.subject,
-        joinAddresses(message.from === null ? [] : [message.from]),
-        joinAddresses([...message.to, ...message.cc, ...message.bcc]),
-        bodyText,
-        message.attachments.map(({ filename }) => filename ?? '').join(' '),
+        convertToIndexText(message.subject).indexText,
+        convertToIndexText(joinAddresses(message.from ? [message.from] : [])).indexText,
+        convertToIndexText(joinAddresses([...message.to, ...message.cc, ...message.bcc])).indexText,
+        body.indexText,
+        filenames.indexText,
+        body.originalText && truncateText(body.originalText, MAX_SNIPPET_SOURCE_LENGTH),
+        filenames.originalText,
       ],
     },
   ];
+}
+
+/** Replaces the indexed text of a message, whether or not it has any. */
+export function createReindexStatements(
+  messageId: number,
+  message: ParsedMessage,
+  bodyText: string,
+): SqlStatement[] {
+  return [
+    { sql: 'DELETE FROM message_search WHERE rowid = ?', parameters: [messageId] },
+    ...createIndexStatements(messageId, message, bodyText),
+  ];
+}
+
+export interface SnippetSource {
+  body: string;
+  filenames: string;
+}
+
+/** Returns the displayable text of each message, keyed by its id. */
+export async function getSnippetSources(
+  database: Database,
+  messageIds: readonly number[],
+): Promise<Map<number, SnippetSource>> {
+  const rows = await database.query<SnippetSource & { id: number }>(
+    `SELECT rowid AS id,
+      ifnull(original_body, substr(body, 1, ${MAX_SNIPPET_SOURCE_LENGTH})) AS body,
+      ifnull(original_filenames, filenames) AS filenames
+    FROM message_search WHERE rowid IN ${JSON_LIST}`,
+    [JSON.stringify(messageIds)],
+  );
+  return new Map(
+    rows.map(({ id, body, filenames }) => [
+      id,
+      { body: removeTokenSeparators(body), filenames: removeTokenSeparators(filenames) },
+    ]),
+  );
 }

@@ -1,0 +1,81 @@
+import { collapseToLine, createPreview } from '../mime/body-text';
+import { isUnsegmented } from './fold-character';
+import { findMatches, type TermMatcher } from './term-matcher';
+
+/** A result row shows about 40 characters of its snippet, and the match must be among them. */
+const MAX_LEAD_LENGTH = 20;
+const MAX_WIDE_LEAD_LENGTH = 8;
+const LEAD_SCAN_LENGTH = 100;
+/** A long text is searched in blocks, so that the search stops at the first match. */
+const BLOCK_LENGTH = 500;
+const BLOCK_OVERLAP = 100;
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Splits a short `text` into segments that alternate between matching and not matching. */
+export function highlightText(text: string, matchers: readonly TermMatcher[]): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let offset = 0;
+  function extendTo(endIndex: number, isMatch: boolean): void {
+    if (endIndex <= offset) {
+      return;
+    }
+    const lastSegment = segments[segments.length - 1];
+    if (lastSegment?.isMatch === isMatch) {
+      lastSegment.text += text.slice(offset, endIndex);
+    } else {
+      segments.push({ text: text.slice(offset, endIndex), isMatch });
+    }
+    offset = endIndex;
+  }
+
+  for (const { startIndex, endIndex } of findMatches(text, matchers)) {
+    extendTo(startIndex, false);
+    extendTo(endIndex, true);
+  }
+  extendTo(text.length, false);
+  return segments;
+}
+
+function findFirstMatchIndex(text: string, matchers: readonly TermMatcher[]): number {
+  for (let offset = 0; offset < text.length; offset += BLOCK_LENGTH) {
+    const block = text.slice(offset, offset + BLOCK_LENGTH + BLOCK_OVERLAP);
+    // A block may start or end inside a word, so a match at its edge is left to its neighbour.
+    const match = findMatches(block, matchers).find(
+      ({ startIndex }) => (offset === 0 || startIndex > 0) && startIndex <= BLOCK_LENGTH,
+    );
+    if (match) {
+      return offset + match.startIndex;
+    }
+  }
+  return -1;
+}
+
+/** Returns the last few whole words before `matchIndex`, after an ellipsis if any are left out. */
+function createLead(text: string, matchIndex: number): string {
+  const scanIndex = Math.max(0, matchIndex - LEAD_SCAN_LENGTH);
+  const precedingText = collapseToLine(text.slice(scanIndex, matchIndex)).trimStart();
+  const isWide = isUnsegmented(precedingText.slice(-MAX_WIDE_LEAD_LENGTH));
+  const maxLength = isWide ? MAX_WIDE_LEAD_LENGTH : MAX_LEAD_LENGTH;
+  if (scanIndex === 0 && precedingText.length <= maxLength) {
+    return precedingText;
+  }
+  const lead = precedingText.slice(-maxLength).replace(/^[\udc00-\udfff]/, '');
+  return `…${lead.slice(lead.indexOf(' ') + 1)}`;
+}
+
+/** Returns one line around the first match in `text`, or null if it has none. */
+export function createSnippet(
+  text: string,
+  matchers: readonly TermMatcher[],
+): TextSegment[] | null {
+  const matchIndex = matchers.length === 0 ? -1 : findFirstMatchIndex(text, matchers);
+  if (matchIndex === -1) {
+    return null;
+  }
+  const line = createLead(text, matchIndex) + createPreview(text.slice(matchIndex));
+  return highlightText(line, matchers);
+}

@@ -1,0 +1,96 @@
+import { isAscii } from '../mime/charset';
+import { foldCharacter, isUnsegmented } from './fold-character';
+
+/** A zero-width space ends a token and can be removed again to recover the text. */
+const TOKEN_SEPARATOR = '\u200b';
+/** Senders put these inside words, where the reader sees nothing. */
+const INVISIBLE_CHARACTERS = ['\u00ad', '\u034f', TOKEN_SEPARATOR, '\u2060', '\ufeff'];
+const HALFWIDTH_VOICING_MARKS = ['\uff9e', '\uff9f'];
+const HALFWIDTH_KATAKANA = /[\uff66-\uff9f]+/g;
+/** The end of Latin Extended-A, up to which the tokenizer's tables are relied on. */
+const LAST_TOKENIZER_CODE_POINT = 0x17f;
+const COMMON_PUNCTUATION = /[\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/;
+
+const indexForms = new Map<number, string | null>();
+
+/** Returns the replacement for a non-ASCII code point, or null if the tokenizer handles it. */
+function computeIndexForm(codePoint: number): string | null {
+  const character = String.fromCodePoint(codePoint);
+  const folded = foldCharacter(character);
+  if (folded === null) {
+    // The tokenizer knows Unicode 6.1 and takes any later symbol, such as an emoji, for a letter.
+    const isKnown = codePoint <= LAST_TOKENIZER_CODE_POINT || COMMON_PUNCTUATION.test(character);
+    return isKnown ? null : TOKEN_SEPARATOR + character + TOKEN_SEPARATOR;
+  }
+  if (isUnsegmented(folded)) {
+    return TOKEN_SEPARATOR + folded + TOKEN_SEPARATOR;
+  }
+  const isAccentedLatin =
+    codePoint <= LAST_TOKENIZER_CODE_POINT && character.normalize('NFD') !== character;
+  return isAccentedLatin || folded === character ? null : folded;
+}
+
+function getIndexForm(codePoint: number): string | null {
+  let form = indexForms.get(codePoint);
+  if (form === undefined) {
+    form = computeIndexForm(codePoint);
+    indexForms.set(codePoint, form);
+  }
+  return form;
+}
+
+/** Composes characters and removes invisible ones, which does not change what the reader sees. */
+export function normalizeText(text: string): string {
+  let result = text;
+  for (const character of INVISIBLE_CHARACTERS) {
+    result = result.replaceAll(character, '');
+  }
+  if (HALFWIDTH_VOICING_MARKS.some((mark) => result.includes(mark))) {
+    result = result.replace(HALFWIDTH_KATAKANA, (katakana) => katakana.normalize('NFKC'));
+  }
+  return result.normalize('NFC');
+}
+
+function replaceWithIndexForms(text: string): string {
+  let result = '';
+  let copiedLength = 0;
+  for (let index = 0; index < text.length; index++) {
+    if (text.charCodeAt(index) < 0x80) {
+      continue;
+    }
+    const codePoint = text.codePointAt(index) ?? 0;
+    const form = getIndexForm(codePoint);
+    if (form !== null) {
+      result += text.slice(copiedLength, index) + form;
+      copiedLength = index + (codePoint > 0xffff ? 2 : 1);
+    }
+    index += codePoint > 0xffff ? 1 : 0;
+  }
+  return (result + text.slice(copiedLength)).replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
+}
+
+export function removeTokenSeparators(indexText: string): string {
+  return indexText.replaceAll(TOKEN_SEPARATOR, '');
+}
+
+export interface IndexedText {
+  indexText: string;
+  /** The text to display, or null if `removeTokenSeparators(indexText)` recovers it. */
+  originalText: string | null;
+}
+
+/**
+ * Prepares message text or a query term for the unicode61 tokenizer. That folds ASCII and accented
+ * Latin letters itself, so they stay as written, and most mail needs no second copy for snippets.
+ */
+export function convertToIndexText(text: string): IndexedText {
+  // SQLite's string functions and FTS5's query parser stop at NUL.
+  const textWithoutNul = text.replaceAll('\0', ' ');
+  if (isAscii(textWithoutNul)) {
+    return { indexText: textWithoutNul, originalText: null };
+  }
+  const normalizedText = normalizeText(textWithoutNul);
+  const indexText = replaceWithIndexForms(normalizedText);
+  const isRecoverable = removeTokenSeparators(indexText) === normalizedText;
+  return { indexText, originalText: isRecoverable ? null : normalizedText };
+}
