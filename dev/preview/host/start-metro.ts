@@ -1,0 +1,72 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+const POLL_INTERVAL_MS = 200;
+
+export interface Metro {
+  url: string;
+  stop(): void;
+}
+
+async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, 'localhost');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Requests the bundle as the page will, so that the first page load finds it built. */
+async function buildBundle(metroUrl: string): Promise<void> {
+  const html = await (await fetch(metroUrl)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (bundlePath === undefined) throw new Error(`The page at ${metroUrl} has no script: ${html}`);
+  const response = await fetch(new URL(bundlePath, metroUrl));
+  const body = await response.text();
+  if (!response.ok) throw new Error(`Metro failed to build the web bundle: ${body}`);
+}
+
+async function startMetro(): Promise<Metro> {
+  const port = await findFreePort();
+  const url = `http://localhost:${port}`;
+  const expoArguments = ['start', '--web', '--localhost', '--port', String(port)];
+  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    cwd: PROJECT_DIRECTORY,
+    // Expo's standard output advertises Metro's own URL, where the app has no host.
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {
+      ...process.env,
+      NODE_ENV: 'development',
+      BROWSER: 'none',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Prevents a download of React Native DevTools.
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+  });
+  const stop = () => void child.kill();
+  process.once('exit', stop);
+
+  while (!(await fetch(`${url}/status`).then(Boolean, () => false))) {
+    if (child.exitCode !== null || child.signalCode !== null) {
+      throw new Error(`Metro exited with ${String(child.exitCode ?? child.signalCode)}`);
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  await buildBundle(url).catch((error: unknown) => {
+    stop();
+    throw error;
+  });
+  return { url, stop };
+}
+
+/** Returns the Metro at PREVIEW_METRO_URL, which `stop` leaves running, or else starts one. */
+export async function attachOrStartMetro(): Promise<Metro> {
+  const url = process.env.PREVIEW_METRO_URL;
+  return url ? { url, stop: () => undefined } : await startMetro();
+}

@@ -1,0 +1,5 @@
+import { suiteState } from './global-setup';
+
+export default function tearDownSuite(): void {
+  suiteState.metro?.stop();
+}
