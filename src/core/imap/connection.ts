@@ -32,6 +32,9 @@ export class ImapConnection {
   readonly encoding: Encoding;
   /** Upper case. Null until the server has announced them. */
   capabilities: ReadonlySet<string> | null = null;
+  greetingText = '';
+  /** The mailbox that the last EXAMINE or SELECT opened. Null while one is pending. */
+  selectedMailbox: { path: string; uidValidity: number } | null = null;
 
   private readonly reader: ResponseReader;
   private readonly timer: InactivityTimer;
@@ -186,6 +189,7 @@ export class ImapConnection {
       throw createProtocolError('The greeting is not an OK response');
     }
     this.timer.stop();
+    this.greetingText = response.text;
     this.greeting.complete(response);
   }
 

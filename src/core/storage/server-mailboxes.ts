@@ -1,4 +1,5 @@
 import type { Database, SqlStatement } from '../ports/database';
+import { IS_ACCOUNT_LOCATION } from './server-locations';
 import { JSON_LIST } from './sql';
 
 /** What the archive records about one mailbox on a server. */
@@ -19,9 +20,6 @@ type SelectionRow = Omit<ServerMailboxSelection, 'isSelected' | 'isDeletionConfi
   isSelected: number;
   isDeletionConfirmed: number;
 };
-
-const ACCOUNT_LOCATIONS =
-  'server_mailbox_id IN (SELECT id FROM server_mailboxes WHERE account_id = ?)';
 
 export async function listServerMailboxSelections(
   database: Database,
@@ -89,7 +87,7 @@ export function createDeletionConfirmationUpdate(
 export function createLocationReset(accountId: string): SqlStatement[] {
   const parameters = [accountId];
   return [
-    { sql: `DELETE FROM server_locations WHERE ${ACCOUNT_LOCATIONS}`, parameters },
+    { sql: `DELETE FROM server_locations WHERE ${IS_ACCOUNT_LOCATION}`, parameters },
     { sql: 'UPDATE server_mailboxes SET uid_validity = NULL WHERE account_id = ?', parameters },
   ];
 }

@@ -19,6 +19,7 @@ async function openMailbox(
     uidValidity: null,
     messageCount: 0,
   };
+  connection.selectedMailbox = null;
   const result = await connection.execute({
     name: commandName,
     arguments: [encodePath(connection.encoding, path)],
@@ -38,6 +39,7 @@ async function openMailbox(
   if (uidValidity === null) {
     throw new ImapCommandError(`${commandName} returned no UIDVALIDITY`, result);
   }
+  connection.selectedMailbox = { path, uidValidity };
   const isReadOnly = commandName === 'EXAMINE' || result.code === 'READ-ONLY';
   return { uidValidity, messageCount, isReadOnly };
 }

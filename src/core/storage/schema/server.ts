@@ -23,4 +23,6 @@ export const SERVER_SCHEMA = [
     CHECK ((state = 'archived') = (message_id IS NOT NULL))
   ) WITHOUT ROWID`,
   'CREATE INDEX server_locations_by_message ON server_locations (message_id)',
+  `CREATE INDEX server_locations_by_gmail_id ON server_locations (gmail_message_id)
+    WHERE gmail_message_id IS NOT NULL`,
 ];

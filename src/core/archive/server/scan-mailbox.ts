@@ -1,0 +1,111 @@
+import { isInInterval, toTimeInterval, type DateRange } from '../../date-range';
+import { ArchiveError, getErrorCode } from '../../errors/archive-error';
+import { searchAllUids, searchUidsNearTimeRange } from '../../imap/commands/search';
+import { examineMailbox } from '../../imap/commands/select';
+import type { ImapConnection } from '../../imap/connection';
+import type { RecordedUid } from '../../storage/server-locations';
+import { isRefusal, toServerError } from './classify-error';
+import { WINDOW_SIZES_BY_CAPABILITY } from './providers';
+import type { ServerSession } from './server-session';
+
+/** Leaves one reconnection for the next mailbox, in case this one is what ends the connection. */
+const MAX_SCAN_ATTEMPT_COUNT = 3;
+
+export interface MailboxScan {
+  uidValidity: number;
+  uids: number[];
+  /** The UIDs that may be in the date range. */
+  uidsNearRange: number[];
+  /** The server seems to hide some of the mailbox's messages. */
+  isTruncated: boolean;
+}
+
+function toMailboxError(cause: unknown): unknown {
+  const error = toServerError(cause);
+  return isRefusal(getErrorCode(error))
+    ? new ArchiveError('mailboxUnavailable', 'The server refused to open the mailbox', { cause })
+    : error;
+}
+
+function isWindowSize(connection: ImapConnection, messageCount: number): boolean {
+  return Object.entries(WINDOW_SIZES_BY_CAPABILITY).some(
+    ([capability, sizes]) => connection.hasCapability(capability) && sizes.includes(messageCount),
+  );
+}
+
+async function readUids(
+  connection: ImapConnection,
+  path: string,
+  dateRange: DateRange,
+): Promise<MailboxScan> {
+  const examination = examineMailbox(connection, path);
+  const search = searchAllUids(connection);
+  await Promise.allSettled([examination, search]);
+  const { uidValidity, messageCount } = await examination;
+  const uids = await search;
+
+  const { startTime, endTime } = toTimeInterval(dateRange);
+  const hasRange = dateRange.fromDay !== null || dateRange.toDay !== null;
+  const uidsNearRange =
+    hasRange && uids.length > 0
+      ? await searchUidsNearTimeRange(
+          connection,
+          dateRange.fromDay === null ? null : startTime,
+          dateRange.toDay === null ? null : endTime,
+        )
+      : uids;
+  const isTruncated = uids.length < messageCount || isWindowSize(connection, messageCount);
+  return { uidValidity, uids, uidsNearRange, isTruncated };
+}
+
+/** Lists a mailbox's UIDs in one round trip, or two with a date range. */
+export function scanMailbox(
+  session: ServerSession,
+  path: string,
+  dateRange: DateRange,
+): Promise<MailboxScan> {
+  return session.execute(
+    (connection) =>
+      readUids(connection, path, dateRange).catch((error: unknown) => {
+        throw toMailboxError(error);
+      }),
+    MAX_SCAN_ATTEMPT_COUNT,
+  );
+}
+
+/** Opens the mailbox unless it is open. Throws `mailboxChanged` if its UIDs were reassigned. */
+export async function ensureMailboxOpen(
+  connection: ImapConnection,
+  { path, uidValidity }: { path: string; uidValidity: number },
+): Promise<void> {
+  if (connection.selectedMailbox?.path !== path) {
+    await examineMailbox(connection, path).catch((error: unknown) => {
+      throw toMailboxError(error);
+    });
+  }
+  if (connection.selectedMailbox?.uidValidity !== uidValidity) {
+    throw new ArchiveError('mailboxChanged', `UIDVALIDITY is no longer ${uidValidity}`);
+  }
+}
+
+/** Returns the UIDs that a sync must fetch, and how many others are outside `dateRange`. */
+export function findNewUids(
+  scan: MailboxScan,
+  recordedUids: readonly RecordedUid[],
+  dateRange: DateRange,
+): { newUids: number[]; outOfRangeCount: number } {
+  const interval = toTimeInterval(dateRange);
+  const recordsByUid = new Map(recordedUids.map((record) => [record.uid, record]));
+  const uidsNearRange = new Set(scan.uidsNearRange);
+  const newUids: number[] = [];
+  let outOfRangeCount = 0;
+  for (const uid of scan.uids) {
+    const record = recordsByUid.get(uid);
+    // Fetching a damaged message again repairs it.
+    if (record && record.state !== 'outOfRange' && !record.isDamaged) continue;
+    const isInRange = record ? isInInterval(record.messageDate, interval) : uidsNearRange.has(uid);
+    if (isInRange) newUids.push(uid);
+    else outOfRangeCount += 1;
+  }
+  return { newUids, outOfRangeCount };
+}
