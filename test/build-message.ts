@@ -44,8 +44,9 @@ const isPrintableAscii = (text: string) => /^[ -~]*$/.test(text);
 
 function encodeWords(text: string): string {
   if (isPrintableAscii(text)) return text;
-  // Eleven code points are at most 44 bytes, which keeps a word within RFC 2047's 75 characters.
-  return (text.match(/[^]{1,11}/gu) ?? [])
+  // RFC 2047 limits a word to 75 characters, which hold 45 bytes or any 11 code points.
+  const words = Buffer.byteLength(text) <= 45 ? [text] : (text.match(/[^]{1,11}/gu) ?? []);
+  return words
     .map((word) => `=?UTF-8?B?${Buffer.from(word).toString('base64')}?=`)
     .join(`${CRLF} `);
 }

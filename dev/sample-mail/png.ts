@@ -9,6 +9,7 @@ type Color = readonly [red: number, green: number, blue: number];
 type Palette = readonly [sky: Color, horizon: Color, ground: Color];
 
 const SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
+const NO_FILTER = Uint8Array.of(0);
 const BIT_DEPTH = 8;
 const TRUECOLOR = 2;
 const RIDGE_COUNT = 4;
@@ -28,28 +29,28 @@ function encodeChunk(type: string, data: Buffer): Buffer {
   return chunk;
 }
 
-function encodePng(width: number, height: number, getColor: (x: number, y: number) => Color) {
+function encodePng(width: number, height: number, rows: Uint8Array[]): Uint8Array {
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, BIT_DEPTH, TRUECOLOR, 0, 0, 0]);
   header.writeUInt32BE(width, 0);
   header.writeUInt32BE(height, 4);
-  // Each row starts with a filter type byte, which stays 0.
-  const rowLength = 1 + width * 3;
-  const pixels = new Uint8ClampedArray(rowLength * height);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) pixels.set(getColor(x, y), y * rowLength + 1 + x * 3);
-  }
+  const pixels = Buffer.concat(rows.flatMap((row) => [NO_FILTER, row]));
   const chunks = [
     encodeChunk('IHDR', header),
-    encodeChunk('IDAT', deflateSync(new Uint8Array(pixels.buffer), { level: 1 })),
+    encodeChunk('IDAT', deflateSync(pixels, { level: 1 })),
     encodeChunk('IEND', Buffer.alloc(0)),
   ];
   return new Uint8Array(Buffer.concat([SIGNATURE, ...chunks]));
 }
 
+/** `fraction` is clamped to [0, 1]. */
 function mixColors(start: Color, end: Color, fraction: number): Color {
-  const weight = Math.min(1, Math.max(0, fraction));
-  const mixChannel = (index: 0 | 1 | 2) => start[index] + (end[index] - start[index]) * weight;
-  return [mixChannel(0), mixChannel(1), mixChannel(2)];
+  if (fraction <= 0) return start;
+  if (fraction >= 1) return end;
+  return [
+    start[0] + (end[0] - start[0]) * fraction,
+    start[1] + (end[1] - start[1]) * fraction,
+    start[2] + (end[2] - start[2]) * fraction,
+  ];
 }
 
 function createRidgeHeights(random: Random, width: number, baseHeight: number): number[] {
@@ -78,18 +79,26 @@ export function createLandscapePng({
 }: LandscapeOptions): Uint8Array {
   const random = new Random(seed);
   const [sky, horizon, ground] = random.pickItem(PALETTES);
+  const noiseAmplitude = hasNoise ? 12 : 0;
   const sunX = width * (0.2 + random.nextFloat() * 0.6);
   const ridges = Array.from({ length: RIDGE_COUNT }, (_, index) => ({
     heights: createRidgeHeights(random, width, height * (0.52 + index * 0.11)),
     color: mixColors(horizon, ground, (index + 1) / RIDGE_COUNT),
   }));
 
-  return encodePng(width, height, (x, y) => {
-    const sunCoverage = height * 0.1 - Math.hypot(x - sunX, y - height * 0.3);
-    let color = mixColors(mixColors(sky, horizon, y / (height * 0.55)), SUN_COLOR, sunCoverage);
-    for (const ridge of ridges) color = mixColors(color, ridge.color, y - (ridge.heights[x] ?? 0));
-    if (!hasNoise) return color;
-    const addNoise = (channel: number) => channel + random.nextInteger(-6, 6);
-    return [addNoise(color[0]), addNoise(color[1]), addNoise(color[2])];
+  const rows = Array.from({ length: height }, (_, y) => {
+    const row = new Uint8Array(width * 3);
+    const skyColor = mixColors(sky, horizon, y / (height * 0.55));
+    for (let x = 0; x < width; x++) {
+      const sunDistance = Math.sqrt((x - sunX) ** 2 + (y - height * 0.3) ** 2);
+      let color = mixColors(skyColor, SUN_COLOR, height * 0.1 - sunDistance);
+      for (const ridge of ridges)
+        color = mixColors(color, ridge.color, y - (ridge.heights[x] ?? 0));
+      row[x * 3] = color[0] - random.nextFloat() * noiseAmplitude;
+      row[x * 3 + 1] = color[1] - random.nextFloat() * noiseAmplitude;
+      row[x * 3 + 2] = color[2] - random.nextFloat() * noiseAmplitude;
+    }
+    return row;
   });
+  return encodePng(width, height, rows);
 }
