@@ -11,7 +11,7 @@ const ESM_PACKAGES = [
   'postal-mime',
   'standard-navigation',
 ];
-const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@gorhom', '@shopify', 'lucide'];
+const REACT_NATIVE_PACKAGES = ['@?react-native', '@?expo', '@shopify', 'lucide'];
 
 const transformIgnorePatterns = [
   `/node_modules/(?!${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})`,

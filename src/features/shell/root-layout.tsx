@@ -1,10 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ThemeProvider } from '../../ui/theme';
+import { SessionProvider } from '../session/session-provider';
 import { RootStack } from './stacks';
 
 /** The data is local: it changes only through this app, and a failed read would fail again. */
@@ -21,13 +22,16 @@ function createQueryClient(): QueryClient {
 /** ExpoRoot supplies the safe area provider. */
 export function RootLayout() {
   const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider>
           <QueryClientProvider client={queryClient}>
             <StatusBar style="auto" />
-            <RootStack />
+            <SessionProvider>
+              <RootStack />
+            </SessionProvider>
           </QueryClientProvider>
         </ThemeProvider>
       </KeyboardProvider>

@@ -1,0 +1,21 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+
+export function OpeningScreen() {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text variant="subhead" color="textSecondary" align="center">
+        Opening your archive…
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xxl },
+});

@@ -1,0 +1,78 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Search from 'lucide-react-native/icons/search';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, type Action } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Input, type InputProps } from './text-field';
+import { useTheme } from './theme';
+import { RADIUS, SPACING } from './tokens';
+import { getHitSlop, Touchable } from './touchable';
+
+const SEARCH_FIELD_HEIGHT = 40;
+
+interface SearchFieldProps extends InputProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.field, { backgroundColor: colors.fill }]}>
+      <Icon icon={Search} size={18} color="textSecondary" />
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        returnKeyType="search"
+        hitSlop={getHitSlop(SEARCH_FIELD_HEIGHT)}
+        {...inputProps}
+      />
+      {inputProps.value !== '' && (
+        <View style={styles.clearButton}>
+          <IconButton
+            label="Clear search"
+            icon={CircleX}
+            size={18}
+            color="textSecondary"
+            onPress={() => inputProps.onChangeText('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Looks like a SearchField and leads to one. */
+export function SearchButton({ label, onPress }: Action) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      hitSlop={getHitSlop(SEARCH_FIELD_HEIGHT)}
+      style={[styles.field, { backgroundColor: colors.fill }]}
+    >
+      <Icon icon={Search} size={18} color="textSecondary" />
+      <Text color="textSecondary" numberOfLines={1} style={styles.placeholder}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: SEARCH_FIELD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  clearButton: { marginRight: -SPACING.md, marginVertical: -SPACING.xs },
+  placeholder: { flex: 1, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,24 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+/** Waits until the control is on screen and enabled, then presses it. */
+export async function pressControl(role, name) {
+  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }), {
+    interval: 10,
+  });
+  fireEvent.press(control);
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Replaces the text of the field that has `label`. */
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Picks `day`, as YYYY-MM-DD, in the field of a DateRangeFields that has `label`. */
+export async function pickDay(label, day) {
+  await pressButton(new RegExp(`^${label}, `));
+  fireEvent(screen.getByTestId('date-picker'), 'select', day);
+}
