@@ -1,0 +1,125 @@
+import { concatenateBytes } from '../bytes';
+import { ArchiveError, type ErrorCode } from '../errors/archive-error';
+import type { Encoding } from '../ports/encoding';
+import { type ByteSource, type ContentChunk, readStoredChunks } from './byte-source';
+import { readGzipChunks } from './gzip';
+import { type FileFormat, HEAD_BYTES, identifyFile, identifyZipLayout } from './identify-file';
+import { listZipEntries, readZipEntryChunks } from './zip';
+
+export interface MailFile extends ByteSource {
+  /** The file's name, with its directories if they are known. */
+  name: string;
+}
+
+/** The content of a plain or gzip file, or one file in a zip. */
+export interface FileEntry {
+  container: 'none' | 'gzip' | 'zip';
+  path: string;
+  /** Null for gzip, which records the size only modulo 4 GB. */
+  sizeBytes: number | null;
+  storedSizeBytes: number;
+  /** Starts again from the first byte on each call. */
+  readChunks: () => AsyncGenerator<ContentChunk>;
+}
+
+export interface EntryHead {
+  format: FileFormat;
+  /** The first bytes after the prefix, as one character each. */
+  text: string;
+  /** The length of the UTF-8 byte order mark and blank lines that precede the content. */
+  prefixLength: number;
+  /** Classic Mac OS ends lines with CR alone. */
+  hasCrLineEndings: boolean;
+}
+
+export interface MailEntry extends FileEntry, Omit<EntryHead, 'format'> {
+  format: 'mbox' | 'eml';
+}
+
+const PREFIX = /^(?:\xef\xbb\xbf)?(?:[ \t\r\n]*[\r\n])?/;
+
+/** Files in a zip that hold mail in a form that cannot be imported. Others are just not mail. */
+const UNREADABLE_MAIL_CODES: readonly ErrorCode[] = [
+  'outlookDataFile',
+  'outlookMessageFile',
+  'outlookExpressFile',
+  'appleMailMessageFile',
+  'backupFile',
+];
+const CONTAINER_EXTENSION = /\.(?:zip|gz|tgz|tar|7z|rar|bz2|xz|zst)$/i;
+const MAIL_EXTENSION = /\.(?:mbox|mbx|eml)$/i;
+
+async function readHead(entry: FileEntry, encoding: Encoding): Promise<EntryHead> {
+  let bytes: Uint8Array = new Uint8Array(0);
+  for await (const chunk of entry.readChunks()) {
+    bytes = concatenateBytes([bytes, chunk.bytes.subarray(0, 2 * HEAD_BYTES - bytes.length)]);
+    if (bytes.length === 2 * HEAD_BYTES) {
+      break;
+    }
+  }
+  const leadingText = encoding.decodeLatin1(bytes);
+  const prefixLength = PREFIX.exec(leadingText)?.[0].length ?? 0;
+  const content = leadingText.slice(prefixLength, prefixLength + HEAD_BYTES);
+  const hasCrLineEndings = content.includes('\r') && !content.trimEnd().includes('\n');
+  const text = hasCrLineEndings ? content.replaceAll('\r', '\n') : content;
+  return { format: identifyFile(text, entry.path), text, prefixLength, hasCrLineEndings };
+}
+
+/** Lists the entries of `file`. Throws for a damaged zip, or a foreign format that is a zip. */
+export async function listFileEntries(file: MailFile, encoding: Encoding): Promise<FileEntry[]> {
+  const plainEntry: FileEntry = {
+    container: 'none',
+    path: file.name,
+    sizeBytes: file.sizeBytes,
+    storedSizeBytes: file.sizeBytes,
+    readChunks: () => readStoredChunks(file, 0, file.sizeBytes),
+  };
+  const { format } = await readHead(plainEntry, encoding);
+  if (format.type === 'gzip') {
+    const readChunks = () => readGzipChunks(file);
+    return [{ ...plainEntry, container: 'gzip', sizeBytes: null, readChunks }];
+  }
+  return format.type === 'zip' ? listZipFileEntries(file) : [plainEntry];
+}
+
+async function listZipFileEntries(file: MailFile): Promise<FileEntry[]> {
+  const zipEntries = await listZipEntries(file);
+  const errorCode = identifyZipLayout(zipEntries.map((entry) => entry.path));
+  if (errorCode) {
+    throw new ArchiveError(errorCode, `Zip has the layout of ${errorCode}`);
+  }
+  // macOS stores each file's metadata under __MACOSX, with the file's extension.
+  return zipEntries
+    .filter((entry) => !entry.path.startsWith('__MACOSX/'))
+    .map((entry) => ({
+      container: 'zip',
+      path: entry.path,
+      sizeBytes: entry.sizeBytes,
+      storedSizeBytes: entry.storedSizeBytes,
+      readChunks: () => readZipEntryChunks(file, entry),
+    }));
+}
+
+/**
+ * Returns null for an entry that is empty, or that is some other file in a zip. Throws for any
+ * other entry that is not mail, so that no mail is left out silently.
+ */
+export async function openMailEntry(
+  entry: FileEntry,
+  encoding: Encoding,
+): Promise<MailEntry | null> {
+  const { format, ...head } = await readHead(entry, encoding);
+  if (format.type === 'mbox' || format.type === 'eml') {
+    return { ...entry, ...head, format: format.type };
+  }
+  const errorCode = format.type === 'foreign' ? format.errorCode : 'unsupportedContainer';
+  const mayHoldMail =
+    entry.container !== 'zip' ||
+    UNREADABLE_MAIL_CODES.includes(errorCode) ||
+    CONTAINER_EXTENSION.test(entry.path) ||
+    MAIL_EXTENSION.test(entry.path);
+  if (format.type === 'empty' || !mayHoldMail) {
+    return null;
+  }
+  throw new ArchiveError(errorCode, `Entry in container ${entry.container} is not mail`);
+}

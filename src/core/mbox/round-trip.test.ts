@@ -1,0 +1,75 @@
+import fc from 'fast-check';
+
+import { nodeEncoding } from '../../../dev/node/encoding';
+import { SEPARATOR, toBytes, toText } from '../../../test/mail-files';
+import { concatenateBytes } from '../bytes';
+import { formatMboxEntry } from './format-mbox-entry';
+import { readMbox } from './read-mbox';
+
+const TIME = Date.UTC(2023, 2, 7, 8, 30);
+
+const bodyLine = fc.oneof(
+  fc.constantFrom('', '\r', 'From ', 'From here', '>From there', '>>From afar', '> From', '>'),
+  fc.constantFrom(SEPARATOR.trimEnd(), 'From: ines@example.com', 'x'.repeat(1100)),
+  fc.uint8Array({ maxLength: 30 }).map(toText),
+);
+
+const rawMessage = fc
+  .record({
+    firstLine: fc.constantFrom('Subject: One', 'From - ', '>From - ', 'X-Mozilla-Status: 0008', ''),
+    lineEnding: fc.constantFrom('\n', '\r\n'),
+    bodyLines: fc.array(bodyLine, { maxLength: 8 }),
+    contentLength: fc.oneof(fc.constantFrom(null, 'exact'), fc.nat(300)),
+  })
+  .map(({ firstLine, lineEnding, bodyLines, contentLength }) => {
+    const body = bodyLines.join(lineEnding);
+    const length = contentLength === 'exact' ? body.length : contentLength;
+    const lengthFields = length === null ? [] : [`Content-Length: ${length}`];
+    return [firstLine, 'To: owen@example.com', ...lengthFields, '', body].join(lineEnding);
+  });
+
+function* splitChunks(bytes, chunkSizes) {
+  for (let offset = 0, index = 0; offset < bytes.length; index++) {
+    const chunkSize = chunkSizes[index % chunkSizes.length];
+    yield bytes.subarray(offset, offset + chunkSize);
+    offset += chunkSize;
+  }
+}
+
+it('reads back the bytes that it wrote, with a final newline, over any chunk size', async () => {
+  const chunkSizes = fc.array(fc.integer({ min: 1, max: 3000 }), { minLength: 1 });
+  const property = fc.asyncProperty(fc.array(rawMessage), chunkSizes, async (messages, sizes) => {
+    const mbox = concatenateBytes(
+      messages.map((message) => formatMboxEntry(nodeEncoding, toBytes(message), TIME)),
+    );
+
+    const stream = { chunks: splitChunks(mbox, sizes), startOffset: 0, readRange: null };
+    const readMessages = [];
+    for await (const items of readMbox(stream, nodeEncoding)) {
+      readMessages.push(...items.map((item) => toText(item.rawMessage)));
+    }
+
+    expect(readMessages).toEqual(
+      messages.map((text) => (text.endsWith('\n') ? text : `${text}\n`)),
+    );
+  });
+
+  await fc.assert(property, { seed: 20230307, numRuns: 300 });
+});
+
+it('writes a separator in asctime form, escaped lines and a blank line', () => {
+  const entry = formatMboxEntry(nodeEncoding, toBytes('To: a\n\nFrom here\n>From there'), TIME);
+
+  expect(toText(entry)).toBe(
+    'From mboxrd@z Tue Mar  7 08:30:00 2023\nTo: a\n\n>From here\n>>From there\n\n',
+  );
+});
+
+it.each([
+  [Date.UTC(1901, 0, 1), 'Thu Jan  1 00:00:00 1970'],
+  [Date.UTC(12000, 0, 1), 'Fri Dec 31 00:00:00 9999'],
+])('limits the time %d to one that other readers accept', (time, expectedDate) => {
+  const entry = formatMboxEntry(nodeEncoding, toBytes('To: a\n'), time);
+
+  expect(toText(entry).split('\n')[0]).toBe(`From mboxrd@z ${expectedDate}`);
+});

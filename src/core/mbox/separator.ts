@@ -1,0 +1,61 @@
+/**
+ * The sender that public-inbox and Git write to declare mboxrd escaping. It tells the reader that
+ * no guess about the dialect is needed, which makes export and import exact inverses.
+ */
+export const MBOXRD_SEPARATOR_PREFIX = 'From mboxrd@z ';
+
+/** The characters from the start of a line that `isSeparatorAt` reads to see. */
+export const SEPARATOR_LOOKAHEAD_LENGTH = 1024;
+
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const TIME = String.raw`\d\d?:\d\d(?::\d\d)?`;
+const ZONE = String.raw`(?: +(?:[A-Z]{2,5}|(?:GMT)?[+-]\d{4})){0,2}`;
+
+/** asctime, with an optional zone before or after the year. */
+const ASCTIME_SUFFIX = new RegExp(
+  String.raw` (?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) ${MONTH} +\d\d? ${TIME}${ZONE} \d{4}${ZONE}$`,
+);
+/** A date in another order or language, after a sender. */
+const OTHER_DATE_LINE = /^From \S+ (?=.*\b\d{4}\b).*\b\d\d?:\d\d:\d\d\b/;
+const UNDATED_LINE = /^From(?: -| [^\s@]*@\S*| MAILER-DAEMON)?$/i;
+
+const HEADER_FIELD_START = /^(?:>From |[!-9;-~]+:)/;
+/** Two header lines, or one that continues past the lookahead. */
+const HEADER_BLOCK_START = /^(?:>From |[!-9;-~]+:)[^\n]*(?:$|\n(?:[ \t]|[!-9;-~]+:))/;
+
+/**
+ * Many writers leave body lines that start with "From " unescaped, so such a line separates
+ * messages only if its form and its neighbours agree. The less regular the line, the more must
+ * follow it. `index` is the position of "From " in `text`.
+ */
+export function isSeparatorAt(text: string, index: number): boolean {
+  if (index > 0 && text[index - 1] !== '\n') {
+    return false;
+  }
+  const lookahead = text.slice(index, index + SEPARATOR_LOOKAHEAD_LENGTH);
+  const lineLength = lookahead.indexOf('\n') + 1 || lookahead.length;
+  const line = lookahead.slice(0, lineLength).trimEnd();
+  const followingText = lookahead.slice(lineLength);
+  if (ASCTIME_SUFFIX.test(line)) {
+    const followsBlankLine =
+      index < 2 || text[index - 2] === '\n' || text.startsWith('\n\r', index - 3);
+    return followsBlankLine || HEADER_FIELD_START.test(followingText);
+  }
+  const hasSeparatorForm = UNDATED_LINE.test(line) || OTHER_DATE_LINE.test(line);
+  return hasSeparatorForm && HEADER_BLOCK_START.test(followingText);
+}
+
+/** Returns the part of a separator line from its weekday on, or an empty string. */
+export function findSeparatorDateText(separatorLine: string): string {
+  return / ((?:Mon|Tue|Wed|Thu|Fri|Sat|Sun),? .*)/.exec(separatorLine)?.[1] ?? '';
+}
+
+/** `time` is in milliseconds since the Unix epoch, and is written as asctime in UTC. */
+export function formatSeparator(time: number): string {
+  // toUTCString has the form "Tue, 07 Mar 2023 08:30:00 GMT".
+  const asctime = new Date(time)
+    .toUTCString()
+    .replace(/^(\w+), (\d+) (\w+) (\d+) (\S+) GMT$/, '$1 $3 $2 $5 $4')
+    .replace(/^(\w+ \w+) 0/, '$1  ');
+  return `${MBOXRD_SEPARATOR_PREFIX}${asctime}\n`;
+}
