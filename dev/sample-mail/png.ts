@@ -90,7 +90,7 @@ export function createLandscapePng({
     const row = new Uint8Array(width * 3);
     const skyColor = mixColors(sky, horizon, y / (height * 0.55));
     for (let x = 0; x < width; x++) {
-      const sunDistance = Math.sqrt((x - sunX) ** 2 + (y - height * 0.3) ** 2);
+      const sunDistance = ((x - sunX) ** 2 + (y - height * 0.3) ** 2) ** 0.5;
       let color = mixColors(skyColor, SUN_COLOR, height * 0.1 - sunDistance);
       for (const ridge of ridges)
         color = mixColors(color, ridge.color, y - (ridge.heights[x] ?? 0));

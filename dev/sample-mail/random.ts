@@ -1,3 +1,6 @@
+// Reading a global is slow in Jest's sandbox, and image noise needs millions of values.
+const { imul } = Math;
+
 /** A seeded generator, so that every run produces the same mail. */
 export class Random {
   private readonly remainingItems = new Map<readonly unknown[], unknown[]>();
@@ -7,8 +10,8 @@ export class Random {
   /** Mulberry32. Returns a value in [0, 1). */
   nextFloat(): number {
     this.state = (this.state + 0x6d2b79f5) | 0;
-    let value = Math.imul(this.state ^ (this.state >>> 15), this.state | 1);
-    value ^= value + Math.imul(value ^ (value >>> 7), value | 61);
+    let value = imul(this.state ^ (this.state >>> 15), this.state | 1);
+    value ^= value + imul(value ^ (value >>> 7), value | 61);
     return ((value ^ (value >>> 14)) >>> 0) / 2 ** 32;
   }
 

@@ -19,8 +19,10 @@ export function requireDestination(
   return mailbox;
 }
 
-// Dovecot stores unsigned 32-bit seconds, so 1960 becomes 2096.
-function wrapDate(date: Date): Date {
+/** Dovecot ignores a future date, and caches unsigned 32-bit seconds, so 1960 becomes 2096. */
+function parseStoredDate(text: string): Date | undefined {
+  const date = parseInternalDate(text);
+  if (date.getTime() > Date.now()) return undefined;
   return date.getTime() < 0 ? new Date(date.getTime() + 2 ** 32 * 1000) : date;
 }
 
@@ -30,7 +32,7 @@ export function handleAppend(session: Session, { args, text }: Command): string 
   const options = args.slice(1, -1);
   const flags = parseFlags(options.find((option) => Array.isArray(option)) ?? []);
   const dateText = options.find((option) => typeof option === 'string');
-  const internalDate = dateText === undefined ? undefined : wrapDate(parseInternalDate(dateText));
+  const internalDate = dateText === undefined ? undefined : parseStoredDate(dateText);
   const mailbox = requireDestination(session, requireString(args[0]), content.length);
 
   if (content === '') throw new CommandError('NO', "Can't save a zero byte message.");

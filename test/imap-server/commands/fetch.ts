@@ -99,7 +99,11 @@ export function handleFetch(session: Session, { name, args }: Command): string {
   const items = itemNames.map((itemName) => parseItem(session, itemName));
   const readsBody = items.some((item) => item.isBody);
   const setsSeen = items.some((item) => item.setsSeen);
-  const impliedItems = itemNames.includes('FLAGS') ? [] : [parseItem(session, 'FLAGS')];
+  const itemsWithFlags = [
+    ...items.filter((item) => !item.isBody),
+    ...(itemNames.includes('FLAGS') ? [] : [parseItem(session, 'FLAGS')]),
+    ...items.filter((item) => item.isBody),
+  ];
 
   let hasUnavailableMessage = false;
   for (const entry of entries) {
@@ -109,7 +113,7 @@ export function handleFetch(session: Session, { name, args }: Command): string {
       continue;
     }
     const hasNewFlags = setsSeen && markSeen(session, entry);
-    const values = [...items, ...(hasNewFlags ? impliedItems : [])]
+    const values = (hasNewFlags ? itemsWithFlags : items)
       .map((item) => item.format(message))
       .filter((value) => value !== null);
     session.sendLine(`* ${sequenceNumber} FETCH (${values.join(' ')})`);
