@@ -49,6 +49,9 @@ defineProperty(globalThis, 'HermesInternal', {});
 // core's libraries only @exodus/bytes looks for it, and it ignores one that has this property.
 defineProperty(Buffer, 'TYPED_ARRAY_SUPPORT', true);
 
+// node:http calls toSorted when it loads. A bundler would drop an unused import of it.
+process.getBuiltinModule('node:http');
+
 for (const [owner, names] of MISSING_BUILT_INS) {
   for (const name of names) {
     Reflect.deleteProperty(owner, name);

@@ -1,7 +1,7 @@
 import { nodeCrypto } from '../../dev/node/crypto';
 import { nativeCrypto } from '../../src/native/ports/crypto';
 
-jest.mock('react-native-quick-crypto', () => require('./fakes/quick-crypto'));
+jest.mock('react-native-quick-crypto', () => jest.requireActual('./fakes/quick-crypto'));
 
 const fromHex = (hex) => new Uint8Array(Buffer.from(hex, 'hex'));
 const fromText = (text) => new Uint8Array(Buffer.from(text));

@@ -5,8 +5,8 @@ import { nativeDatabaseDriver } from '../../src/native/ports/database';
 import { buildOptions } from './fakes/op-sqlite';
 import { setUpTemporaryDirectory } from './temporary-directory';
 
-jest.mock('@op-engineering/op-sqlite', () => require('./fakes/op-sqlite'));
-jest.mock('react-native-quick-crypto', () => require('./fakes/quick-crypto'));
+jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('./fakes/op-sqlite'));
+jest.mock('react-native-quick-crypto', () => jest.requireActual('./fakes/quick-crypto'));
 
 const KEY = new Uint8Array(32).fill(7);
 const OTHER_KEY = new Uint8Array(32).fill(8);

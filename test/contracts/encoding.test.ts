@@ -1,7 +1,7 @@
 import { nodeEncoding } from '../../dev/node/encoding';
 import { nativeEncoding } from '../../src/native/ports/encoding';
 
-jest.mock('react-native-quick-crypto', () => require('./fakes/quick-crypto'));
+jest.mock('react-native-quick-crypto', () => jest.requireActual('./fakes/quick-crypto'));
 
 const ALL_BYTES = Uint8Array.from({ length: 256 }, (_, index) => index);
 const ALL_CHARACTERS = String.fromCharCode(...ALL_BYTES);

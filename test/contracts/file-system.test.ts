@@ -5,10 +5,10 @@ import { createNativeFileSystem } from '../../src/native/ports/file-system';
 import { faults } from './fakes/expo-file-system';
 import { setUpTemporaryDirectory } from './temporary-directory';
 
-jest.mock('expo-file-system', () => require('./fakes/expo-file-system'));
-jest.mock('expo-file-system/legacy', () => require('./fakes/expo-file-system'));
+jest.mock('expo-file-system', () => jest.requireActual('./fakes/expo-file-system'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./fakes/expo-file-system'));
 jest.mock('../../modules/file-durability/file-durability', () =>
-  require('./fakes/file-durability'),
+  jest.requireActual('./fakes/file-durability'),
 );
 
 const BYTES = Uint8Array.of(0, 1, 2, 255);

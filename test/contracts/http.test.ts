@@ -7,7 +7,7 @@ import { nodeHttp } from '../../dev/node/http';
 import { nativeHttp } from '../../src/native/ports/http';
 import { listenOnLoopback } from '../imap-server/loopback-server';
 
-jest.mock('expo/fetch', () => require('./fakes/expo-fetch'));
+jest.mock('expo/fetch', () => jest.requireActual('./fakes/expo-fetch'));
 
 let server;
 let handleRequest;

@@ -2,7 +2,7 @@ import { createMemorySecrets } from '../../dev/node/secrets';
 import { nativeSecrets } from '../../src/native/ports/secrets';
 import { items, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from './fakes/secure-store';
 
-jest.mock('expo-secure-store', () => require('./fakes/secure-store'));
+jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secure-store'));
 
 describe.each([
   ['Node', createMemorySecrets()],

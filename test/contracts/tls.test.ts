@@ -9,8 +9,8 @@ import { listenOnLoopback } from '../imap-server/loopback-server';
 import { startPlaintextServer } from '../imap-server/plaintext-server';
 import { emitToLastSocket, system } from './fakes/tcp-sockets-module';
 
-jest.mock('react-native', () => require('./fakes/tcp-sockets-module'));
-jest.mock('react-native-quick-crypto', () => require('./fakes/quick-crypto'));
+jest.mock('react-native', () => jest.requireActual('./fakes/tcp-sockets-module'));
+jest.mock('react-native-quick-crypto', () => jest.requireActual('./fakes/quick-crypto'));
 
 let server;
 afterEach(() => server.close());

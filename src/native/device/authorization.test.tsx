@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { redirectSystemPath } from '../../app/+native-intent';
@@ -5,8 +7,9 @@ import { OAUTH_REDIRECT_URI } from '../../services/device';
 import { requestAuthorization } from './authorization';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-crypto', () => {
-  const { createHash, randomFillSync } = require('node:crypto');
+// expo-crypto is installed only as a dependency of expo-auth-session.
+jest.mock(require.resolve('expo-crypto', { paths: [require.resolve('expo-auth-session')] }), () => {
+  const { createHash, randomFillSync } = jest.requireActual('node:crypto');
   return {
     CryptoDigestAlgorithm: {},
     CryptoEncoding: {},
@@ -37,7 +40,7 @@ it('returns the code with the verifier of the challenge that it sent', async () 
 
   const result = await requestAuthorization(REQUEST);
 
-  const hash = require('node:crypto').createHash('sha256').update(result.codeVerifier);
+  const hash = createHash('sha256').update(result.codeVerifier);
   expect(result).toMatchObject({ type: 'success', code: 'abc' });
   expect(parameters.code_challenge).toBe(hash.digest('base64url'));
 });

@@ -10,7 +10,9 @@ import { createFilePicker } from './file-picker';
 
 jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => require('../../../test/contracts/fakes/expo-file-system'));
+jest.mock('expo-file-system', () =>
+  jest.requireActual('../../../test/contracts/fakes/expo-file-system'),
+);
 jest.mock('expo-file-system/legacy', () => jest.requireMock('expo-file-system'));
 jest.mock('../../../modules/file-durability/file-durability', () => ({}));
 
