@@ -1,4 +1,5 @@
 import { nodeCrypto } from '../../dev/node/crypto';
+import { browserCrypto } from '../../dev/preview/browser/local-ports';
 import { nativeCrypto } from '../../src/native/ports/crypto';
 
 jest.mock('react-native-quick-crypto', () => jest.requireActual('./fakes/quick-crypto'));
@@ -18,6 +19,7 @@ const GCM_CIPHERTEXT = fromHex('cea7403d4d606b6e074ec5d3baf39d18d0d1c8a799996bf0
 describe.each([
   ['Node', nodeCrypto],
   ['native', nativeCrypto],
+  ['browser', browserCrypto],
 ])('%s crypto', (_name, crypto) => {
   it('returns different random bytes on each call', () => {
     const bytes = crypto.getRandomBytes(16);

@@ -1,4 +1,5 @@
 import { nodeEncoding } from '../../dev/node/encoding';
+import { browserEncoding } from '../../dev/preview/browser/local-ports';
 import { nativeEncoding } from '../../src/native/ports/encoding';
 
 jest.mock('react-native-quick-crypto', () => jest.requireActual('./fakes/quick-crypto'));
@@ -9,6 +10,7 @@ const ALL_CHARACTERS = String.fromCharCode(...ALL_BYTES);
 describe.each([
   ['Node', nodeEncoding],
   ['native', nativeEncoding],
+  ['browser', browserEncoding],
 ])('%s encoding', (_name, encoding) => {
   it('decodes each byte to the character with its code', () => {
     expect(encoding.decodeLatin1(ALL_BYTES)).toBe(ALL_CHARACTERS);
