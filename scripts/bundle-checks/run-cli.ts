@@ -17,5 +17,6 @@ export function runCli(
     env: { ...process.env, ...OFFLINE_ENVIRONMENT },
     encoding: 'utf8',
     maxBuffer: Infinity,
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
