@@ -97,18 +97,26 @@ function buildRootStyle(body: RenderedBody, options: DocumentOptions): string {
   return declarations.map((declaration) => `${declaration}!important`).join(';');
 }
 
-/** Wraps `body` in a complete document that loads nothing and fits any screen width. */
-export function buildDocument(body: RenderedBody, options: DocumentOptions): string {
-  const colors = body.hasOwnColors ? PAGE_COLORS : options.themeColors;
+function buildHead(styleSheets: string[]): string {
   return [
-    `<!DOCTYPE html><html style="${buildRootStyle(body, options)}"><head>`,
-    `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
+    `<head><meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     '<meta charset="utf-8">',
     '<meta http-equiv="x-dns-prefetch-control" content="off">',
     '<meta name="viewport" content="width=device-width,initial-scale=1,minimum-scale=1">',
-    `<style>${buildDefaultCss(body, colors)}</style>`,
-    `<style>${body.css}</style>`,
-    `<style>${buildOverrideCss(body)}</style>`,
-    `</head><body${body.bodyAttributes}>${body.html}</body></html>`,
+    ...styleSheets.map((css) => `<style>${css}</style>`),
+    '</head>',
   ].join('');
+}
+
+/** Wraps `body` in a complete document that loads nothing and fits any screen width. */
+export function buildDocument(body: RenderedBody, options: DocumentOptions): string {
+  const colors = body.hasOwnColors ? PAGE_COLORS : options.themeColors;
+  const head = buildHead([buildDefaultCss(body, colors), body.css, buildOverrideCss(body)]);
+  return `<!DOCTYPE html><html style="${buildRootStyle(body, options)}">${head}<body${body.bodyAttributes}>${body.html}</body></html>`;
+}
+
+/** Returns a document that centres the image of `dataUri`, which a web view can then zoom. */
+export function buildImageDocument(dataUri: string, backgroundColor: string): string {
+  const css = `body{margin:0;min-height:100vh;display:grid;place-items:center;background:${backgroundColor}}img{max-width:100vw;max-height:100vh}`;
+  return `<!DOCTYPE html><html>${buildHead([css])}<body><img alt="" src="${dataUri}"></body></html>`;
 }

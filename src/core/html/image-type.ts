@@ -1,3 +1,5 @@
+import type { Encoding } from '../ports/encoding';
+
 const SIGNATURES: [mimeType: string, signature: RegExp][] = [
   ['image/png', /^\x89PNG/],
   ['image/jpeg', /^\xff\xd8\xff/],
@@ -16,4 +18,10 @@ const SIGNATURE_LENGTH = 12;
 export function detectImageType(bytes: Uint8Array): string | null {
   const prefix = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   return SIGNATURES.find(([, signature]) => signature.test(prefix))?.[0] ?? null;
+}
+
+/** Returns null if `bytes` is not a raster image. */
+export function toImageDataUri(bytes: Uint8Array, encoding: Encoding): string | null {
+  const mimeType = detectImageType(bytes);
+  return mimeType && `data:${mimeType};base64,${encoding.encodeBase64(bytes)}`;
 }

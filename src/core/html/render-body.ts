@@ -1,6 +1,6 @@
 import type { Encoding } from '../ports/encoding';
 import type { ImageSource } from './image-source';
-import { detectImageType } from './image-type';
+import { toImageDataUri } from './image-type';
 import type { RenderContext } from './render-context';
 import { renderPlainText } from './render-plain-text';
 import { type SanitizedHtml, sanitizeHtml } from './sanitize-html';
@@ -44,14 +44,14 @@ function createImageEmbedder(images: ImageProvider, encoding: Encoding) {
     if (omittedReferences.has(reference)) return null;
 
     const bytes = isRemote ? images.getRemoteImage(reference) : images.getInlineImage(reference);
-    const mimeType = bytes && detectImageType(bytes);
-    if (!bytes || !mimeType || bytes.length > remainingBytes) {
+    const dataUri = bytes && bytes.length <= remainingBytes && toImageDataUri(bytes, encoding);
+    if (!dataUri) {
       (isRemote && !bytes ? missingUrls : omittedReferences).add(reference);
       return null;
     }
     remainingBytes -= bytes.length;
     if (!isRemote) embeddedContentIds.add(reference);
-    return `data:${mimeType};base64,${encoding.encodeBase64(bytes)}`;
+    return dataUri;
   }
 
   return { resolveImage, embeddedContentIds, missingUrls, omittedReferences };

@@ -2,8 +2,9 @@ import { createPreview, extractBodyText } from '../../mime/body-text';
 import type { ParsedMessage } from '../../mime/types';
 import type { SqlStatement } from '../../ports/database';
 import type { Encoding } from '../../ports/encoding';
-import { createIndexStatements } from '../../search/search-index';
+import { createIndexStatements, createReindexStatements } from '../../search/search-index';
 import { createMessageInsert, type NewMessage } from '../../storage/messages';
+import { createUpdateStatement } from '../../storage/sql';
 
 function deriveMessageFields(parsed: ParsedMessage, bodyText: string) {
   const recipient = parsed.to[0] ?? parsed.cc[0] ?? parsed.bcc[0];
@@ -35,5 +36,26 @@ export function createMessageStatements(
   return [
     createMessageInsert({ ...fields, ...deriveMessageFields(parsed, bodyText) }),
     ...createIndexStatements(fields.id, parsed, bodyText),
+  ];
+}
+
+/** Returns the statements that store and index the text of `parsed` under its charset override. */
+export function createTextUpdateStatements(
+  encoding: Encoding,
+  messageId: number,
+  parsed: ParsedMessage,
+): SqlStatement[] {
+  const bodyText = extractBodyText(parsed, encoding);
+  const fields = deriveMessageFields(parsed, bodyText);
+  return [
+    createUpdateStatement('messages', messageId, {
+      charset_override: parsed.charsetOverride,
+      from_name: fields.fromName,
+      from_address: fields.fromAddress,
+      recipient_name: fields.recipientName,
+      subject: fields.subject,
+      preview: fields.preview,
+    }),
+    ...createReindexStatements(messageId, parsed, bodyText),
   ];
 }

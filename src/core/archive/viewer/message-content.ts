@@ -1,0 +1,126 @@
+import {
+  type ImageProvider,
+  MAX_EMBEDDED_IMAGE_BYTES,
+  renderBody,
+  type RenderedBody,
+} from '../../html/render-body';
+import { truncateText } from '../../mime/body-text';
+import { decodePartBytes, decodePartText, estimateDecodedSize } from '../../mime/decode-part';
+import type { LeafPart, ParsedMessage } from '../../mime/types';
+import type { Encoding } from '../../ports/encoding';
+import { listMessageImages } from '../../storage/remote-images';
+import type { Archive } from '../archive';
+import { type Attachment, describeAttachments } from './attachments';
+import { type MessageReference, readParsedMessage } from './read-message';
+
+/** The text that a web view lays out without a long stall. HTML can hold images as data URIs. */
+const MAX_PLAIN_TEXT_LENGTH = 500_000;
+const MAX_HTML_LENGTH = 5_000_000;
+
+export interface MessageContent extends Pick<
+  ParsedMessage,
+  'subject' | 'from' | 'to' | 'cc' | 'bcc' | 'date' | 'isBodyParsed'
+> {
+  body: RenderedBody;
+  attachments: Attachment[];
+  hasText: boolean;
+  hasDecodingErrors: boolean;
+  /** The body shows only the start of its text. `attachments` lists the parts that were cut. */
+  isTruncated: boolean;
+}
+
+function decodeBodyParts(parsed: ParsedMessage, encoding: Encoding) {
+  const remainingLengths = { html: MAX_HTML_LENGTH, plain: MAX_PLAIN_TEXT_LENGTH };
+  return parsed.bodyParts.map((part) => {
+    const format = part.mimeType === 'text/html' ? 'html' : 'plain';
+    const { text, hasDecodingErrors } = decodePartText(parsed, part, encoding);
+    const shownText = truncateText(text, remainingLengths[format]);
+    remainingLengths[format] -= shownText.length;
+    const isTruncated = shownText.length < text.length;
+    return { part, isHtml: format === 'html', text: shownText, isTruncated, hasDecodingErrors };
+  });
+}
+
+/** An image past the size limit maps to no bytes, and a damaged one is left out. */
+async function readRemoteImages(
+  { database, files }: Archive,
+  messageId: number,
+): Promise<Map<string, Uint8Array>> {
+  const imagesByUrl = new Map<string, Uint8Array>();
+  let remainingBytes = MAX_EMBEDDED_IMAGE_BYTES;
+  for (const image of await listMessageImages(database, messageId)) {
+    const isTooLarge = image.sizeBytes > remainingBytes;
+    const bytes = isTooLarge ? new Uint8Array() : await files.readFile(image).catch(() => null);
+    if (bytes === null) continue;
+    imagesByUrl.set(image.url, bytes);
+    remainingBytes -= bytes.length;
+  }
+  return imagesByUrl;
+}
+
+function createImageProvider(
+  parsed: ParsedMessage,
+  remoteImages: ReadonlyMap<string, Uint8Array>,
+  encoding: Encoding,
+): ImageProvider {
+  const partsByContentId = new Map(parsed.leafParts.map((part) => [part.contentId, part]));
+  return {
+    getInlineImage(contentId) {
+      const part = partsByContentId.get(contentId);
+      const isUsable = part && estimateDecodedSize(part) <= MAX_EMBEDDED_IMAGE_BYTES;
+      return isUsable ? decodePartBytes(parsed, part, encoding) : null;
+    },
+    getRemoteImage: (url) => remoteImages.get(url) ?? null,
+  };
+}
+
+/** The parser leaves referenced images out of the attachments, but the body may not show them. */
+function findUnshownImages(parsed: ParsedMessage, body: RenderedBody): LeafPart[] {
+  const shownParts = new Map(
+    parsed.leafParts
+      .filter((part) => body.embeddedContentIds.has(part.contentId ?? ''))
+      .map((part) => [part.contentId, part]),
+  );
+  return parsed.leafParts.filter(
+    (part) =>
+      part.mimeType.startsWith('image/') &&
+      part.contentId !== null &&
+      shownParts.get(part.contentId) !== part,
+  );
+}
+
+/** Decodes no attachment. Throws `messageMissing` or `messageDamaged`. */
+export async function loadMessageContent(
+  archive: Archive,
+  reference: MessageReference,
+  charsetOverride: string | null,
+): Promise<MessageContent> {
+  const { encoding } = archive.ports;
+  const parsed = await readParsedMessage(archive, reference, charsetOverride);
+  const remoteImages = await readRemoteImages(archive, reference.messageId);
+  const textParts = decodeBodyParts(parsed, encoding);
+  const body = renderBody(textParts, createImageProvider(parsed, remoteImages, encoding), encoding);
+
+  const truncatedParts = textParts.filter((text) => text.isTruncated).map((text) => text.part);
+  const listedParts = new Set([
+    ...parsed.attachments,
+    ...truncatedParts,
+    ...findUnshownImages(parsed, body),
+  ]);
+  const { subject, from, to, cc, bcc, date, isBodyParsed } = parsed;
+  const hasHeaderErrors = `${subject}${from?.name ?? ''}`.includes('\ufffd');
+  return {
+    subject,
+    from,
+    to,
+    cc,
+    bcc,
+    date,
+    isBodyParsed,
+    body,
+    attachments: describeAttachments(parsed, listedParts, encoding),
+    hasText: textParts.some(({ text }) => text.trim() !== ''),
+    hasDecodingErrors: hasHeaderErrors || textParts.some((text) => text.hasDecodingErrors),
+    isTruncated: truncatedParts.length > 0,
+  };
+}

@@ -1,0 +1,44 @@
+import MailQuestion from 'lucide-react-native/icons/mail-question-mark';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { MessageStatus } from '../../core/archive/viewer/message-status';
+import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ErrorState } from '../../ui/error-screen';
+import { goBack } from '../../ui/navigation';
+import { SPACING } from '../../ui/tokens';
+import { MessageHeader } from './message-header';
+
+interface UnreadableMessageProps {
+  error: unknown;
+  /** Undefined if the row is unavailable too, or describes another message. */
+  status: MessageStatus | undefined;
+  onRetry: () => void;
+}
+
+/** A message whose file cannot be read still shows what the database knows about it. */
+export function UnreadableMessage({ error, status, onRetry }: UnreadableMessageProps) {
+  if (getErrorCode(error) === 'messageMissing') {
+    return (
+      <EmptyState icon={MailQuestion} tone="neutral" {...getErrorText('messageMissing')}>
+        <Button variant="tonal" label="Go back" onPress={goBack} />
+      </EmptyState>
+    );
+  }
+  if (!status) return <ErrorState error={error} onRetry={onRetry} />;
+
+  const { subject, fromName, fromAddress, date } = status.message;
+  const from = { name: fromName, address: fromAddress };
+  return (
+    <ScrollView>
+      <MessageHeader fields={{ subject, from, date, to: [], cc: [], bcc: [] }} status={status} />
+      <View style={styles.banner}>
+        <ErrorBanner error={error} action={{ label: 'Try again', onPress: onRetry }} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { padding: SPACING.lg, paddingTop: SPACING.xs } });
