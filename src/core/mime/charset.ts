@@ -27,6 +27,7 @@ const CHARSET_ALIASES = new Map([
   ['utf-7', 'utf-7'],
 ]);
 const UTF8_ENCODER = new TextEncoder();
+const ENCODER_BUFFER = new Uint8Array(4096);
 const ASCII_INCOMPATIBLE_CHARSETS = ['iso-2022-jp', 'utf-16be', 'utf-16le', 'utf-7'];
 
 export interface CharsetChoice {
@@ -75,7 +76,14 @@ export function isAsciiCompatible(label: string | null): boolean {
 
 /** Hermes has a native TextEncoder, so this is faster than inspecting the characters. */
 export function isAscii(text: string): boolean {
-  return UTF8_ENCODER.encode(text).length === text.length;
+  for (let index = 0; index < text.length; index += ENCODER_BUFFER.length) {
+    const block = text.slice(index, index + ENCODER_BUFFER.length);
+    const { read, written } = UTF8_ENCODER.encodeInto(block, ENCODER_BUFFER);
+    if (read !== block.length || written !== read) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** The library's `decode` ends a sequence at "+", which is a base64 digit. `imapDecode` does not. */

@@ -10,6 +10,8 @@ const SEPARATING_ELEMENTS = new Set(
 const UNRENDERED_ELEMENTS = ['script', 'style', 'title'];
 const TAG_NAME = /^<\/?([a-z][\w:-]*)/i;
 const MAX_TAG_NAME_LENGTH = 12;
+const MIN_OPEN_VALUE_LENGTH = '<a alt="'.length;
+const SPACE = 0x20;
 const LOWER_CASE_BIT = 0x20;
 
 /** Returns the lower-case name of the start or end tag at `index`, or an empty string. */
@@ -34,12 +36,13 @@ function mayBeUnrendered(html: string, index: number): boolean {
 /** Returns the index of the ">" that ends the tag, skipping one inside a quoted attribute value. */
 function findTagEnd(html: string, startIndex: number): number {
   const endIndex = html.indexOf('>', startIndex);
-  if (endIndex === -1 || html[endIndex - 1] === '"') {
+  if (endIndex - startIndex < MIN_OPEN_VALUE_LENGTH || html[endIndex - 1] === '"') {
     return endIndex;
   }
   const tag = html.slice(startIndex, endIndex);
-  const quoteIndex = tag.lastIndexOf('"');
-  const isValueOpen = tag[quoteIndex - 1] === '=' && tag.split('"').length % 2 === 0;
+  const valueIndex = tag.lastIndexOf('="');
+  const isValueOpen =
+    valueIndex !== -1 && !tag.includes('"', valueIndex + 2) && tag.split('"').length % 2 === 0;
   const closingQuoteIndex = isValueOpen ? html.indexOf('"', endIndex) : -1;
   return closingQuoteIndex === -1 ? endIndex : html.indexOf('>', closingQuoteIndex);
 }
@@ -83,21 +86,18 @@ export function stripTags(html: string): string {
   let textOffset = 0;
 
   function appendSpace(): void {
-    text += endsWithSpace ? '' : ' ';
+    text += ' ';
     endsWithSpace = true;
   }
 
   function appendText(segment: string): void {
     const content = trimAsciiWhitespace(segment);
-    if (content[0] !== segment[0]) {
+    if (!endsWithSpace && segment.charCodeAt(0) <= SPACE) {
       appendSpace();
     }
     if (content !== '') {
-      text += content;
-      endsWithSpace = false;
-      if (content[content.length - 1] !== segment[segment.length - 1]) {
-        appendSpace();
-      }
+      endsWithSpace = segment.charCodeAt(segment.length - 1) <= SPACE;
+      text += endsWithSpace ? `${content} ` : content;
     }
   }
 

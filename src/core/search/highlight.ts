@@ -1,4 +1,5 @@
 import { collapseToLine, createPreview } from '../mime/body-text';
+import { isAscii } from '../mime/charset';
 import { isUnsegmented } from './fold-character';
 import { findMatches, type TermMatcher } from './term-matcher';
 
@@ -7,7 +8,7 @@ const MAX_LEAD_LENGTH = 20;
 const MAX_WIDE_LEAD_LENGTH = 8;
 const LEAD_SCAN_LENGTH = 100;
 /** A long text is searched in blocks, so that the search stops at the first match. */
-const BLOCK_LENGTH = 500;
+const BLOCK_LENGTH = 300;
 const BLOCK_OVERLAP = 100;
 
 export interface TextSegment {
@@ -40,15 +41,33 @@ export function highlightText(text: string, matchers: readonly TermMatcher[]): T
   return segments;
 }
 
-function findFirstMatchIndex(text: string, matchers: readonly TermMatcher[]): number {
-  for (let offset = 0; offset < text.length; offset += BLOCK_LENGTH) {
-    const block = text.slice(offset, offset + BLOCK_LENGTH + BLOCK_OVERLAP);
-    // A block may start or end inside a word, so a match at its edge is left to its neighbour.
-    const match = findMatches(block, matchers).find(
-      ({ startIndex }) => (offset === 0 || startIndex > 0) && startIndex <= BLOCK_LENGTH,
-    );
-    if (match) {
-      return offset + match.startIndex;
+/** A block may start or end inside a word, so a match at its edge is left to its neighbour. */
+function findMatchInBlock(text: string, offset: number, matchers: readonly TermMatcher[]): number {
+  const block = text.slice(offset, offset + BLOCK_LENGTH + BLOCK_OVERLAP);
+  const match = findMatches(block, matchers).find(
+    ({ startIndex }) => (offset === 0 || startIndex > 0) && startIndex <= BLOCK_LENGTH,
+  );
+  return match ? offset + match.startIndex : -1;
+}
+
+function findMatchIndex(text: string, matchers: readonly TermMatcher[]): number {
+  // Folding is slow, so the blocks where a term is spelled as typed come first.
+  const lowerCaseText = text.toLowerCase();
+  for (const { firstWord } of matchers) {
+    let index = lowerCaseText.indexOf(firstWord);
+    while (index !== -1 && index < text.length) {
+      const matchIndex = findMatchInBlock(text, Math.max(0, index - 1), matchers);
+      if (matchIndex !== -1) {
+        return matchIndex;
+      }
+      index = lowerCaseText.indexOf(firstWord, index + BLOCK_LENGTH);
+    }
+  }
+  const foldedLength = isAscii(text) ? 0 : text.length;
+  for (let offset = 0; offset < foldedLength; offset += BLOCK_LENGTH) {
+    const matchIndex = findMatchInBlock(text, offset, matchers);
+    if (matchIndex !== -1) {
+      return matchIndex;
     }
   }
   return -1;
@@ -67,12 +86,12 @@ function createLead(text: string, matchIndex: number): string {
   return `…${lead.slice(lead.indexOf(' ') + 1)}`;
 }
 
-/** Returns one line around the first match in `text`, or null if it has none. */
+/** Returns one line around a match in `text`, or null if it has none. */
 export function createSnippet(
   text: string,
   matchers: readonly TermMatcher[],
 ): TextSegment[] | null {
-  const matchIndex = matchers.length === 0 ? -1 : findFirstMatchIndex(text, matchers);
+  const matchIndex = matchers.length === 0 ? -1 : findMatchIndex(text, matchers);
   if (matchIndex === -1) {
     return null;
   }

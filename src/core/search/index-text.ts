@@ -11,6 +11,8 @@ const HALFWIDTH_KATAKANA = /[\uff66-\uff9f]+/g;
 const LAST_TOKENIZER_CODE_POINT = 0x17f;
 const COMMON_PUNCTUATION = /[\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/;
 
+const BLOCK_LENGTH = 64;
+
 const indexForms = new Map<number, string | null>();
 
 /** Returns the replacement for a non-ASCII code point, or null if the tokenizer handles it. */
@@ -27,7 +29,7 @@ function computeIndexForm(codePoint: number): string | null {
   }
   const isAccentedLatin =
     codePoint <= LAST_TOKENIZER_CODE_POINT && character.normalize('NFD') !== character;
-  return isAccentedLatin || folded === character ? null : folded;
+  return isAccentedLatin || (folded === character && codePoint <= 0xffff) ? null : folded;
 }
 
 function getIndexForm(codePoint: number): string | null {
@@ -51,20 +53,22 @@ export function normalizeText(text: string): string {
   return result.normalize('NFC');
 }
 
+/** Skips blocks of ASCII natively, since most mail has only a few other characters. */
 function replaceWithIndexForms(text: string): string {
   let result = '';
   let copiedLength = 0;
-  for (let index = 0; index < text.length; index++) {
-    if (text.charCodeAt(index) < 0x80) {
-      continue;
+  for (let blockIndex = 0; blockIndex < text.length; blockIndex += BLOCK_LENGTH) {
+    const block = text.slice(blockIndex, blockIndex + BLOCK_LENGTH);
+    const endIndex = isAscii(block) ? blockIndex : blockIndex + block.length;
+    for (let index = blockIndex; index < endIndex; index++) {
+      const codePoint = text.codePointAt(index) ?? 0;
+      // Below copiedLength is the second half of a surrogate pair that was replaced.
+      const form = codePoint < 0x80 || index < copiedLength ? null : getIndexForm(codePoint);
+      if (form !== null) {
+        result += text.slice(copiedLength, index) + form;
+        copiedLength = index + (codePoint > 0xffff ? 2 : 1);
+      }
     }
-    const codePoint = text.codePointAt(index) ?? 0;
-    const form = getIndexForm(codePoint);
-    if (form !== null) {
-      result += text.slice(copiedLength, index) + form;
-      copiedLength = index + (codePoint > 0xffff ? 2 : 1);
-    }
-    index += codePoint > 0xffff ? 1 : 0;
   }
   return (result + text.slice(copiedLength)).replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
 }

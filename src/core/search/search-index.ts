@@ -6,6 +6,8 @@ import { convertToIndexText, removeTokenSeparators } from './index-text';
 
 /** The whole body is indexed, but a snippet comes from this many characters at its start. */
 const MAX_SNIPPET_SOURCE_LENGTH = 50_000;
+/** Past this many messages, rewriting a full index is faster than erasing word by word. */
+const MAX_SECURE_DELETE_COUNT = 50;
 
 export type SearchColumn = 'subject' | 'sender' | 'recipients' | 'body' | 'filenames';
 
@@ -69,6 +71,23 @@ export function createReindexStatements(
     { sql: 'DELETE FROM message_search WHERE rowid = ?', parameters: [messageId] },
     ...createIndexStatements(messageId, message, bodyText),
   ];
+}
+
+/**
+ * Surrounds `deletion`, which deletes `messageCount` messages (null if unknown), with statements
+ * that erase their words. By default FTS5 only marks them deleted and keeps them in the file.
+ */
+export function eraseDeletedWords(
+  deletion: SqlStatement,
+  messageCount: number | null,
+): SqlStatement[] {
+  if (messageCount === null || messageCount > MAX_SECURE_DELETE_COUNT) {
+    return [deletion, { sql: "INSERT INTO message_search (message_search) VALUES ('optimize')" }];
+  }
+  const setSecureDelete = (value: 0 | 1) => ({
+    sql: `INSERT INTO message_search (message_search, rank) VALUES ('secure-delete', ${value})`,
+  });
+  return [setSecureDelete(1), deletion, setSecureDelete(0)];
 }
 
 export interface SnippetSource {

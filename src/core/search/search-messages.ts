@@ -22,7 +22,7 @@ export interface SearchResult {
   /** The sender's name, or the address if there is no name. */
   sender: TextSegment[];
   subject: TextSegment[];
-  /** The first match in the body, else in the attachment names, else the preview. */
+  /** A match in the body, else in the attachment names, else the preview. */
   snippet: TextSegment[];
 }
 

@@ -58,11 +58,18 @@ function isWordCharacter(text: string, index: number): boolean {
   return FOLDED_WORD_CHARACTER.test(text.charAt(index));
 }
 
+function getCodePointBefore(text: string, index: number): string {
+  const isSurrogatePair = (text.codePointAt(index - 2) ?? 0) > 0xffff;
+  return text.slice(isSurrogatePair ? index - 2 : index - 1, index);
+}
+
 function isInsideWord(text: string, index: number): boolean {
   return (
     isWordCharacter(text, index - 1) &&
     isWordCharacter(text, index) &&
-    !isUnsegmented(text.slice(index - 1, index + 1))
+    !isUnsegmented(
+      getCodePointBefore(text, index) + String.fromCodePoint(text.codePointAt(index) ?? 0),
+    )
   );
 }
 
