@@ -7,6 +7,7 @@ import { DEFAULT_SETTINGS } from '../../../src/core/archive/settings';
 import { startSync } from '../../../src/core/archive/sync/start-sync';
 import { OPEN_DATE_RANGE } from '../../../src/core/date-range';
 import type { Ports } from '../../../src/core/ports';
+import { listAccounts } from '../../../src/core/storage/accounts';
 import type { SampleAccount } from '../protocol';
 
 /** Uses the app's own use cases, so the result is what a user's first run leaves. */
@@ -28,7 +29,8 @@ export async function archiveSampleAccount(ports: Ports, account: SampleAccount)
       deleteAfterArchive: false,
       deletionConfirmedPaths: [],
     });
-    const { state, errorCode } = await startSync(archive, [accountId]).completion;
+    const accounts = await listAccounts(archive.database);
+    const { state, errorCode } = await startSync(archive, accounts).completion;
     if (state === 'failed') throw new Error(`Seeding failed with errorCode ${String(errorCode)}`);
   } finally {
     await closeArchive(archive);

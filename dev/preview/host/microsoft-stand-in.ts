@@ -1,14 +1,17 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import type { ArchiveSettings } from '../../../src/core/archive/settings';
-import type { AuthorizationRequest, AuthorizationResult } from '../../../src/services/device';
+import {
+  OAUTH_REDIRECT_URI,
+  type AuthorizationRequest,
+  type AuthorizationResult,
+} from '../../../src/services/device';
 import { FakeImapServer } from '../../../test/imap-server/fake-imap-server';
 import { FakeTokenServer } from '../../../test/imap-server/fake-token-server';
 import { createExchangeProfile } from '../../../test/imap-server/profiles/exchange';
 import { addWorkUser, WORK_USERNAME } from './sample-users';
 
 export const MICROSOFT_IMAP_HOST = 'outlook.office365.com';
-const REDIRECT_URI = 'emailarchive://oauth';
 
 export interface MicrosoftStandIn {
   imapServer: FakeImapServer;
@@ -44,10 +47,10 @@ export async function startMicrosoftStandIn(): Promise<MicrosoftStandIn> {
       const code = tokenServer.issueAuthorizationCode({
         username,
         clientId,
-        redirectUri: REDIRECT_URI,
+        redirectUri: OAUTH_REDIRECT_URI,
         codeChallenge: createHash('sha256').update(codeVerifier).digest('base64url'),
       });
-      return { type: 'success', code, codeVerifier, redirectUri: REDIRECT_URI };
+      return { type: 'success', code, codeVerifier, redirectUri: OAUTH_REDIRECT_URI };
     },
 
     async stop() {

@@ -14,6 +14,7 @@ import {
   type SeedName,
 } from '../protocol';
 import { startAppSession } from './app-session';
+import { archiveSampleAccount } from './archive-sample-account';
 import {
   MICROSOFT_IMAP_HOST,
   startMicrosoftStandIn,
@@ -113,7 +114,6 @@ export async function startPreviewHost(options: PreviewHostOptions): Promise<Pre
     resetDevice: () => resetDevice('typical'),
     async seedArchive(seedName) {
       await resetDevice(seedName);
-      const { archiveSampleAccount } = await import('./archive-sample-account');
       await archiveSampleAccount(createPhone(NORMAL_CONDITIONS).ports, sampleAccount);
       fs.writeFileSync(seedNamePath, seedName);
     },

@@ -2,10 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout } from 'node:timers/promises';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const POLL_INTERVAL_MS = 200;
+// Metro applies this package's "browser" field first, then misses the result in its "exports".
+const FALSE_WARNING_PATTERN = /@exodus.bytes.*not listed in the "exports"/;
 
 export interface Metro {
   url: string;
@@ -37,7 +40,7 @@ async function startMetro(): Promise<Metro> {
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: PROJECT_DIRECTORY,
     // Expo's standard output advertises Metro's own URL, where the app has no host.
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
     env: {
       ...process.env,
       NODE_ENV: 'development',
@@ -48,6 +51,9 @@ async function startMetro(): Promise<Metro> {
       // Prevents a download of React Native DevTools.
       EXPO_UNSTABLE_HEADLESS: '1',
     },
+  });
+  createInterface(child.stderr).on('line', (line) => {
+    if (!FALSE_WARNING_PATTERN.test(line)) console.error(line);
   });
   const stop = () => void child.kill();
   process.once('exit', stop);

@@ -83,7 +83,13 @@ function createActions({
         page.waitForResponse(/\.bundle\?/, { timeout: START_TIMEOUT_MS }),
         page.goto(routePath, { timeout: START_TIMEOUT_MS }),
       ]);
-      if (!bundle.ok()) throw new Error(`Metro failed to build the bundle: ${await bundle.text()}`);
+      if (!bundle.ok()) {
+        // Chromium discards the body of a failed script.
+        const response = await page.request.get(bundle.url());
+        throw new Error(
+          `Metro failed to build the bundle: ${(await response.text()).slice(0, 1000)}`,
+        );
+      }
       await page
         .getByText(/\S/)
         .filter({ visible: true })
