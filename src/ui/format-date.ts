@@ -6,7 +6,8 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (time: number) =>
   return (time) => (format ??= new Intl.DateTimeFormat(undefined, options)).format(time);
 }
 
-const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
+/** "8:12 AM" */
+export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
 const formatMonthAndDay = createFormatter({ month: 'short', day: 'numeric' });
 const formatLongDate = createFormatter({
   weekday: 'long',

@@ -2,11 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import type { Archive } from '../../core/archive/archive';
+import type { RunState } from '../../core/archive/runs/run';
+import type { RunHandle } from '../../core/archive/runs/run-manager';
+import type { HapticFeedback } from '../../services/device';
+import { useServices } from '../../services/services';
 import { useArchive } from '../session/archive-context';
 
+const END_HAPTICS: Partial<Record<RunState, HapticFeedback>> = {
+  completed: 'success',
+  limitReached: 'warning',
+  failed: 'error',
+};
+
 /** A RunHandle, optionally with the action that its summary offers on the result. */
-export interface StartedRun {
-  id: string;
+export interface StartedRun extends RunHandle {
   /** Shown when the run has completed, such as "Share file". A rejection shows as a banner. */
   resultAction?: { label: string; execute: () => Promise<unknown> };
 }
@@ -40,10 +49,17 @@ export function showRun(runId: string): void {
 /** Returns a mutation that starts a run and shows it. Its `error` is a refusal to start. */
 export function useStartRun() {
   const archive = useArchive();
+  const { device } = useServices();
   return useMutation({
     async mutationFn(request: RunRequest) {
-      const { id, resultAction } = await request.startRun(archive);
+      const { id, completion, resultAction } = await request.startRun(archive);
       latestOrigins.set(archive, { runId: id, request, resultAction });
+      void completion.then(({ state }) => {
+        const feedback = END_HAPTICS[state];
+        if (feedback) {
+          device.playHaptic(feedback);
+        }
+      });
       if (request.replacesScreen) {
         router.replace(`/run/${id}`);
       } else {

@@ -1,5 +1,1 @@
-import { TabScreen } from '../../../ui/screen/screen';
-
-export default function ArchiveRoute() {
-  return <TabScreen title="Archive" />;
-}
+export { HomeScreen as default } from '../../../features/home/home-screen';

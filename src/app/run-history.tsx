@@ -1,0 +1,1 @@
+export { RunHistoryScreen as default } from '../features/runs/run-history-screen';

@@ -1,0 +1,72 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import type { Archive } from '../../core/archive/archive';
+import type { Run, RunIssue } from '../../core/archive/runs/run';
+import { listAccounts, type Account } from '../../core/storage/accounts';
+import { countMessages } from '../../core/storage/messages';
+import { listRunIssues } from '../../core/storage/runs';
+import { useArchive } from '../session/archive-context';
+
+const PROGRESS_INTERVAL_MS = 250;
+const HISTORY_PAGE_SIZE = 50;
+
+export interface RunSnapshot {
+  run: Run;
+  /** When the snapshot was taken. */
+  time: number;
+}
+
+/** Resolves to null for an unknown `runId`. Polls while the run is active. */
+export function useRunSnapshot(runId: string) {
+  const { runs, ports } = useArchive();
+  return useQuery({
+    queryKey: ['run', runId],
+    async queryFn(): Promise<RunSnapshot | null> {
+      const run = await runs.getRun(runId);
+      return run && { run, time: ports.clock.getTime() };
+    },
+    refetchInterval: (query) => query.state.data?.run.state === 'running' && PROGRESS_INTERVAL_MS,
+  });
+}
+
+export function useAccounts() {
+  const { database } = useArchive();
+  return useQuery({ queryKey: ['run-accounts'], queryFn: () => listAccounts(database) });
+}
+
+export interface RunDetails {
+  issues: RunIssue[];
+  accounts: Account[];
+  messageCount: number;
+  /** The messages that the run added and that are still in the archive. */
+  keptAddedCount: number;
+}
+
+async function readRunDetails({ database }: Archive, runId: string): Promise<RunDetails> {
+  return {
+    issues: await listRunIssues(database, runId),
+    accounts: await listAccounts(database),
+    messageCount: await countMessages(database),
+    keptAddedCount: await countMessages(database, { runId }),
+  };
+}
+
+export function useRunDetails(runId: string) {
+  const archive = useArchive();
+  return useQuery({
+    queryKey: ['run-details', runId],
+    queryFn: () => readRunDetails(archive, runId),
+  });
+}
+
+export function useRunHistory() {
+  const { runs } = useArchive();
+  return useInfiniteQuery({
+    queryKey: ['run-history'],
+    queryFn: ({ pageParam }) => runs.listRuns({ limit: HISTORY_PAGE_SIZE, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, _pages, lastOffset) =>
+      lastPage.length === HISTORY_PAGE_SIZE ? lastOffset + HISTORY_PAGE_SIZE : null,
+    select: ({ pages }) => pages.flat(),
+  });
+}

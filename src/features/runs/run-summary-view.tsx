@@ -1,0 +1,113 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { Run } from '../../core/archive/runs/run';
+import { useAnnouncement } from '../../ui/announce';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { StatusHeading } from '../../ui/empty-state';
+import { capitalizeText, formatRecentTime } from '../../ui/format-date';
+import { Group, GroupContent } from '../../ui/group';
+import { goBack } from '../../ui/navigation';
+import { QueryView } from '../../ui/query-view';
+import { ItemList } from '../../ui/screen/item-list';
+import { StackScreen } from '../../ui/screen/screen';
+import { SPACING } from '../../ui/tokens';
+import { LabelledUsageBar } from '../../ui/usage-bar';
+import { useArchive } from '../session/archive-context';
+import { CountGrid } from './count-grid';
+import { OUTCOME_ICONS } from './outcome-icons';
+import { useRunDetails, type RunDetails, type RunSnapshot } from './queries';
+import { RUN_KIND_TEXTS } from './run-kinds';
+import { describeOutcome, getOutcomeStatus } from './run-outcome';
+import { getRunOrigin } from './start-run';
+import { createSummaryItems } from './summary-items';
+import { useRetry } from './use-retry';
+
+export function RunSummaryView({ run, time }: RunSnapshot) {
+  const archive = useArchive();
+  const detailsQuery = useRunDetails(run.id);
+  const details = detailsQuery.data;
+  const retry = useRetry(run, details?.accounts ?? []);
+  const resultAction = getRunOrigin(archive, run.id)?.resultAction;
+  const result = useMutation({ mutationFn: async () => resultAction?.execute() });
+
+  const hasResultAction = resultAction !== undefined && run.state === 'completed';
+  const isUnfinished =
+    run.state === 'failed' ||
+    run.state === 'cancelled' ||
+    run.sources.some(({ state }) => state === 'failed');
+  const footerRetry = isUnfinished ? retry.action : undefined;
+  const actionError = retry.error ?? result.error;
+
+  function showNewMessages() {
+    router.dismissTo(`/messages?runId=${run.id}`, { withAnchor: true });
+  }
+
+  const footer = (
+    <>
+      {actionError !== null && <ErrorBanner error={actionError} />}
+      {!footerRetry && details !== undefined && details.keptAddedCount > 0 && (
+        <Button label="View new messages" variant="text" isCompact onPress={showNewMessages} />
+      )}
+      {footerRetry && <Button {...footerRetry} variant="tonal" />}
+      {hasResultAction && (
+        <Button label={resultAction.label} isBusy={result.isPending} onPress={result.mutate} />
+      )}
+      <Button label="Done" variant={hasResultAction ? 'neutral' : 'primary'} onPress={goBack} />
+    </>
+  );
+  return (
+    <StackScreen
+      title={run.title}
+      subtitle={`${RUN_KIND_TEXTS[run.kind].name} · ${capitalizeText(formatRecentTime(run.startedAt, time))}`}
+      leadingAction={null}
+      footer={footer}
+    >
+      <QueryView query={detailsQuery}>
+        {(loadedDetails) => (
+          <ItemList
+            items={createSummaryItems(run, loadedDetails, footerRetry ? undefined : retry.action)}
+            ListHeaderComponent={<SummaryHeader run={run} details={loadedDetails} />}
+          />
+        )}
+      </QueryView>
+    </StackScreen>
+  );
+}
+
+function SummaryHeader({ run, details }: { run: Run; details: RunDetails }) {
+  const { messageLimit } = useArchive().settings;
+  const { title, explanation } = describeOutcome(run);
+  useAnnouncement(`${title}. ${explanation}`);
+  return (
+    <View style={styles.header}>
+      <View style={styles.heading}>
+        <StatusHeading
+          {...OUTCOME_ICONS[getOutcomeStatus(run)]}
+          title={title}
+          explanation={explanation}
+        />
+      </View>
+      <CountGrid run={run} />
+      {RUN_KIND_TEXTS[run.kind].resultCount === 'addedCount' && (
+        <Group>
+          <GroupContent>
+            <LabelledUsageBar
+              label="Archive"
+              messageCount={details.messageCount}
+              messageLimit={messageLimit}
+              addedCount={details.keptAddedCount}
+            />
+          </GroupContent>
+        </Group>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  heading: { paddingVertical: SPACING.xs },
+});

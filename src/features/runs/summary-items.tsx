@@ -1,0 +1,154 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { View } from 'react-native';
+
+import type { Run, RunIssue } from '../../core/archive/runs/run';
+import { getErrorText } from '../../core/errors/archive-error';
+import type { Account } from '../../core/storage/accounts';
+import type { Action } from '../../ui/button';
+import { formatCount } from '../../ui/format';
+import { Group } from '../../ui/group';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { createGroupItems, createItem, type ListItem } from '../../ui/screen/item-list';
+import { Footnote, SectionHeader } from '../../ui/section';
+import { SPACING } from '../../ui/tokens';
+import type { RunDetails } from './queries';
+import { RUN_KIND_TEXTS } from './run-kinds';
+import { getSourceName } from './run-outcome';
+import { SourceResultRow } from './source-rows';
+
+/** Up to this many issues come before the per-source counts. More would bury them. */
+const MAX_LEADING_ISSUE_COUNT = 10;
+
+/** Returns the sections below a summary's counts. */
+export function createSummaryItems(
+  run: Run,
+  details: RunDetails,
+  retryAction: Action | undefined,
+): ListItem[] {
+  const { failurePhrase, failureNote } = RUN_KIND_TEXTS[run.kind];
+  const issueItems = [
+    ...createIssueItems(run, details, {
+      type: 'failed',
+      phrase: failurePhrase,
+      note: failureNote,
+      action: retryAction,
+    }),
+    ...createIssueItems(run, details, {
+      type: 'retained',
+      phrase: 'kept on the server',
+      note: 'Whenever there is any doubt, a message stays on the server.',
+    }),
+  ];
+  const sourceItems = createSourceItems(run, details.accounts);
+  return [
+    ...(run.state === 'limitReached' ? [createItem('make-room', <MakeRoomSection />)] : []),
+    ...(details.issues.length <= MAX_LEADING_ISSUE_COUNT
+      ? [...issueItems, ...sourceItems]
+      : [...sourceItems, ...issueItems]),
+  ];
+}
+
+interface IssueSection {
+  type: RunIssue['type'];
+  phrase: string;
+  note: string;
+  action?: Action;
+}
+
+function createIssueItems(run: Run, details: RunDetails, section: IssueSection): ListItem[] {
+  const { type, phrase, note, action } = section;
+  const issues = details.issues.filter((issue) => issue.type === type);
+  if (issues.length === 0) {
+    return [];
+  }
+  const title = `${formatCount(issues.length)} ${phrase}`;
+  return [
+    createItem(`${type}-header`, <SectionHeader title={title} action={action} />),
+    ...createGroupItems(type, issues, (issue) => (
+      <IssueRow run={run} issue={issue} accounts={details.accounts} />
+    )),
+    createItem(
+      `${type}-note`,
+      <View style={{ paddingTop: SPACING.sm }}>
+        <Footnote>{note}</Footnote>
+      </View>,
+    ),
+  ];
+}
+
+function createSourceItems(run: Run, accounts: Account[]): ListItem[] {
+  if (run.sources.length === 0) {
+    return [];
+  }
+  return [
+    createItem('sources-header', <SectionHeader title={RUN_KIND_TEXTS[run.kind].sourcesTitle} />),
+    ...createGroupItems('sources', run.sources, (source) => {
+      const account = accounts.find(({ id }) => id === source.accountId);
+      const canFixAccount = account !== undefined && source.state === 'failed';
+      const accountPath = source.errorCode === 'noMailboxesSelected' ? '/mailboxes' : '';
+      return (
+        <SourceResultRow
+          name={getSourceName(run, source, accounts)}
+          source={source}
+          kind={run.kind}
+          isErrorShown={source.errorCode !== run.errorCode}
+          onPress={
+            canFixAccount ? () => router.push(`/account/${account.id}${accountPath}`) : undefined
+          }
+        />
+      );
+    }),
+  ];
+}
+
+function IssueRow({ run, issue, accounts }: { run: Run; issue: RunIssue; accounts: Account[] }) {
+  const { subject, position, messageId } = issue;
+  const source = run.sources[issue.sourceIndex];
+  const location = [source && getSourceName(run, source, accounts), subject ? position : null];
+  const title = subject === '' ? null : subject;
+  return (
+    <ListRow
+      title={title ?? position ?? '(No subject)'}
+      subtitle={[...location, getErrorText(issue.errorCode).title].filter(Boolean).join(' · ')}
+      numberOfLines={3}
+      leading={
+        issue.type === 'failed' ? (
+          <Icon icon={CircleAlert} color="danger" />
+        ) : (
+          <Icon icon={ShieldCheck} color="warning" />
+        )
+      }
+      hasChevron={messageId !== null}
+      onPress={messageId === null ? undefined : () => router.push(`/message/${messageId}`)}
+    />
+  );
+}
+
+function MakeRoomSection() {
+  return (
+    <>
+      <SectionHeader title="Make room" />
+      <Group>
+        <ListRow
+          icon={ChartColumn}
+          title="See what takes up room"
+          subtitle="By year and by sender"
+          hasChevron
+          onPress={() => router.dismissTo('/settings/storage', { withAnchor: true })}
+        />
+        <ListRow
+          icon={Share}
+          title="Export a mailbox"
+          subtitle="Save it as mbox, then delete it here"
+          hasChevron
+          onPress={() => router.push('/mailboxes')}
+        />
+      </Group>
+    </>
+  );
+}
