@@ -1,0 +1,78 @@
+import type { ErrorCode } from '../../errors/archive-error';
+import type { Account } from '../../storage/accounts';
+import {
+  createServerMailboxInsert,
+  listServerMailboxSelections,
+} from '../../storage/server-mailboxes';
+import type { Archive } from '../archive';
+import type { ActiveRun } from '../runs/active-run';
+import { isRunEndingError, type RunSource } from '../runs/run';
+import { isExchange } from '../server/exchange';
+import { formatMailboxName, readServerMailboxes } from '../server/server-mailbox';
+import { withServerSession } from '../server/server-session';
+import type { AccountSync, SyncMailbox } from './types';
+
+/** Signs in, lists the mailboxes and runs `task`, then logs out. */
+export function withAccountSync(
+  archive: Archive,
+  run: ActiveRun,
+  account: Account,
+  task: (sync: AccountSync) => Promise<void>,
+): Promise<void> {
+  return withServerSession(archive, account, { run }, async (session) => {
+    const server = await session.execute(async (connection) => ({
+      mailboxes: await readServerMailboxes(connection, account),
+      isExchange: isExchange(connection, account),
+    }));
+    const paths = server.mailboxes.map(({ path }) => path);
+    await run.commit([createServerMailboxInsert(account.id, paths)]);
+    const selections = await listServerMailboxSelections(archive.database, account.id);
+    const selectionsByPath = new Map(selections.map((selection) => [selection.path, selection]));
+    const mailboxes = server.mailboxes.flatMap((mailbox) => {
+      const selection = selectionsByPath.get(mailbox.path);
+      return selection ? { ...mailbox, selection } : [];
+    });
+    await task({ ...server, archive, run, account, session, mailboxes, mailboxErrors: [] });
+  });
+}
+
+export function addMailboxSource(
+  { run, account }: AccountSync,
+  mailbox: Pick<SyncMailbox, 'nameSegments' | 'role'>,
+): RunSource {
+  const name = formatMailboxName(mailbox);
+  return run.addSource({ name, accountId: account.id, role: mailbox.role });
+}
+
+/** Names the account in the summary, unless one of its mailboxes already shows the error. */
+export function reportAccountFailure(
+  run: ActiveRun,
+  { id, label }: Pick<Account, 'id' | 'label'>,
+  errorCode: ErrorCode,
+): void {
+  if (run.sources.some((source) => source.accountId === id && source.errorCode === errorCode))
+    return;
+  const source = run.addSource({ name: label, accountId: id });
+  source.state = 'failed';
+  source.errorCode = errorCode;
+}
+
+/**
+ * Runs one step of a mailbox's work. An error fails that mailbox alone, unless nothing else could
+ * succeed after it. The message limit leaves the account's later steps possible.
+ */
+export async function processMailbox(
+  { run, session, mailboxErrors }: AccountSync,
+  source: RunSource,
+  step: () => Promise<void>,
+): Promise<void> {
+  try {
+    await run.processSource(source, step);
+    if (source.completedAmount < source.totalAmount) source.state = 'pending';
+  } catch (error) {
+    const errorCode = run.getErrorCode(error);
+    const isFatal = session.hasFailed || isRunEndingError(errorCode) || errorCode === 'writeFailed';
+    if (isFatal && errorCode !== 'limitReached') throw error;
+    mailboxErrors.push(error);
+  }
+}

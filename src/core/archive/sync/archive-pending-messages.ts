@@ -1,0 +1,69 @@
+import { countMessages } from '../../storage/messages';
+import type { Archive } from '../archive';
+import { processMailbox } from './account-sync';
+import { groupCopies, sortByArchiveOrder, type MessageCopies } from './archive-order';
+import { linkGmailCopies } from './link-gmail-copies';
+import { storeMessages } from './store-messages';
+import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+
+async function getRemainingCapacity({ database, settings }: Archive): Promise<number> {
+  return Math.max(0, settings.messageLimit - (await countMessages(database)));
+}
+
+/** Archives `groups` one mailbox after another. Resolves to false at the message limit. */
+async function archiveRound(
+  sync: AccountSync,
+  mailboxes: readonly MailboxPlan[],
+  groups: readonly MessageCopies[],
+): Promise<boolean> {
+  const messagesByMailbox = new Map(mailboxes.map((mailbox) => [mailbox, [] as PendingMessage[]]));
+  for (const message of groups.flat()) messagesByMailbox.get(message.mailbox)?.push(message);
+
+  for (const [mailbox, messages] of messagesByMailbox) {
+    if (messages.length === 0 || mailbox.source.state === 'failed') continue;
+    await processMailbox(sync, mailbox.source, async () => {
+      await storeMessages(sync, mailbox, await linkGmailCopies(sync, mailbox, messages));
+    });
+    if (mailbox.source.errorCode === 'limitReached') return false;
+  }
+  return true;
+}
+
+/** A Gmail message that is over the limit counts once, in the mailbox that would have held it. */
+function countOverLimit(mailboxes: readonly MailboxPlan[], groups: readonly MessageCopies[]): void {
+  const unfinishedSources = mailboxes
+    .map(({ source }) => source)
+    .filter(({ state }) => state === 'pending' || state === 'stopped');
+  for (const { mailbox } of groups.flatMap((copies) => copies.slice(1))) {
+    if (mailbox.source.state === 'pending') mailbox.source.totalAmount -= 1;
+  }
+  for (const source of unfinishedSources) {
+    source.counts.overLimitCount = source.totalAmount - source.completedAmount;
+    source.state = source.counts.overLimitCount > 0 ? 'stopped' : 'completed';
+  }
+}
+
+/**
+ * Archives `messages`. If they exceed the remaining capacity, each round takes as many as still
+ * fit in the account's order, because duplicates turn out to need no capacity.
+ */
+export async function archivePendingMessages(
+  sync: AccountSync,
+  messages: readonly PendingMessage[],
+): Promise<void> {
+  const mailboxes = [...new Set(messages.map(({ mailbox }) => mailbox))];
+  const groups = groupCopies(messages);
+  let capacity = await getRemainingCapacity(sync.archive);
+  if (groups.length > capacity) sortByArchiveOrder(groups, sync.account.archiveOrder);
+
+  for (let offset = 0; offset < groups.length;) {
+    // A full archive still accepts duplicates, up to the first new message.
+    const round = groups.slice(offset, capacity > 0 ? offset + capacity : undefined);
+    if (!(await archiveRound(sync, mailboxes, round))) {
+      countOverLimit(mailboxes, round);
+      return;
+    }
+    offset += round.length;
+    capacity = await getRemainingCapacity(sync.archive);
+  }
+}

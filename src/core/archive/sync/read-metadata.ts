@@ -1,0 +1,33 @@
+import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
+import { MailboxFetcher, type FetchCommand } from './mailbox-fetcher';
+import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+
+const PAGE_SIZE = 5_000;
+
+const fetchMetadataByUid: FetchCommand<MessageMetadata> = (connection, uids, onItem) =>
+  fetchMetadata(connection, uids, (metadata) => onItem(metadata.uid, metadata));
+
+/** Fetches sizes, flags, dates and labels. A message without them is recorded as failed. */
+export async function readMetadata(
+  { run, session }: AccountSync,
+  mailbox: MailboxPlan,
+  uids: readonly number[],
+): Promise<PendingMessage[]> {
+  const fetcher = new MailboxFetcher(session, mailbox);
+  const messages: PendingMessage[] = [];
+  for (let offset = 0; offset < uids.length; offset += PAGE_SIZE) {
+    await run.checkpoint();
+    const pageUids = uids.slice(offset, offset + PAGE_SIZE);
+    const result = await fetcher.fetchItems(pageUids, fetchMetadataByUid);
+    if (result.fatalError) throw result.fatalError.error;
+    for (const errorCode of result.errorCodesByUid.values()) {
+      run.addIssue(mailbox.source, 'failed', { errorCode });
+      mailbox.source.completedAmount += 1;
+    }
+    for (const uid of pageUids) {
+      const metadata = result.itemsByUid.get(uid);
+      if (metadata) messages.push({ ...metadata, mailbox });
+    }
+  }
+  return messages;
+}

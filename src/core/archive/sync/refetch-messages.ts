@@ -1,0 +1,56 @@
+import { OPEN_DATE_RANGE } from '../../date-range';
+import { listAccounts } from '../../storage/accounts';
+import { listLiveLocations, type ServerLocation } from '../../storage/server-locations';
+import type { Archive } from '../archive';
+import type { ActiveRun } from '../runs/active-run';
+import { isRunEndingError } from '../runs/run';
+import {
+  addMailboxSource,
+  processMailbox,
+  reportAccountFailure,
+  withAccountSync,
+} from './account-sync';
+import { readMetadata } from './read-metadata';
+import { storeMessages } from './store-messages';
+import type { AccountSync } from './types';
+
+async function refetchLocations(sync: AccountSync, locations: readonly ServerLocation[]) {
+  for (const mailbox of sync.mailboxes) {
+    const { id, uidValidity } = mailbox.selection;
+    const uids = locations
+      .filter(({ serverMailboxId }) => serverMailboxId === id)
+      .map(({ uid }) => uid);
+    if (uids.length === 0 || uidValidity === null) continue;
+    const plan = { ...mailbox, uidValidity, source: addMailboxSource(sync, mailbox) };
+    plan.source.totalAmount = uids.length;
+    await processMailbox(sync, plan.source, async () => {
+      await storeMessages(sync, plan, await readMetadata(sync, plan, uids));
+    });
+  }
+}
+
+/**
+ * Downloads the server copies of `messageIds` again, which repairs those that are damaged. Adds a
+ * source per mailbox, where a repaired message counts as a duplicate, and a failed source per
+ * account that cannot be reached. Throws only an error that ends the run.
+ */
+export async function refetchMessages(
+  archive: Archive,
+  run: ActiveRun,
+  messageIds: readonly number[],
+): Promise<void> {
+  for (const account of await listAccounts(archive.database)) {
+    const locations = await listLiveLocations(archive.database, account.id, messageIds);
+    if (locations.length === 0) continue;
+    const repairAccount = { ...account, ...OPEN_DATE_RANGE, deleteAfterArchive: false };
+    try {
+      await withAccountSync(archive, run, repairAccount, (sync) =>
+        refetchLocations(sync, locations),
+      );
+    } catch (error) {
+      const errorCode = run.getErrorCode(error);
+      if (isRunEndingError(errorCode)) throw error;
+      reportAccountFailure(run, account, errorCode);
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import { getErrorCode, type ErrorCode } from '../../errors/archive-error';
+import { createAccountUpdate, type Account } from '../../storage/accounts';
+import type { Archive } from '../archive';
+import type { ActiveRun } from '../runs/active-run';
+import { getEndState, sumCounts } from '../runs/run';
+import { updateAccountQuota } from '../server/account-quota';
+import { withAccountSync } from './account-sync';
+import { archivePendingMessages } from './archive-pending-messages';
+import { findPendingMessages } from './find-pending-messages';
+import type { AccountSync } from './types';
+
+function getAccountSources(run: ActiveRun, account: Account) {
+  return run.sources.filter(({ accountId }) => accountId === account.id);
+}
+
+/** A mailbox that cannot be opened is a quirk of iCloud, so it fails only itself. */
+function throwMailboxError({ run, account, mailboxErrors }: AccountSync): void {
+  const hasOpenedMailbox = getAccountSources(run, account).some(({ state }) => state !== 'failed');
+  const errors = mailboxErrors.filter(
+    (error) => !hasOpenedMailbox || getErrorCode(error) !== 'mailboxUnavailable',
+  );
+  if (errors.length === 0) return;
+  throw errors.find((error) => getErrorCode(error) === 'limitReached') ?? errors[0];
+}
+
+async function archiveAccount(sync: AccountSync): Promise<void> {
+  const { archive, run, session, account } = sync;
+  const pendingMessages = await findPendingMessages(sync);
+  run.phase = null;
+  await archivePendingMessages(sync, pendingMessages);
+  // The mail is saved, so a failure to read the quota does not fail the account.
+  await Promise.allSettled([updateAccountQuota(archive, session, account.id)]);
+  throwMailboxError(sync);
+}
+
+function createStatusUpdate(
+  { ports }: Archive,
+  run: ActiveRun,
+  account: Account,
+  errorCode: ErrorCode | null,
+) {
+  const isCancelled = getEndState(errorCode) === 'cancelled';
+  const statusIfEnded = errorCode === null ? 'ok' : 'error';
+  return createAccountUpdate(account.id, {
+    status: isCancelled ? 'idle' : statusIfEnded,
+    lastErrorCode: isCancelled ? null : errorCode,
+    lastRunAt: ports.clock.getTime(),
+    lastAddedCount: sumCounts(getAccountSources(run, account)).addedCount,
+  });
+}
+
+/** Archives the account's new mail and records the outcome on the account. */
+export async function syncAccount(
+  archive: Archive,
+  run: ActiveRun,
+  account: Account,
+): Promise<void> {
+  run.phase = 'connecting';
+  await run.commit([createAccountUpdate(account.id, { status: 'running' })]);
+  let errorCode: ErrorCode | null = null;
+  try {
+    await withAccountSync(archive, run, account, archiveAccount);
+  } catch (error) {
+    errorCode = run.getErrorCode(error);
+    throw error;
+  } finally {
+    run.phase = null;
+    await run.commit([createStatusUpdate(archive, run, account, errorCode)]);
+  }
+}

@@ -1,0 +1,36 @@
+import type { MessageMetadata } from '../../imap/commands/fetch';
+import type { Account } from '../../storage/accounts';
+import type { ServerMailboxSelection } from '../../storage/server-mailboxes';
+import type { Archive } from '../archive';
+import type { ActiveRun } from '../runs/active-run';
+import type { RunSource } from '../runs/run';
+import type { ServerMailbox } from '../server/server-mailbox';
+import type { ServerSession } from '../server/server-session';
+
+/** A mailbox that the server lists, with what the archive records about it. */
+export interface SyncMailbox extends ServerMailbox {
+  selection: ServerMailboxSelection;
+}
+
+/** One account's part of a run. */
+export interface AccountSync {
+  archive: Archive;
+  run: ActiveRun;
+  account: Account;
+  session: ServerSession;
+  isExchange: boolean;
+  mailboxes: SyncMailbox[];
+  /** The errors of the mailboxes that failed or stopped while the run went on. */
+  mailboxErrors: unknown[];
+}
+
+/** A mailbox whose UIDs are known. */
+export interface MailboxPlan extends SyncMailbox {
+  uidValidity: number;
+  source: RunSource;
+}
+
+/** A message on the server that the archive has not recorded. */
+export interface PendingMessage extends MessageMetadata {
+  mailbox: MailboxPlan;
+}
