@@ -1,0 +1,42 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import { StyleSheet, View } from 'react-native';
+
+import { StatusHeading } from '../../ui/empty-state';
+import { Group } from '../../ui/group';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { SPACING } from '../../ui/tokens';
+
+const SOURCES = [
+  { title: 'Gmail', subtitle: 'Download Mail from Google Takeout, and choose the zip.' },
+  { title: 'Apple Mail', subtitle: 'Use Export Mailbox, then compress the folder it makes.' },
+  { title: 'Thunderbird', subtitle: 'Copy a mail file, such as Inbox, from your profile.' },
+  { title: 'Outlook', subtitle: 'Download messages as .eml files. A PST can’t be read.' },
+];
+
+export function ImportIntroduction({ hasHeading }: { hasHeading: boolean }) {
+  return (
+    <>
+      {hasHeading && (
+        <View style={styles.heading}>
+          <StatusHeading
+            icon={FileInput}
+            title="Bring in your old mail"
+            explanation="Choose mbox or .eml files, or a zip that holds them. Your files aren’t changed."
+          />
+        </View>
+      )}
+      <Section title="Where to get your mail">
+        <Group>
+          {SOURCES.map((source) => (
+            <ListRow key={source.title} {...source} />
+          ))}
+        </Group>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
+});
