@@ -48,7 +48,7 @@ export async function openBrowser(
     (url) => url.origin !== origin,
     (route) => {
       externalUrls.push(route.request().url());
-      return route.abort();
+      return route.abort('aborted');
     },
   );
 

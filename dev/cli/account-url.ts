@@ -1,0 +1,49 @@
+import {
+  createAccount,
+  isSameLogin,
+  updateAccount,
+} from '../../src/core/archive/accounts/edit-account';
+import type { Archive } from '../../src/core/archive/archive';
+import { MAX_MAILBOX_NAME_LENGTH } from '../../src/core/limits';
+import { listAccounts, type AccountConnection } from '../../src/core/storage/accounts';
+import { UsageError } from './command';
+
+const DEFAULT_PORT = 993;
+
+interface AccountLogin {
+  connection: AccountConnection;
+  password: string;
+}
+
+export function parseAccountUrl(text: string): AccountLogin {
+  const url = URL.canParse(text) ? new URL(text) : null;
+  if (url?.protocol !== 'imaps:' || url.username === '' || url.password === '') {
+    throw new UsageError('URL must have the form imaps://USER:PASSWORD@HOST:PORT');
+  }
+  const username = decodeURIComponent(url.username);
+  return {
+    connection: {
+      label: username.slice(0, MAX_MAILBOX_NAME_LENGTH),
+      provider: 'imap',
+      authMethod: 'password',
+      // A URL encloses an IPv6 address in brackets.
+      host: url.hostname.toLowerCase().replace(/^\[|\]$/g, ''),
+      port: url.port === '' ? DEFAULT_PORT : Number(url.port),
+      username,
+    },
+    password: decodeURIComponent(url.password),
+  };
+}
+
+/**
+ * Returns the id of the account with the URL's user, host and port, and creates it if none exists.
+ * The password goes to the secrets port, which the CLI keeps in memory.
+ */
+export async function findOrCreateAccount(archive: Archive, url: string): Promise<string> {
+  const { connection, password } = parseAccountUrl(url);
+  const accounts = await listAccounts(archive.database);
+  const account = accounts.find((candidate) => isSameLogin(candidate, connection));
+  if (account === undefined) return createAccount(archive, connection, password);
+  await updateAccount(archive, account.id, account, password);
+  return account.id;
+}

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import path from 'node:path';
+
+import Joi from 'joi';
+
+import { closeArchive, openArchive } from '../../src/core/archive/archive';
+import { DEFAULT_SETTINGS } from '../../src/core/archive/settings';
+import { createNodePorts } from '../node/node-ports';
+import { UsageError, type Command } from './command';
+import { exportCommand } from './commands/export';
+import { importCommand } from './commands/import';
+import { listCommand } from './commands/list';
+import { searchCommand } from './commands/search';
+import { syncCommand } from './commands/sync';
+import { parseArguments } from './parse-arguments';
+
+const COMMANDS = new Map<string, Command>([
+  ['sync', syncCommand],
+  ['import', importCommand],
+  ['list', listCommand],
+  ['search', searchCommand],
+  ['export', exportCommand],
+]);
+
+function getUsageText(): string {
+  return [
+    'Usage: cli.cjs --data-directory DIRECTORY [--password PASSWORD] COMMAND',
+    ...Array.from(COMMANDS, ([name, { synopsis }]) => `  ${name} ${synopsis}`),
+  ].join('\n');
+}
+
+async function printResult(result: unknown): Promise<void> {
+  if (!process.stdout.write(`${JSON.stringify(result)}\n`)) await once(process.stdout, 'drain');
+}
+
+async function runCli(args: string[]): Promise<void> {
+  const { command, dataDirectory, operands, options } = parseArguments(args, COMMANDS);
+  const ports = createNodePorts({
+    dataDirectory: path.resolve(dataDirectory, 'data'),
+    cacheDirectory: path.resolve(dataDirectory, 'cache'),
+  });
+  const archive = await openArchive(ports, DEFAULT_SETTINGS);
+  try {
+    for await (const result of command.execute({ archive, operands, options })) {
+      await printResult(result);
+    }
+  } finally {
+    await closeArchive(archive);
+  }
+}
+
+runCli(process.argv.slice(2)).catch((error: unknown) => {
+  // A validation error's own message would print the whole validated object.
+  console.error(Joi.isError(error) ? error.details[0]?.message : String(error));
+  if (error instanceof UsageError) console.error(getUsageText());
+  process.exitCode = 1;
+});
