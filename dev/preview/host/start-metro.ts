@@ -7,8 +7,12 @@ import { setTimeout } from 'node:timers/promises';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const POLL_INTERVAL_MS = 200;
-// Metro applies this package's "browser" field first, then misses the result in its "exports".
-const FALSE_WARNING_PATTERN = /@exodus.bytes.*not listed in the "exports"/;
+const IGNORED_LINE_PATTERNS = [
+  // Confirms the environment variables that `startMetro` sets.
+  /Skipping \w+ setup/,
+  // Metro applies this package's "browser" field first, then misses the result in its "exports".
+  /@exodus.bytes.*not listed in the "exports"/,
+];
 
 export interface Metro {
   url: string;
@@ -53,7 +57,7 @@ async function startMetro(): Promise<Metro> {
     },
   });
   createInterface(child.stderr).on('line', (line) => {
-    if (!FALSE_WARNING_PATTERN.test(line)) console.error(line);
+    if (!IGNORED_LINE_PATTERNS.some((pattern) => pattern.test(line))) console.error(line);
   });
   const stop = () => void child.kill();
   process.once('exit', stop);
