@@ -35,6 +35,8 @@ export function HtmlView({ html, onLinkPress, onScroll, accessibilityLabel }: Ht
       onRenderProcessGone={remountView}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={handleNavigation}
+      // The document applies the text scale, and Android would apply it again.
+      textZoom={100}
       javaScriptEnabled={false}
       // Otherwise Android opens target="_blank" in a new WebView that has no handler.
       setSupportMultipleWindows={false}
