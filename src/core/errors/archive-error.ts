@@ -1,12 +1,14 @@
 import type { ErrorText } from './error-text';
 import { FILE_ERROR_TEXTS } from './file-errors';
 import { SERVER_ERROR_TEXTS } from './server-errors';
+import { SERVER_WRITE_ERROR_TEXTS } from './server-write-errors';
 import { STORAGE_ERROR_TEXTS } from './storage-errors';
 import { VAULT_ERROR_TEXTS } from './vault-errors';
 
 const ERROR_TEXTS = {
   ...STORAGE_ERROR_TEXTS,
   ...SERVER_ERROR_TEXTS,
+  ...SERVER_WRITE_ERROR_TEXTS,
   ...FILE_ERROR_TEXTS,
   ...VAULT_ERROR_TEXTS,
 };

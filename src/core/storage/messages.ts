@@ -67,9 +67,12 @@ const MESSAGE_COLUMNS = `id, mailbox_id AS mailboxId, account_id AS accountId, f
   charset_override AS charsetOverride, is_damaged AS isDamaged, is_restored AS isRestored,
   archived_at AS archivedAt`;
 
-/** A boolean SQL expression over the `messages` table. */
-export const IS_ONLY_COPY = `NOT EXISTS (
-  SELECT 1 FROM server_locations WHERE message_id = messages.id AND is_on_server)`;
+/**
+ * A boolean SQL expression over the `messages` table. A copy whose deletion is pending does not
+ * count, because an interrupted run may have removed it without recording that.
+ */
+export const IS_ONLY_COPY = `NOT EXISTS (SELECT 1 FROM server_locations
+  WHERE message_id = messages.id AND is_on_server AND NOT is_deletion_pending)`;
 
 function toMessage(row: MessageRow): Message {
   return {
