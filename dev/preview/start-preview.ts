@@ -41,6 +41,12 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.once(signal, () => process.exit());
 }
 
+// npm forwards SIGTERM to its shell only, and the shell ends without passing it on.
+const shellPid = process.ppid;
+setInterval(() => {
+  if (process.ppid !== shellPid) process.exit();
+}, 500);
+
 startPreview().catch((error: unknown) => {
   console.error(String(error));
   if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') {
