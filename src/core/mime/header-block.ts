@@ -3,6 +3,7 @@ import { MAX_HEADER_BYTES } from '../limits';
 import type { HeaderMap } from './types';
 
 const FIELD_NAME = /^[!-9;-~]+$/;
+const PARAMETER_START = /^[\w*-]+=/;
 const COMMON_FIELD =
   /^(?:from|to|cc|subject|date|message-id|mime-version|received|content-[\w-]+|x-[\w-]+):/i;
 
@@ -68,6 +69,16 @@ export function readHeaderBlock(text: string, startOffset: number): HeaderBlock 
     }
   }
 
+  function continuesField(line: string): boolean {
+    if (text.slice(offset - ';\r\n'.length, offset).includes(';') && PARAMETER_START.test(line)) {
+      return true;
+    }
+    if (offset > nextCommonFieldOffset) {
+      nextCommonFieldOffset = findNextCommonField(text, offset);
+    }
+    return nextCommonFieldOffset !== -1;
+  }
+
   while (offset < text.length) {
     const lineEnd = findLineEnd(text, offset);
     const line = text.slice(offset, text[lineEnd - 1] === '\r' ? lineEnd - 1 : lineEnd);
@@ -84,15 +95,10 @@ export function readHeaderBlock(text: string, startOffset: number): HeaderBlock 
         addField();
         name = lineName.toLowerCase();
         value = line.slice(colonIndex + 1);
-      } else {
-        if (offset > nextCommonFieldOffset) {
-          nextCommonFieldOffset = findNextCommonField(text, offset);
-        }
-        const continuesParameters = text.slice(offset - 3, offset).includes(';');
-        if (nextCommonFieldOffset === -1 && !(continuesParameters && /^[\w*-]+=/.test(line))) {
-          break;
-        }
+      } else if (continuesField(line)) {
         value += ` ${line}`;
+      } else {
+        break;
       }
     }
     assertHeaderLength(lineEnd - startOffset);

@@ -11,29 +11,24 @@ export interface ParameterizedValue {
   parameters: ReadonlyMap<string, string>;
 }
 
-/**
- * A name, then a quoted or an unquoted value. As senders omit semicolons and quotes, an unquoted
- * value may hold spaces, and a parameter may follow whitespace.
- */
-const PARAMETER = /[;\s]([\w*.-]{1,100})[ \t]*=[ \t]*(?:"((?:\\.|[^"\\])*)"?|([^;]*))/g;
-const NEXT_PARAMETER = /[ \t](?:charset|format|delsp|boundary|type|name|filename|size)=/i;
+const QUOTED_VALUE = String.raw`"([^"\\]*(?:\\.[^"\\]*)*)"?`;
+/** Senders omit quotes and semicolons, so a space ends the value only before a known parameter. */
+const UNQUOTED_VALUE = String.raw`([^;]*?)(?=;|$|[ \t](?:charset|format|delsp|boundary|type|name|filename|size)=)`;
+const PARAMETER = new RegExp(
+  String.raw`[;\s]([\w*.-]{1,100})[ \t]*=[ \t]*(?:${QUOTED_VALUE}|${UNQUOTED_VALUE})`,
+  'gi',
+);
 const EXTENDED_VALUE_PREFIX = /^([^']*)'[^']*'/;
 
 export function parseParameterizedValue(value: string): ParameterizedValue {
   const parameters = new Map<string, string>();
-  PARAMETER.lastIndex = 0;
   for (let match = PARAMETER.exec(value); match; match = PARAMETER.exec(value)) {
     const [, name = '', quotedValue, unquotedValue = ''] = match;
-    const nextIndex = unquotedValue.search(NEXT_PARAMETER);
     // Other backslashes stay, because senders write Windows paths without escaping them.
     const parameterValue =
-      quotedValue?.replace(/\\(["\\])/g, '$1') ??
-      trimAsciiWhitespace(nextIndex === -1 ? unquotedValue : unquotedValue.slice(0, nextIndex));
+      quotedValue?.replace(/\\(["\\])/g, '$1') ?? trimAsciiWhitespace(unquotedValue);
     if (!parameters.has(name.toLowerCase())) {
       parameters.set(name.toLowerCase(), parameterValue);
-    }
-    if (nextIndex !== -1) {
-      PARAMETER.lastIndex -= unquotedValue.length - nextIndex;
     }
   }
   const token = /[^\s;,"]+/.exec(removeComments(value.split(';', 1).join('')))?.[0] ?? '';

@@ -8,6 +8,10 @@ const SEPARATING_ELEMENTS = new Set(
 );
 /** Elements whose content is not rendered. They hold all the text of a valid head element. */
 const UNRENDERED_ELEMENTS = ['script', 'style', 'title'];
+/** Indexed by the code of the character after "<". */
+const STARTS_MARKUP = Array.from({ length: 128 }, (_value, code) =>
+  /[a-z/!?]/i.test(String.fromCharCode(code)),
+);
 const TAG_NAME = /^<\/?([a-z][\w:-]*)/i;
 const MAX_TAG_NAME_LENGTH = 12;
 const MIN_OPEN_VALUE_LENGTH = '<a alt="'.length;
@@ -20,10 +24,13 @@ function readTagName(html: string, index: number): string {
   return match?.[1]?.toLowerCase() ?? '';
 }
 
-/** In "a < b" and "<3", the bracket is text. */
-function isMarkupStart(character: string): boolean {
-  const isLetter = (character >= 'a' && character <= 'z') || (character >= 'A' && character <= 'Z');
-  return isLetter || character === '/' || character === '!' || character === '?';
+/** Returns the index of the next tag or comment, or the length of `html`. In "a < b" there is none. */
+function findMarkup(html: string, offset: number): number {
+  let index = html.indexOf('<', offset);
+  while (index !== -1 && !STARTS_MARKUP[html.charCodeAt(index + 1)]) {
+    index = html.indexOf('<', index + 1);
+  }
+  return index === -1 ? html.length : index;
 }
 
 /** Rules out all but "<sc", "<st" and "<ti" cheaply, since this runs for every tag. */
@@ -83,42 +90,29 @@ function separatesWords(html: string, startIndex: number, endIndex: number): boo
 export function stripTags(html: string): string {
   let text = '';
   let endsWithSpace = true;
-  let textOffset = 0;
+  let offset = 0;
+  while (offset < html.length) {
+    const markupIndex = findMarkup(html, offset);
+    if (markupIndex > offset) {
+      const content = trimAsciiWhitespace(html.slice(offset, markupIndex));
+      if (!endsWithSpace && html.charCodeAt(offset) <= SPACE) {
+        text += ' ';
+        endsWithSpace = true;
+      }
+      if (content !== '') {
+        endsWithSpace = html.charCodeAt(markupIndex - 1) <= SPACE;
+        text += endsWithSpace ? `${content} ` : content;
+      }
+    }
 
-  function appendSpace(): void {
-    text += ' ';
-    endsWithSpace = true;
-  }
-
-  function appendText(segment: string): void {
-    const content = trimAsciiWhitespace(segment);
-    if (!endsWithSpace && segment.charCodeAt(0) <= SPACE) {
-      appendSpace();
-    }
-    if (content !== '') {
-      endsWithSpace = segment.charCodeAt(segment.length - 1) <= SPACE;
-      text += endsWithSpace ? `${content} ` : content;
+    offset = skipMarkup(html, markupIndex);
+    const name = mayBeUnrendered(html, markupIndex) ? readTagName(html, markupIndex) : '';
+    if (name !== '' && UNRENDERED_ELEMENTS.includes(name) && html[offset - 2] !== '/') {
+      offset = findEndTag(html, name, offset);
+    } else if (!endsWithSpace && separatesWords(html, markupIndex, offset)) {
+      text += ' ';
+      endsWithSpace = true;
     }
   }
-
-  let index = html.indexOf('<');
-  while (index !== -1) {
-    if (!isMarkupStart(html[index + 1] ?? '')) {
-      index = html.indexOf('<', index + 1);
-      continue;
-    }
-    if (index > textOffset) {
-      appendText(html.slice(textOffset, index));
-    }
-    textOffset = skipMarkup(html, index);
-    const name = mayBeUnrendered(html, index) ? readTagName(html, index) : '';
-    if (name !== '' && UNRENDERED_ELEMENTS.includes(name) && html[textOffset - 2] !== '/') {
-      textOffset = findEndTag(html, name, textOffset);
-    } else if (!endsWithSpace && separatesWords(html, index, textOffset)) {
-      appendSpace();
-    }
-    index = html.indexOf('<', textOffset);
-  }
-  appendText(html.slice(textOffset));
   return text;
 }

@@ -14,7 +14,7 @@ const ZONE_OFFSET_HOURS = new Map(
   }),
 );
 
-const TIME = /(\d{1,2}): ?(\d{1,2})(?:: ?(\d{1,2})(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?/;
+const TIME = /(\d{1,2}) ?: ?(\d{1,2})(?: ?: ?(\d{1,2})(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?/;
 const DOTTED_TIME = /(?:^| )(\d{1,2})\.(\d{2})\.(\d{2})(?= |$)/;
 const NUMERIC_ZONE = /([+-])(\d{1,2}):?(\d{2})?(?!\d)/;
 const YEAR_FIRST_DATE = /(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})/;

@@ -1,3 +1,4 @@
+import { truncateText } from '../mime/body-text';
 import type { Database, SqlStatement } from '../ports/database';
 import { createFilterCondition, type MessageFilter } from '../storage/message-filter';
 import { getMessages, type Message } from '../storage/messages';
@@ -7,6 +8,9 @@ import { listPositiveTerms, parseQuery, type QueryNode } from './parse-query';
 import { createMatchExpression, createQueryCondition } from './query-sql';
 import { getSnippetSources, RELEVANCE_RANK, type SearchColumn } from './search-index';
 import { createTermMatcher, type TermMatcher } from './term-matcher';
+
+/** More than a row can show of a subject or a name. */
+const MAX_LINE_LENGTH = 300;
 
 export type SearchOrder = 'newest' | 'bestMatch';
 
@@ -68,6 +72,10 @@ export async function searchMessageIds(
   return JSON.parse(idsJson) as number[];
 }
 
+function highlightLine(text: string, matchers: readonly TermMatcher[]): TextSegment[] {
+  return highlightText(truncateText(text, MAX_LINE_LENGTH), matchers);
+}
+
 export async function searchMessages(
   database: Database,
   request: SearchRequest,
@@ -93,8 +101,8 @@ export async function searchMessages(
     const { body = '', filenames = '' } = sources.get(message.id) ?? {};
     return {
       message,
-      sender: highlightText(message.fromName || message.fromAddress, senderMatchers),
-      subject: highlightText(message.subject, subjectMatchers),
+      sender: highlightLine(message.fromName || message.fromAddress, senderMatchers),
+      subject: highlightLine(message.subject, subjectMatchers),
       snippet:
         createSnippet(body, bodyMatchers) ??
         createSnippet(filenames, filenameMatchers) ??
