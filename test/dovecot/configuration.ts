@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 export interface DovecotOptions {
   /** The password of every user. Default: `test-password`. */
   password?: string;
@@ -48,7 +50,8 @@ mail_max_userip_connections = 100
 passdb {
   driver = static
   mechanisms = plain
-  args = password=${password} nodelay=y
+  # Hexadecimal, because spaces separate the arguments.
+  args = password={PLAIN.HEX}${Buffer.from(password).toString('hex')} nodelay=y
 }
 userdb {
   driver = static
