@@ -1,6 +1,11 @@
 import { buildMessage } from '../../../../test/build-message';
 import { createDovecotProfile } from '../../../../test/imap-server/profiles/dovecot';
-import { addServerMessages, listSubjects, openSyncFixture } from '../../../../test/test-account';
+import {
+  addServerMessages,
+  listSubjects,
+  openSyncFixture,
+  saveTestSelection,
+} from '../../../../test/test-account';
 import { listMessages } from '../../../../test/test-archive';
 import { getAccount } from '../../storage/accounts';
 import { createDamagedUpdate } from '../../storage/messages';
@@ -83,6 +88,16 @@ describe('a mailbox that fails', () => {
     expect(await sync()).toMatchObject({ errorCode: 'connectionLost', addedCount: 1 });
   });
 
+  it('does not stop the others when it is no longer selected', async () => {
+    const { archive, account, server, user, sync } = await openSyncFixture();
+    user.addMailbox('Old');
+    await sync();
+    await saveTestSelection(archive, account, { selectedPaths: ['Old'] });
+    addServerMessages(user, 'INBOX', ['A']);
+    server.addFault({ command: /EXAMINE "Old"/, times: Infinity, before: { type: 'drop' } });
+    expect(await sync()).toMatchObject({ state: 'completed', addedCount: 1 });
+  });
+
   it('fetches nothing under a UIDVALIDITY that changed during the run', async () => {
     const { server, user, sync } = await openSyncFixture();
     addServerMessages(user, 'INBOX', ['A']);
@@ -134,6 +149,21 @@ describe('a dropped connection', () => {
       failedCount: 0,
     });
     expect(server.connectionCount).toBe(4);
+  });
+
+  it('is resumed after a delay if the server is briefly unavailable', async () => {
+    const { server, user, clock, sync } = await openSyncFixture();
+    addServerMessages(user, 'INBOX', ['A']);
+    server.addFault({ command: BODY_FETCH, before: { type: 'drop' } });
+    server.addFault({
+      command: 'LOGIN',
+      skipCount: 1,
+      before: () => {
+        setImmediate(() => clock.advanceTime(3_000));
+        return { type: 'no', text: '[UNAVAILABLE] Restarting' };
+      },
+    });
+    expect(await sync()).toMatchObject({ state: 'completed', addedCount: 1 });
   });
 
   it('is replaced after 30 s of silence', async () => {

@@ -6,6 +6,7 @@ import {
   type ServerMailboxSelection,
 } from '../../storage/server-mailboxes';
 import type { RunSource } from '../runs/run';
+import { isDisconnection } from '../server/classify-error';
 import { getExcludedGmailLabels, getIncludedMailboxes } from '../server/mailbox-selection';
 import { findNewUids, scanMailbox } from '../server/scan-mailbox';
 import { addMailboxSource, processMailbox } from './account-sync';
@@ -59,7 +60,9 @@ async function reconcileOtherMailbox(
       await scanMailbox(sync.session, path, OPEN_DATE_RANGE),
     );
   } catch (error) {
-    if (getErrorCode(error) !== 'mailboxUnavailable') throw error;
+    const errorCode = getErrorCode(error);
+    const isMailboxFault = errorCode === 'mailboxUnavailable' || isDisconnection(errorCode);
+    if (sync.session.hasFailed || !isMailboxFault) throw error;
   }
 }
 

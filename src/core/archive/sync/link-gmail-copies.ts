@@ -4,7 +4,19 @@ import {
   listGmailLocations,
   type ServerLocation,
 } from '../../storage/server-locations';
+import type { RunSource } from '../runs/run';
 import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+
+const COMMIT_SIZE = 500;
+
+function countCopy(source: RunSource, { state }: ServerLocation): void {
+  if (state === 'deletedByUser') {
+    source.totalAmount -= 1;
+  } else {
+    source.counts[state === 'archived' ? 'duplicateCount' : 'outOfRangeCount'] += 1;
+    source.completedAmount += 1;
+  }
+}
 
 /**
  * Records the messages that were already handled under another Gmail label, without downloading
@@ -31,14 +43,11 @@ export async function linkGmailCopies(
     const location = knownLocations.get(gmailMessageId);
     return location ? { ...location, serverMailboxId: selection.id, uidValidity, uid } : [];
   });
-  await run.commit(copies.map((location) => createLocationUpsert(location, false)));
-  for (const { state } of copies) {
-    if (state === 'deletedByUser') {
-      source.totalAmount -= 1;
-    } else {
-      source.counts[state === 'archived' ? 'duplicateCount' : 'outOfRangeCount'] += 1;
-      source.completedAmount += 1;
-    }
+  for (let offset = 0; offset < copies.length; offset += COMMIT_SIZE) {
+    await run.checkpoint();
+    const locations = copies.slice(offset, offset + COMMIT_SIZE);
+    await run.commit(locations.map((location) => createLocationUpsert(location, false)));
+    for (const location of locations) countCopy(source, location);
   }
   return messages.filter(({ gmailMessageId }) => !knownLocations.has(gmailMessageId));
 }
