@@ -1,4 +1,5 @@
 import type { Database, SqlStatement } from '../ports/database';
+import { eraseDeletedWords } from '../search/search-index';
 import type { StoredFile } from './file-store';
 import { createFilterCondition, type MessageFilter } from './message-filter';
 import { createInsertStatement, JSON_LIST, queryColumn, queryNumber } from './sql';
@@ -209,6 +210,9 @@ export function createMessageDeletion(
       sql: `${locationChange} WHERE message_id IN (SELECT id FROM messages WHERE ${sql})`,
       parameters,
     },
-    { sql: `DELETE FROM messages WHERE ${sql}`, parameters },
+    ...eraseDeletedWords(
+      { sql: `DELETE FROM messages WHERE ${sql}`, parameters },
+      filter.messageIds?.length ?? null,
+    ),
   ];
 }
