@@ -1,10 +1,12 @@
 import type { ParseArgsConfig } from 'node:util';
 
 import type { Archive } from '../../src/core/archive/archive';
+import type { Session } from '../../src/core/vault/session';
 
 export type OptionValues = Record<string, string | boolean | (string | boolean)[] | undefined>;
 
 export interface Invocation {
+  session: Session;
   archive: Archive;
   operands: string[];
   /** The values of the command's `options`, and of `--password`. */

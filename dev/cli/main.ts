@@ -3,15 +3,17 @@ import path from 'node:path';
 
 import Joi from 'joi';
 
-import { closeArchive, openArchive } from '../../src/core/archive/archive';
 import { DEFAULT_SETTINGS } from '../../src/core/archive/settings';
+import { Session } from '../../src/core/vault/session';
 import { createNodePorts } from '../node/node-ports';
 import { UsageError, type Command } from './command';
+import { encryptCommand } from './commands/encrypt';
 import { exportCommand } from './commands/export';
 import { importCommand } from './commands/import';
 import { listCommand } from './commands/list';
 import { searchCommand } from './commands/search';
 import { syncCommand } from './commands/sync';
+import { openSession } from './open-session';
 import { parseArguments } from './parse-arguments';
 
 const COMMANDS = new Map<string, Command>([
@@ -20,6 +22,7 @@ const COMMANDS = new Map<string, Command>([
   ['list', listCommand],
   ['search', searchCommand],
   ['export', exportCommand],
+  ['encrypt', encryptCommand],
 ]);
 
 function getUsageText(): string {
@@ -39,13 +42,18 @@ async function runCli(args: string[]): Promise<void> {
     dataDirectory: path.resolve(dataDirectory, 'data'),
     cacheDirectory: path.resolve(dataDirectory, 'cache'),
   });
-  const archive = await openArchive(ports, DEFAULT_SETTINGS);
+  const session = new Session(ports, DEFAULT_SETTINGS);
   try {
-    for await (const result of command.execute({ archive, operands, options })) {
+    await openSession(session, options.password);
+    const archive = session.getArchive();
+    if (options.password && !archive.files.isEncrypted && command !== encryptCommand) {
+      console.error('--password is unused: the archive is not encrypted. Run encrypt first.');
+    }
+    for await (const result of command.execute({ session, archive, operands, options })) {
       await printResult(result);
     }
   } finally {
-    await closeArchive(archive);
+    await session.close();
   }
 }
 

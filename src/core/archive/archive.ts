@@ -1,9 +1,12 @@
+import { ArchiveError } from '../errors/archive-error';
 import { Listeners } from '../listeners';
 import type { Ports } from '../ports';
 import type { Database } from '../ports/database';
 import { removeQueuedFiles } from '../storage/file-maintenance';
-import { openStore, type Store } from '../storage/store';
+import { closeStore, openStore, type Store } from '../storage/store';
 import { createTimeSlicer } from '../time-slicer';
+import { deriveStoreKeys } from '../vault/data-key';
+import { getStoreDirectory, loadVault } from '../vault/vault';
 import { recoverInterruptedRuns } from './runs/recovery';
 import { RunManager } from './runs/run-manager';
 import type { ArchiveSettings } from './settings';
@@ -29,20 +32,29 @@ function observeCommits(database: Database, listeners: Listeners): Database {
   };
 }
 
-export async function openArchive(ports: Ports, settings: ArchiveSettings): Promise<Archive> {
+/** An encrypted archive needs its `dataKey`, which `Session` gets from the password. */
+export async function openArchive(
+  ports: Ports,
+  settings: ArchiveSettings,
+  dataKey: Uint8Array | null = null,
+): Promise<Archive> {
   const { fileSystem, clock } = ports;
-  await fileSystem.createDirectory(fileSystem.dataDirectory);
-  await fileSystem.excludeFromBackup(fileSystem.dataDirectory);
+  const { storeName, encryption } = await loadVault(ports);
+  if (encryption !== null && dataKey === null) {
+    throw new ArchiveError('passwordRequired', `${storeName} is encrypted and dataKey is null`);
+  }
   await removeTemporaryFiles(fileSystem);
 
-  const { database, files } = await openStore(ports, `${fileSystem.dataDirectory}/store`, null);
+  const directory = getStoreDirectory(ports, storeName);
+  const keys = encryption && deriveStoreKeys(ports, dataKey);
+  const { database, files } = await openStore(ports, directory, keys);
   const changeListeners = new Listeners();
-  const store = { database: observeCommits(database, changeListeners), files };
+  const store = { directory, database: observeCommits(database, changeListeners), files };
   try {
     await recoverInterruptedRuns(clock, store);
     await removeQueuedFiles(store, createTimeSlicer(clock));
   } catch (error) {
-    await database.close();
+    await closeStore(store);
     throw error;
   }
   return {
@@ -58,5 +70,5 @@ export async function openArchive(ports: Ports, settings: ArchiveSettings): Prom
 export async function closeArchive(archive: Archive): Promise<void> {
   archive.runs.cancelActiveRun();
   await archive.runs.waitUntilIdle();
-  await archive.database.close();
+  await closeStore(archive);
 }

@@ -1,7 +1,7 @@
 import { concatenateBytes } from '../bytes';
 import { ArchiveError } from '../errors/archive-error';
 import type { Ports } from '../ports';
-import { GCM_NONCE_BYTES } from '../ports/crypto';
+import { GCM_NONCE_BYTES, type AesGcmParameters } from '../ports/crypto';
 import { createRandomId } from '../random-id';
 
 /** What the database records about a file. `rawHash` is the SHA-256 of its plaintext. */
@@ -20,14 +20,22 @@ function getGroupId(fileId: string): string {
  * recovery exactly which files it wrote.
  */
 export class FileStore {
+  readonly isEncrypted: boolean;
   private readonly createdGroupIds = new Set<string>();
 
   /** With a `key`, a file holds a nonce, the AES-256-GCM ciphertext and the tag. */
   constructor(
     private readonly ports: Ports,
     private readonly directory: string,
-    private readonly key: Uint8Array | null,
-  ) {}
+    private key: Uint8Array | null,
+  ) {
+    this.isEncrypted = key !== null;
+  }
+
+  /** Afterwards, code that still holds an encrypted store can neither read nor write it. */
+  discardKey(): void {
+    this.key = null;
+  }
 
   createFileId(groupId: string): string {
     return `${groupId}/${createRandomId(this.ports.crypto)}`;
@@ -59,6 +67,24 @@ export class FileStore {
       throw new ArchiveError('messageDamaged', `fileId ${fileId} does not match its rawHash`);
     }
     return bytes;
+  }
+
+  /** Returns what is left of the plaintext, unverified, or null if the file is missing. */
+  async salvageFile(file: { fileId: string; sizeBytes: number }): Promise<Uint8Array | null> {
+    const { fileSystem } = this.ports;
+    const path = this.getPath(file.fileId);
+    let bytes: Uint8Array;
+    try {
+      bytes = await fileSystem.readFile(path);
+    } catch (cause) {
+      if ((await fileSystem.getFileSize(path)) === null) return null;
+      throw new ArchiveError('fileUnreadable', `Cannot read fileId ${file.fileId}`, { cause });
+    }
+    try {
+      return this.decryptFile(file.fileId, bytes);
+    } catch {
+      return this.decryptDamagedFile(file.fileId, bytes, file.sizeBytes);
+    }
   }
 
   isIntact(file: StoredFile): Promise<boolean> {
@@ -93,19 +119,29 @@ export class FileStore {
     return `${this.directory}/${relativePath}`;
   }
 
+  private createCipherParameters(fileId: string, nonce: Uint8Array): AesGcmParameters {
+    if (this.key === null) throw new Error(`The key was discarded before fileId ${fileId}`);
+    return { key: this.key, nonce, associatedData: this.ports.encoding.encodeUtf8(fileId) };
+  }
+
   private encryptFile(fileId: string, bytes: Uint8Array): Uint8Array {
-    if (this.key === null) return bytes;
-    const { crypto, encoding } = this.ports;
-    const nonce = crypto.getRandomBytes(GCM_NONCE_BYTES);
-    const parameters = { key: this.key, nonce, associatedData: encoding.encodeUtf8(fileId) };
-    return concatenateBytes([nonce, crypto.encryptAesGcm(bytes, parameters)]);
+    if (!this.isEncrypted) return bytes;
+    const nonce = this.ports.crypto.getRandomBytes(GCM_NONCE_BYTES);
+    const parameters = this.createCipherParameters(fileId, nonce);
+    return concatenateBytes([nonce, this.ports.crypto.encryptAesGcm(bytes, parameters)]);
   }
 
   private decryptFile(fileId: string, bytes: Uint8Array): Uint8Array {
-    if (this.key === null) return bytes;
-    const { crypto, encoding } = this.ports;
-    const nonce = bytes.subarray(0, GCM_NONCE_BYTES);
-    const parameters = { key: this.key, nonce, associatedData: encoding.encodeUtf8(fileId) };
-    return crypto.decryptAesGcm(bytes.subarray(GCM_NONCE_BYTES), parameters);
+    if (!this.isEncrypted) return bytes;
+    const parameters = this.createCipherParameters(fileId, bytes.subarray(0, GCM_NONCE_BYTES));
+    return this.ports.crypto.decryptAesGcm(bytes.subarray(GCM_NONCE_BYTES), parameters);
+  }
+
+  /** GCM is a stream cipher, so encrypting with the same nonce decrypts without the tag check. */
+  private decryptDamagedFile(fileId: string, bytes: Uint8Array, sizeBytes: number): Uint8Array {
+    const ciphertext = bytes.subarray(GCM_NONCE_BYTES, GCM_NONCE_BYTES + sizeBytes);
+    if (ciphertext.length === 0) return ciphertext;
+    const parameters = this.createCipherParameters(fileId, bytes.subarray(0, GCM_NONCE_BYTES));
+    return this.ports.crypto.encryptAesGcm(ciphertext, parameters).subarray(0, ciphertext.length);
   }
 }

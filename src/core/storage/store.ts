@@ -1,11 +1,13 @@
 import { ArchiveError } from '../errors/archive-error';
 import type { Ports } from '../ports';
 import type { Database } from '../ports/database';
+import type { FileSystem } from '../ports/file-system';
 import { FileStore } from './file-store';
 import { getSchemaVersion, migrateDatabase } from './migrations';
 
 /** One directory that holds a database and the files that its rows point to. */
 export interface Store {
+  directory: string;
   database: Database;
   files: FileStore;
 }
@@ -13,6 +15,23 @@ export interface Store {
 export interface StoreKeys {
   databaseKey: Uint8Array;
   fileKey: Uint8Array;
+}
+
+export interface StoreLocation {
+  directory: string;
+  /** Null for a plaintext store. */
+  keys: StoreKeys | null;
+}
+
+function getFilesDirectory(storeDirectory: string): string {
+  return `${storeDirectory}/files`;
+}
+
+export async function hasStoredFiles(
+  fileSystem: FileSystem,
+  storeDirectory: string,
+): Promise<boolean> {
+  return (await fileSystem.listDirectory(getFilesDirectory(storeDirectory))).length > 0;
 }
 
 export function getDatabasePath(storeDirectory: string): string {
@@ -26,11 +45,11 @@ export async function openStore(
   keys: StoreKeys | null,
 ): Promise<Store> {
   const { fileSystem, databaseDriver } = ports;
-  const filesDirectory = `${directory}/files`;
+  const filesDirectory = getFilesDirectory(directory);
   const databasePath = getDatabasePath(directory);
 
   // An empty database beside existing files would present the archive as empty.
-  const hasFiles = (await fileSystem.listDirectory(filesDirectory)).length > 0;
+  const hasFiles = await hasStoredFiles(fileSystem, directory);
   const missingDatabaseError = new ArchiveError(
     'databaseMissing',
     `${databasePath} is missing or empty while ${filesDirectory} has entries`,
@@ -49,5 +68,30 @@ export async function openStore(
     await database.close();
     throw error;
   }
-  return { database, files: new FileStore(ports, filesDirectory, keys?.fileKey ?? null) };
+  return {
+    directory,
+    database,
+    files: new FileStore(ports, filesDirectory, keys?.fileKey ?? null),
+  };
+}
+
+export async function closeStore({ database, files }: Store): Promise<void> {
+  try {
+    await database.close();
+  } finally {
+    files.discardKey();
+  }
+}
+
+export async function withStore<Result>(
+  ports: Ports,
+  { directory, keys }: StoreLocation,
+  task: (store: Store) => Promise<Result>,
+): Promise<Result> {
+  const store = await openStore(ports, directory, keys);
+  try {
+    return await task(store);
+  } finally {
+    await closeStore(store);
+  }
 }

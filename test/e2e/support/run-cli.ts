@@ -3,7 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../../..');
-const CLI_PATH = path.join(REPOSITORY_DIRECTORY, 'dist/cli.cjs');
+export const CLI_PATH = path.join(REPOSITORY_DIRECTORY, 'dist/cli.cjs');
 
 const executeFile = promisify(execFile);
 
