@@ -8,6 +8,12 @@ import type { Address } from './types';
 /** ESC starts an ISO-2022-JP sequence. */
 const NON_ASCII_BYTE = /[\x1b\x80-\xff]/;
 const ENCODED_WORD = /=\?([^?\s]+)\?([bq])\?([^?]*)\?=/gi;
+const PLAIN_NAME = String.raw`[\w.'-]+(?: [\w.'-]+){0,9}`;
+const PLAIN_ADDRESS = String.raw`[\w+-]+(?:\.[\w+-]+){0,9}@[\w-]+(?:\.[\w-]+){0,9}`;
+/** Most values are one plain ASCII mailbox, and addressParser is a quarter of the parsing time. */
+const PLAIN_MAILBOX = new RegExp(
+  `^(?:(?:"(${PLAIN_NAME})" |(${PLAIN_NAME}) )?<(${PLAIN_ADDRESS})>|(${PLAIN_ADDRESS}))$`,
+);
 
 /** Decodes the bytes of a header value (one character per byte) and leaves encoded words. */
 function decodeRawBytes(value: string, encoding: Encoding, charset: string | null): string {
@@ -57,6 +63,11 @@ export function parseAddresses(
 ): Address[] {
   if (value === '') {
     return [];
+  }
+  const [, quotedName, plainName, bracketedAddress, bareAddress] = PLAIN_MAILBOX.exec(value) ?? [];
+  const plainAddress = bracketedAddress ?? bareAddress;
+  if (plainAddress !== undefined) {
+    return [{ name: quotedName ?? plainName ?? '', address: plainAddress }];
   }
   const text = decodeRawBytes(value, encoding, charset);
   let mailboxes = addressParser(text, { flatten: true });

@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import { addressParser } from 'postal-mime';
+
 import { buildMultipartText, parseText, toUtf8ByteText } from '../../../test/parse-text';
 import { MAX_HEADER_BYTES } from '../limits';
 
@@ -74,6 +77,20 @@ describe('addresses', () => {
     ['=?utf-8?B?TsM=?= =?utf-8?B?s3Jh?= <nora@example.com>', 'Nóra'],
   ])('parses %j', (value, name) => {
     expect(parseText(`From: ${value}\n\n`).from).toEqual({ name, address: 'nora@example.com' });
+  });
+
+  it('reads a plain mailbox as addressParser does', () => {
+    const word = fc.string({ unit: fc.constantFrom(..."aaaZ0_.'+- "), minLength: 1, maxLength: 5 });
+
+    fc.assert(
+      fc.property(word, word, word, (name, localPart, domain) => {
+        const address = `a${localPart}@${domain}a`;
+        for (const value of [address, `${name} <${address}>`, `"${name}" <${address}>`]) {
+          expect(parseText(`To: ${value}\n\n`).to).toEqual(addressParser(value, { flatten: true }));
+        }
+      }),
+      { seed: 1, numRuns: 500 },
+    );
   });
 
   it('lists group members and repeated fields', () => {
