@@ -30,6 +30,8 @@ const PAGE_COLORS: DocumentColors = {
   fill: '#E6EBE8',
 };
 
+const SYSTEM_FONT = '-apple-system,Roboto,sans-serif';
+
 /** Room for the margins and padding around the widest element. */
 const LAYOUT_GUTTER = 40;
 const MAX_LAYOUT_WIDTH = 1000;
@@ -45,7 +47,7 @@ const PLACEHOLDER_ICON = `data:image/svg+xml,${encodeURIComponent(
 function buildPlaceholderCss(colors: DocumentColors): string {
   return `
 [data-placeholder]{display:inline-grid;place-content:center;gap:4px;max-width:100%;box-sizing:border-box;vertical-align:middle;overflow:hidden}
-[data-placeholder]:not([data-placeholder=spacer]){border-radius:6px;background:${colors.fill}!important;color:${colors.secondaryText}!important;font:400 .75rem/1.25 system-ui,sans-serif!important;text-align:center}
+[data-placeholder]:not([data-placeholder=spacer]){border-radius:6px;background:${colors.fill}!important;color:${colors.secondaryText}!important;font:400 .75rem/1.25 ${SYSTEM_FONT}!important;text-align:center}
 [data-placeholder=label]{min-height:1.25em;padding:0 4px;place-content:safe center}
 [data-placeholder=large]{min-height:44px;padding:8px;place-content:safe center}
 [data-placeholder=large]::before,[data-placeholder=icon]::before{content:"";min-width:16px;height:18px;background:url("${PLACEHOLDER_ICON}") center/contain no-repeat}
@@ -60,7 +62,7 @@ function buildDefaultCss(body: RenderedBody, colors: DocumentColors): string {
     (size, index) => `font[size="${index + 1}"]{font-size:${size}rem}`,
   );
   return `
-body{margin:${hasPageLayout ? 8 : 16}px;background:${colors.background};color:${colors.text};font:1rem/${hasPageLayout ? 1.3 : 1.5} -apple-system,system-ui,sans-serif;overflow-wrap:break-word}
+body{margin:${hasPageLayout ? 8 : 16}px;background:${colors.background};color:${colors.text};font:1rem/${hasPageLayout ? 1.3 : 1.5} ${SYSTEM_FONT};overflow-wrap:break-word}
 :where(a[href]){color:${colors.link}}
 img{max-width:100%;object-fit:contain;vertical-align:middle}
 pre{white-space:pre-wrap;font-size:.875rem}

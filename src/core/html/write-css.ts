@@ -29,6 +29,11 @@ const round = (value: number) => Math.round(value * 1000) / 1000;
 /** The document defines `--px` as the fraction of a pixel at which the layout fits the screen. */
 export const scaleLayoutLength = (pixels: number) => `calc(${round(pixels)}*var(--px))`;
 
+/** A page-wide image is not scaled: its maximum width makes it fill the page exactly. */
+export function writeImageWidth(pixels: number): string {
+  return pixels >= MIN_CONTAINER_WIDTH ? `${round(pixels)}px` : scaleLayoutLength(pixels);
+}
+
 /** Text follows the user's text size through `rem`. Only headings shrink with the layout. */
 function scaleFontLength(pixels: number): string {
   if (pixels < MIN_VISIBLE_FONT_SIZE) return `${round(pixels)}px`;
@@ -40,6 +45,8 @@ function scaleFontLength(pixels: number): string {
 
 function writeLength(pixels: number, property: string, target: StyleTarget): string {
   if (FONT_PROPERTY.test(property)) return scaleFontLength(pixels);
+  if (target === 'image' && property === 'width') return writeImageWidth(pixels);
+  if (target === 'image' && property === 'max-width') return `min(${round(pixels)}px,100%)`;
   const isScaled = LAYOUT_PROPERTY.test(property) || (property === 'height' && target === 'image');
   return isScaled && target !== 'responsiveRule' ? scaleLayoutLength(pixels) : `${round(pixels)}px`;
 }

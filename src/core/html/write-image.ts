@@ -4,7 +4,7 @@ import { getImageSize, getImageSource, type ImageSize, isTrackingPixel } from '.
 import type { Declaration } from './parse-css';
 import type { RenderContext } from './render-context';
 import { writeAttributes } from './write-attributes';
-import { scaleLayoutLength, writeDeclarations } from './write-css';
+import { scaleLayoutLength, writeDeclarations, writeImageWidth } from './write-css';
 
 /** An image that may shrink has no minimum width, so a table would collapse an icon to nothing. */
 const MAX_RIGID_WIDTH = 160;
@@ -22,7 +22,7 @@ function fitImageStyle(style: string, { width, height }: ImageSize): string {
 function fitPlaceholderStyle(style: string, { width, height }: ImageSize): string {
   let fittedStyle = style.replace(/display:(inline-)?block/g, 'display:$1grid');
   if (width && width > MAX_RIGID_WIDTH) {
-    fittedStyle += `width:fit-content;grid-template-columns:minmax(0,${scaleLayoutLength(width)});`;
+    fittedStyle += `width:fit-content;grid-template-columns:minmax(0,${writeImageWidth(width)});`;
   }
   return height ? `${fittedStyle}height:${scaleLayoutLength(height)};` : fittedStyle;
 }

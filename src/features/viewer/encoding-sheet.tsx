@@ -3,7 +3,7 @@ import { RadioRow } from '../../ui/choice-rows';
 import { Group } from '../../ui/group';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
 
-const CHOICES = [{ charset: null, label: 'As the message says' }, ...CHARSET_CHOICES];
+const CHOICES = [{ charset: null, label: 'Automatic' }, ...CHARSET_CHOICES];
 
 interface EncodingSheetProps {
   isOpen: boolean;

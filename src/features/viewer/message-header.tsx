@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Info from 'lucide-react-native/icons/info';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -62,7 +62,7 @@ export function MessageHeader({ fields, status, onShowDetails }: MessageHeaderPr
           <View style={styles.detailsButton}>
             <IconButton
               label="Show details"
-              icon={ChevronDown}
+              icon={Info}
               size={20}
               color="textSecondary"
               onPress={onShowDetails}
@@ -72,7 +72,7 @@ export function MessageHeader({ fields, status, onShowDetails }: MessageHeaderPr
       </View>
       <View style={[styles.rows, styles.inert]}>
         {listRecipientFields(fields).map(([label, recipients]) => (
-          <HeaderRow key={label} label={label}>
+          <HeaderRow key={label} label={label} numberOfLines={2}>
             {summarizeRecipients(recipients)}
           </HeaderRow>
         ))}
@@ -86,7 +86,7 @@ export function MessageHeader({ fields, status, onShowDetails }: MessageHeaderPr
 function SavedRow({ status }: { status: MessageStatus }) {
   const serverStateText = SERVER_STATE_TEXTS[status.serverState];
   return (
-    <HeaderRow label="Saved" numberOfLines={4}>
+    <HeaderRow label="Saved">
       {status.mailboxPathNames.join(' / ')}
       {serverStateText && (
         <Text variant="footnote" color="textSecondary">{` · ${serverStateText}`}</Text>
@@ -100,14 +100,18 @@ interface HeaderRowProps extends PropsWithChildren {
   numberOfLines?: number;
 }
 
-function HeaderRow({ label, numberOfLines = 2, children }: HeaderRowProps) {
-  const { textScale } = useTheme();
+function HeaderRow({ label, numberOfLines, children }: HeaderRowProps) {
+  const { textScale, isLargeText } = useTheme();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isLargeText && styles.row}>
       <Text variant="footnote" color="textSecondary" style={{ width: LABEL_WIDTH * textScale }}>
         {label}
       </Text>
-      <Text variant="footnote" numberOfLines={numberOfLines} style={styles.flexible}>
+      <Text
+        variant="footnote"
+        numberOfLines={numberOfLines}
+        style={!isLargeText && styles.flexible}
+      >
         {children}
       </Text>
     </View>

@@ -2,9 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 
 import type { MessageReference } from '../../core/archive/viewer/read-message';
+import { getErrorCode } from '../../core/errors/archive-error';
 import type { HeaderAction } from '../../ui/screen/header-button';
 import { StackScreen } from '../../ui/screen/screen';
 import { SkeletonRows } from '../../ui/skeleton';
+import { MessageActions } from './message-actions';
 import { MessageView } from './message-view';
 import { showMessage, useViewerRoute } from './navigation';
 import { useAdjacentMessageIds, useMessageContent, useMessageStatus } from './queries';
@@ -24,6 +26,7 @@ function createStepAction(
 export function MessageScreen() {
   const { reference, backLabel, list } = useViewerRoute();
   const { previousId, nextId } = useAdjacentMessageIds(reference.messageId, list);
+  const isMissing = getErrorCode(useMessageStatus(reference.messageId).error) === 'messageMissing';
   const isAttached = reference.partPath.length > 0;
   const stepActions = [
     createStepAction({ label: 'Previous message', icon: ChevronUp }, previousId),
@@ -36,6 +39,7 @@ export function MessageScreen() {
       title={isAttached ? 'Attached message' : undefined}
       backLabel={backLabel}
       actions={list === undefined ? [] : stepActions}
+      actionBar={!isAttached && !isMissing && <MessageActions messageId={reference.messageId} />}
     >
       <MessageLoader key={reference.messageId} reference={reference} />
     </StackScreen>
