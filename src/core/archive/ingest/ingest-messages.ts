@@ -87,7 +87,10 @@ class Ingestion<Incoming extends IncomingMessage> {
       return;
     }
     const sourceStatements = this.options.createStatements?.(incoming, result.outcome) ?? [];
-    this.pendingCommit.add(result.outcome.type, [...result.statements, ...sourceStatements]);
+    this.pendingCommit.add(result.outcome.type, incoming.rawMessage.length, [
+      ...result.statements,
+      ...sourceStatements,
+    ]);
     this.advanceProgress();
   }
 

@@ -6,6 +6,8 @@ import type { IngestOutcome } from './types';
 
 const MAX_MESSAGE_COUNT = 200;
 const MAX_TEXT_LENGTH = 512 * 1024;
+/** A pending header value may be a slice that keeps the text of its whole message in memory. */
+const MAX_MESSAGE_BYTE_COUNT = 4 * 1024 * 1024;
 const MAX_AGE_MS = 1000;
 
 /** Collects the outcomes of several messages, because each transaction costs an fsync. */
@@ -13,6 +15,7 @@ export class PendingCommit {
   private statements: SqlStatement[] = [];
   private outcomeTypes: IngestOutcome['type'][] = [];
   private textLength = 0;
+  private messageByteCount = 0;
   private lastCommitTime: number;
 
   constructor(
@@ -23,7 +26,12 @@ export class PendingCommit {
     this.lastCommitTime = clock.getTime();
   }
 
-  add(outcomeType: IngestOutcome['type'], statements: readonly SqlStatement[]): void {
+  add(
+    outcomeType: IngestOutcome['type'],
+    messageByteCount: number,
+    statements: readonly SqlStatement[],
+  ): void {
+    this.messageByteCount += messageByteCount;
     this.source.counts[`${outcomeType}Count`] += 1;
     this.outcomeTypes.push(outcomeType);
     for (const statement of statements) {
@@ -38,6 +46,7 @@ export class PendingCommit {
     return (
       this.outcomeTypes.length >= MAX_MESSAGE_COUNT ||
       this.textLength >= MAX_TEXT_LENGTH ||
+      this.messageByteCount >= MAX_MESSAGE_BYTE_COUNT ||
       this.clock.getTime() - this.lastCommitTime >= MAX_AGE_MS
     );
   }
@@ -49,6 +58,7 @@ export class PendingCommit {
     this.statements = [];
     this.outcomeTypes = [];
     this.textLength = 0;
+    this.messageByteCount = 0;
     try {
       await this.run.commit(statements);
     } catch (error) {
