@@ -12,7 +12,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { useRun } from './queries';
+import { useRunSnapshot } from '../runs/queries';
 
 const MAX_LISTED_ISSUE_COUNT = 5;
 
@@ -68,14 +68,15 @@ export function ExportProgress({
 }
 
 function RunCountBar({ runId, totalCount }: { runId: string; totalCount: number }) {
-  const completedCount = useRun(runId).data?.sources[0]?.completedAmount ?? 0;
+  const completedCount = useRunSnapshot(runId).data?.run.sources[0]?.completedAmount ?? 0;
   return <CountBar completedCount={completedCount} totalCount={totalCount} />;
 }
 
 function CountBar({ completedCount, totalCount }: { completedCount: number; totalCount: number }) {
   const ratio = completedCount / Math.max(totalCount, 1);
   const label = `${formatCount(completedCount)} of ${formatPlural(totalCount, 'message')}`;
-  useAnnouncement(formatPercent(Math.floor(ratio * 10) / 10));
+  const tenthCount = Math.floor(ratio * 10);
+  useAnnouncement(tenthCount > 0 ? formatPercent(tenthCount / 10) : null);
   return (
     <View style={styles.progress}>
       <ProgressBar label={label} segments={[{ value: completedCount }]} total={totalCount} />

@@ -14,12 +14,3 @@ export function useExportPlan(scope: ExportScope | null) {
     ...WITHOUT_REFRESH,
   });
 }
-
-export function useRun(runId: string) {
-  const { runs } = useArchive();
-  return useQuery({
-    queryKey: ['exportRun', runId],
-    queryFn: () => runs.getRun(runId),
-    refetchInterval: 250,
-  });
-}
