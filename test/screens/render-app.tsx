@@ -1,6 +1,5 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { ExpoRoot, useGlobalSearchParams, usePathname } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 
 import * as archiveModule from '../../src/core/archive/archive';
 import { DEFAULT_SETTINGS } from '../../src/core/archive/settings';
@@ -10,10 +9,13 @@ import { createTestPorts } from '../test-archive';
 import { createFakeDevice } from './fake-device';
 import './fake-system';
 import { trackDatabases, waitUntilDatabasesClose } from './open-databases';
+import { createRouteContext } from './route-context';
+import { waitUntilTextIsGone } from './user-actions';
 
 /**
  * Starts the real route tree on a real database, and resolves once the archive has opened or
  * failed to. `seed(archive)` fills the archive first. `url` may be a function of its result.
+ * `extraRoutes` maps route files, such as './(modal)/form.tsx', to test-only components.
  */
 export async function renderApp({
   url = '/',
@@ -22,6 +24,7 @@ export async function renderApp({
   device = createFakeDevice(),
   settings = {},
   textScale = 1,
+  extraRoutes = {},
 } = {}) {
   const services = {
     ports: { ...ports, databaseDriver: trackDatabases(ports.databaseDriver) },
@@ -41,14 +44,14 @@ export async function renderApp({
     <ServicesContext value={services}>
       <TextScaleContext value={textScale}>
         <ExpoRoot
-          context={getMockContext('src/app')}
+          context={createRouteContext(extraRoutes)}
           location={typeof url === 'function' ? url(seedResult) : url}
           wrapper={LocationObserver}
         />
       </TextScaleContext>
     </ServicesContext>,
   );
-  await waitFor(() => expect(screen.queryByText('Opening your archive…')).toBeNull());
+  await waitUntilTextIsGone('Opening your archive…');
 
   return {
     ports,

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+const POLLING = { interval: 15 };
+
 /** Waits until the control is on screen and enabled, then presses it. */
 export async function pressControl(role, name) {
-  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }), {
-    interval: 10,
-  });
+  const control = await screen.findByRole(role, { name, disabled: false }, POLLING);
   fireEvent.press(control);
 }
 
@@ -21,4 +21,9 @@ export async function typeText(label, text) {
 export async function pickDay(label, day) {
   await pressButton(new RegExp(`^${label}, `));
   fireEvent(screen.getByTestId('date-picker'), 'select', day);
+}
+
+/** Polling `expect(element).toBeNull()` instead would print the whole tree on every attempt. */
+export function waitUntilTextIsGone(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), POLLING);
 }

@@ -14,6 +14,12 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// The real functions read the URL scheme from the native app's manifest.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `emailarchive://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
 // FlashList's own jestSetup.js replaces the list with an export that 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

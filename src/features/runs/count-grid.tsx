@@ -9,6 +9,9 @@ import { useTheme } from '../../ui/theme';
 import { HAIRLINE_WIDTH, SPACING, type TextColorName } from '../../ui/tokens';
 import { RUN_KIND_TEXTS } from './run-kinds';
 
+/** Five digits at the title size overflow a quarter of a narrow phone. */
+const MIN_LONG_COUNT = 10_000;
+
 interface CountCell {
   label: string;
   count: number;
@@ -45,6 +48,7 @@ export function CountGrid({ run }: { run: Run }) {
   const { colors, isLargeText } = useTheme();
   const cells = getCountCells(run);
   const columnCount = isLargeText ? 2 : cells.length;
+  const hasLongCount = cells.some(({ count }) => count >= MIN_LONG_COUNT);
   return (
     <Group>
       <View style={styles.grid}>
@@ -61,12 +65,10 @@ export function CountGrid({ run }: { run: Run }) {
             }}
           >
             <Text
-              variant="title"
+              variant={hasLongCount ? 'headline' : 'title'}
               color={count > 0 ? color : undefined}
               align="center"
               isTabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
             >
               {formatCount(count)}
             </Text>

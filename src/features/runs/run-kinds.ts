@@ -16,12 +16,12 @@ export interface RunKindText {
   /** Where the failed messages are now. */
   failureNote: string;
   sourcesTitle: string;
-  /** What remains after cancelling. */
+  /** Completes "If you cancel, …". */
   cancelNote: string;
 }
 
-const SAVED_MAIL_IS_KEPT = 'Everything saved so far is kept.';
-const ARCHIVE_IS_UNCHANGED = 'Your archive stays as it is.';
+const SAVED_MAIL_IS_KEPT = 'everything saved so far is kept.';
+const ARCHIVE_IS_UNCHANGED = 'your archive stays as it is.';
 
 export const RUN_KIND_TEXTS: Record<RunKind, RunKindText> = {
   sync: {
@@ -77,7 +77,7 @@ export const RUN_KIND_TEXTS: Record<RunKind, RunKindText> = {
     failurePhrase: 'couldn’t be removed',
     failureNote: 'Your archive keeps its copies.',
     sourcesTitle: 'Mailboxes',
-    cancelNote: 'Your archive keeps every copy.',
+    cancelNote: 'your archive keeps every copy.',
   },
   verify: {
     name: 'Verify',

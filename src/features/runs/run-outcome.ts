@@ -2,6 +2,7 @@ import { sumCounts, type Run, type RunKind, type RunSource } from '../../core/ar
 import { getErrorText } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
 import { formatCount, formatDuration, formatPlural } from '../../ui/format';
+import { capitalizeText } from '../../ui/format-date';
 import { RUN_KIND_TEXTS } from './run-kinds';
 
 /** `partial`: the run reached its end, but a message or a source failed. */
@@ -27,7 +28,7 @@ export function describeOutcome(run: Run): { title: string; explanation: string 
     return { title, explanation: explainLimit(run) };
   }
   if (run.errorCode === 'cancelled') {
-    return { title, explanation: cancelNote };
+    return { title, explanation: capitalizeText(cancelNote) };
   }
   const count = sumCounts(run.sources)[resultCount];
   const progressNote = count > 0 ? `\n${formatSubject(count)} ${resultVerb} before that.` : '';

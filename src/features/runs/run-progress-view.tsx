@@ -13,6 +13,7 @@ import { StackScreen } from '../../ui/screen/screen';
 import { Footnote, SectionHeader } from '../../ui/section';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useArchive } from '../session/archive-context';
 import { CountGrid } from './count-grid';
@@ -24,6 +25,7 @@ import { SourceProgressRow } from './source-rows';
 
 export function RunProgressView({ run, time }: RunSnapshot) {
   const { runs } = useArchive();
+  const { isLargeText } = useTheme();
   const accounts = useAccounts().data ?? [];
   const [isCancelling, setIsCancelling] = useState(false);
   const { sourcesTitle, cancelNote } = RUN_KIND_TEXTS[run.kind];
@@ -35,19 +37,33 @@ export function RunProgressView({ run, time }: RunSnapshot) {
     runs.cancelActiveRun();
   }
 
+  const note = (
+    <Footnote isCentered>
+      Keep Email Archive open until this finishes. If you cancel, {cancelNote}
+    </Footnote>
+  );
+  // A mailbox with nothing new would only push the others out of view.
+  const sources = run.sources.filter(
+    ({ state, totalAmount }) => state !== 'completed' || totalAmount > 0,
+  );
   const sourceItems = [
     createItem('sources-header', <SectionHeader title={sourcesTitle} />),
-    ...createGroupItems('sources', run.sources, (source) => (
+    ...createGroupItems('sources', sources, (source) => (
       <SourceProgressRow name={getSourceName(run, source, accounts)} source={source} />
     )),
   ];
   return (
     <StackScreen
       title={describeActivity(run)}
-      footer={<Button label="Cancel" variant="neutral" isBusy={isCancelling} onPress={cancelRun} />}
+      footer={
+        <>
+          {!isLargeText && note}
+          <Button label="Cancel" variant="neutral" isBusy={isCancelling} onPress={cancelRun} />
+        </>
+      }
     >
       <ItemList
-        items={run.sources.length > 0 ? sourceItems : []}
+        items={sources.length > 0 ? sourceItems : []}
         ListHeaderComponent={
           <View style={styles.header}>
             <ProgressPanel run={run} time={time} />
@@ -60,9 +76,7 @@ export function RunProgressView({ run, time }: RunSnapshot) {
               />
             )}
             <CountGrid run={run} />
-            <Footnote isCentered>
-              Keep Email Archive open until this finishes. You can cancel at any time. {cancelNote}
-            </Footnote>
+            {isLargeText && note}
           </View>
         }
       />

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
-import type { Run } from '../../core/archive/runs/run';
+import { sumCounts, type Run } from '../../core/archive/runs/run';
 import { useAnnouncement } from '../../ui/announce';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -80,18 +81,24 @@ export function RunSummaryView({ run, time }: RunSnapshot) {
 function SummaryHeader({ run, details }: { run: Run; details: RunDetails }) {
   const { messageLimit } = useArchive().settings;
   const { title, explanation } = describeOutcome(run);
+  // Zeros would only distract from the reason why a run could not begin.
+  const hasCounts =
+    run.state !== 'failed' || Object.values(sumCounts(run.sources)).some((count) => count > 0);
+  const status = getOutcomeStatus(run);
+  const { icon, tone } = OUTCOME_ICONS[status];
   useAnnouncement(`${title}. ${explanation}`);
   return (
     <View style={styles.header}>
       <View style={styles.heading}>
         <StatusHeading
-          {...OUTCOME_ICONS[getOutcomeStatus(run)]}
+          icon={status === 'success' ? Check : icon}
+          tone={tone}
           title={title}
           explanation={explanation}
         />
       </View>
-      <CountGrid run={run} />
-      {RUN_KIND_TEXTS[run.kind].resultCount === 'addedCount' && (
+      {hasCounts && <CountGrid run={run} />}
+      {hasCounts && RUN_KIND_TEXTS[run.kind].resultCount === 'addedCount' && (
         <Group>
           <GroupContent>
             <LabelledUsageBar

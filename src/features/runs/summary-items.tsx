@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
@@ -6,7 +7,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
 import type { Run, RunIssue } from '../../core/archive/runs/run';
-import { getErrorText } from '../../core/errors/archive-error';
+import { getErrorText, type ErrorCode } from '../../core/errors/archive-error';
+import { SERVER_ERROR_TEXTS } from '../../core/errors/server-errors';
 import type { Account } from '../../core/storage/accounts';
 import type { Action } from '../../ui/button';
 import { formatCount } from '../../ui/format';
@@ -47,6 +49,7 @@ export function createSummaryItems(
   const sourceItems = createSourceItems(run, details.accounts);
   return [
     ...(run.state === 'limitReached' ? [createItem('make-room', <MakeRoomSection />)] : []),
+    ...createAccountItems(run, details.accounts),
     ...(details.issues.length <= MAX_LEADING_ISSUE_COUNT
       ? [...issueItems, ...sourceItems]
       : [...sourceItems, ...issueItems]),
@@ -81,6 +84,34 @@ function createIssueItems(run: Run, details: RunDetails, section: IssueSection):
   ];
 }
 
+/** Leads to the account of a failed run, where a password or a host can be corrected. */
+function createAccountItems({ state, accountId, errorCode }: Run, accounts: Account[]): ListItem[] {
+  const account = accounts.find(({ id }) => id === accountId);
+  if (
+    state !== 'failed' ||
+    account === undefined ||
+    !(errorCode && errorCode in SERVER_ERROR_TEXTS)
+  ) {
+    return [];
+  }
+  return [
+    createItem('account-header', <SectionHeader title="Account" />),
+    ...createGroupItems('account', [account], ({ username }) => (
+      <ListRow
+        icon={AtSign}
+        title={errorCode === 'noMailboxesSelected' ? 'Choose mailboxes' : 'Check account settings'}
+        subtitle={username}
+        hasChevron
+        onPress={() => openAccount(account, errorCode)}
+      />
+    )),
+  ];
+}
+
+function openAccount({ id }: Account, errorCode: ErrorCode | null): void {
+  router.push(errorCode === 'noMailboxesSelected' ? `/account/${id}/mailboxes` : `/account/${id}`);
+}
+
 function createSourceItems(run: Run, accounts: Account[]): ListItem[] {
   if (run.sources.length === 0) {
     return [];
@@ -90,16 +121,13 @@ function createSourceItems(run: Run, accounts: Account[]): ListItem[] {
     ...createGroupItems('sources', run.sources, (source) => {
       const account = accounts.find(({ id }) => id === source.accountId);
       const canFixAccount = account !== undefined && source.state === 'failed';
-      const accountPath = source.errorCode === 'noMailboxesSelected' ? '/mailboxes' : '';
       return (
         <SourceResultRow
           name={getSourceName(run, source, accounts)}
           source={source}
           kind={run.kind}
           isErrorShown={source.errorCode !== run.errorCode}
-          onPress={
-            canFixAccount ? () => router.push(`/account/${account.id}${accountPath}`) : undefined
-          }
+          onPress={canFixAccount ? () => openAccount(account, source.errorCode) : undefined}
         />
       );
     }),

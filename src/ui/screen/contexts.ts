@@ -8,10 +8,12 @@ interface ScreenBody {
   bottomInset: number;
   footerHeight: number;
   setIsScrolled: (isScrolled: boolean) => void;
+  setIsOverflowing: (isOverflowing: boolean) => void;
 }
 
 export const ScreenBodyContext = createContext<ScreenBody>({
   bottomInset: 0,
   footerHeight: 0,
   setIsScrolled: () => undefined,
+  setIsOverflowing: () => undefined,
 });

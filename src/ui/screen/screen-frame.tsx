@@ -40,13 +40,14 @@ export function ScreenFrame({
   const windowHeight = useWindowDimensions().height;
   const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isOverflowing, setIsOverflowing] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const hasBottomBar = useBottomBar(Boolean(actionBar));
 
   const footerInset = hasBottomBar ? 0 : insets.bottom;
   const bottomInset = footer ? 0 : footerInset;
   const body = useMemo(
-    () => ({ bottomInset, footerHeight, setIsScrolled }),
+    () => ({ bottomInset, footerHeight, setIsScrolled, setIsOverflowing }),
     [bottomInset, footerHeight],
   );
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -77,7 +78,7 @@ export function ScreenFrame({
             {
               paddingBottom: footerInset,
               backgroundColor: colors[isFooterRaised ? 'surface' : background],
-              borderColor: isFooterRaised ? colors.separator : 'transparent',
+              borderColor: isFooterRaised || isOverflowing ? colors.separator : 'transparent',
             },
           ]}
         >

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useContext, type PropsWithChildren, type Ref } from 'react';
+import { useContext, useRef, type PropsWithChildren, type Ref } from 'react';
 import {
   ScrollView,
+  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollViewProps,
@@ -11,10 +12,18 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../tokens';
 import { ScreenBodyContext } from './contexts';
 
-/** Returns the props that connect a scrolling view to its screen's header and safe area. */
+/** Returns the props that connect a scrolling view to its screen's header, footer and safe area. */
 function useScrollProps(paddingHorizontal: number, gap?: number) {
-  const { bottomInset, setIsScrolled } = useContext(ScreenBodyContext);
+  const { bottomInset, setIsScrolled, setIsOverflowing } = useContext(ScreenBodyContext);
+  const heights = useRef({ viewport: Infinity, content: 0 });
+  function updateHeights(changes: Partial<typeof heights.current>) {
+    const { viewport, content } = Object.assign(heights.current, changes);
+    setIsOverflowing(content - SPACING.lg > viewport);
+  }
   return {
+    onLayout: (event: LayoutChangeEvent) =>
+      updateHeights({ viewport: event.nativeEvent.layout.height }),
+    onContentSizeChange: (_width: number, height: number) => updateHeights({ content: height }),
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 16,
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>

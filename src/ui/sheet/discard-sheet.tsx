@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
@@ -8,7 +8,8 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Asks before Cancel, a swipe or Android's back drops a form's input. Saving may navigate on. */
 export function DiscardSheet({ hasChanges }: { hasChanges: boolean }) {
-  const navigation = useNavigation();
+  // A screen's own dispatch adds itself as the source, which a parent stack cannot resolve.
+  const navigation = useNavigationContainerRef();
   const [request, setRequest] = useState<{
     action: NavigationAction;
     answer: 'discard' | 'keep' | null;

@@ -1,0 +1,110 @@
+import { ZERO_COUNTS } from '../../core/archive/runs/run';
+import { describeOutcome, describeSourceCounts, summarizeRun } from './run-outcome';
+import { computeProgress, describeTimeLeft } from './run-progress';
+
+function createSource({ counts = {}, ...fields } = {}) {
+  return {
+    name: 'Inbox',
+    state: 'completed',
+    errorCode: null,
+    unit: 'messages',
+    totalAmount: 0,
+    completedAmount: 0,
+    counts: { ...ZERO_COUNTS, ...counts },
+    ...fields,
+  };
+}
+
+function createRun(sources, fields = {}) {
+  const times = { startedAt: 0, endedAt: 420_000 };
+  return { kind: 'sync', state: 'completed', errorCode: null, ...times, sources, ...fields };
+}
+
+describe('describeOutcome', () => {
+  it('says that an import stopped before the end of the file at the limit', () => {
+    const run = createRun([createSource({ counts: { addedCount: 5 } })], {
+      kind: 'import',
+      state: 'limitReached',
+      errorCode: 'limitReached',
+    });
+
+    expect(describeOutcome(run)).toEqual({
+      title: 'Archive limit of 10,000 messages reached',
+      explanation: '5 were added. The rest of the file was not imported.',
+    });
+  });
+
+  it('says how many messages a sync removed from the server and how many it kept', () => {
+    const run = createRun([createSource({ counts: { removedCount: 9, retainedCount: 1 } })]);
+
+    expect(describeOutcome(run).explanation).toBe(
+      'Finished in 7 minutes.\n9 were removed from the server, and 1 kept there.',
+    );
+  });
+
+  it('does not say "No new messages" when a mailbox failed', () => {
+    const run = createRun([createSource({ state: 'failed', errorCode: 'mailboxUnavailable' })]);
+
+    expect(describeOutcome(run).title).toBe('0 messages added');
+  });
+});
+
+describe('summarizeRun', () => {
+  it('names the error of a failed source in a run that completed', () => {
+    const run = createRun([
+      createSource({ counts: { addedCount: 3 } }),
+      createSource({ state: 'failed', errorCode: 'authenticationFailed' }),
+    ]);
+
+    expect(summarizeRun(run)).toBe('3 added · Authentication failed');
+  });
+});
+
+describe('describeSourceCounts', () => {
+  it('accounts for every message', () => {
+    const source = createSource({
+      state: 'stopped',
+      totalAmount: 15,
+      completedAmount: 10,
+      counts: {
+        addedCount: 4,
+        duplicateCount: 1,
+        outOfRangeCount: 3,
+        failedCount: 2,
+        overLimitCount: 5,
+      },
+    });
+
+    expect(describeSourceCounts('sync', source)).toBe(
+      '4 added · 1 duplicate · 3 outside the date range · 5 over the limit · 2 failed',
+    );
+  });
+});
+
+describe('computeProgress', () => {
+  it('takes the ratio of a file from bytes and its count from messages', () => {
+    const source = createSource({
+      unit: 'bytes',
+      totalAmount: 1000,
+      completedAmount: 250,
+      counts: { addedCount: 7 },
+    });
+
+    expect(computeProgress(createRun([source]))).toEqual({
+      ratio: 0.25,
+      completedCount: 7,
+      totalCount: null,
+    });
+  });
+});
+
+describe('describeTimeLeft', () => {
+  it.each([
+    [0.5, 1000, null],
+    [0, 10_000, null],
+    [0.5, 10_000, 'Less than a minute left'],
+    [0.25, 60_000, 'About 3 minutes left'],
+  ])('at ratio %d after %d ms returns %s', (ratio, elapsedMs, expected) => {
+    expect(describeTimeLeft(ratio, elapsedMs)).toBe(expected);
+  });
+});
