@@ -30,7 +30,8 @@ function extractHtmlText(message: ParsedMessage, part: LeafPart, encoding: Encod
     isAsciiCompatible(charset) && !UTF16_BYTE_ORDER_MARKS.includes(byteText.slice(0, 2))
       ? decodeCharset(stripTags(byteText), charset, encoding)
       : stripTags(decodeCharset(byteText, charset, encoding));
-  return decodeHTML(text);
+  // Newsletters repeat these two hundreds of times, and a native replacement is much faster.
+  return decodeHTML(text.replaceAll('&nbsp;', '\u00a0').replaceAll('&zwnj;', '\u200c'));
 }
 
 /** The viewer opens an attached message, so its header and attachment names are text too. */

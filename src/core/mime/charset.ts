@@ -98,12 +98,12 @@ function decodeUtf7(text: string): string {
  * charset becomes U+FFFD.
  */
 export function decodeCharset(byteText: string, label: string | null, encoding: Encoding): string {
-  if (isAsciiCompatible(label) && isAscii(byteText)) {
-    return byteText;
-  }
   const charset = resolveCharset(label);
   if (charset === 'utf-7') {
     return decodeUtf7(byteText);
+  }
+  if (!ASCII_INCOMPATIBLE_CHARSETS.includes(charset) && isAscii(byteText)) {
+    return byteText;
   }
   // Unlike TextDecoder, this honours a byte order mark, which big-endian "utf-16" depends on.
   return legacyHookDecode(encoding.encodeLatin1(byteText), charset);
