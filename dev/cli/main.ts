@@ -11,6 +11,7 @@ import { encryptCommand } from './commands/encrypt';
 import { exportCommand } from './commands/export';
 import { importCommand } from './commands/import';
 import { listCommand } from './commands/list';
+import { restoreCommand } from './commands/restore';
 import { searchCommand } from './commands/search';
 import { syncCommand } from './commands/sync';
 import { openSession } from './open-session';
@@ -22,6 +23,7 @@ const COMMANDS = new Map<string, Command>([
   ['list', listCommand],
   ['search', searchCommand],
   ['export', exportCommand],
+  ['restore', restoreCommand],
   ['encrypt', encryptCommand],
 ]);
 

@@ -107,6 +107,16 @@ export function createPresenceUpdate(
   };
 }
 
+export function createLocationRemoval(
+  serverMailboxId: number,
+  uids: readonly number[],
+): SqlStatement {
+  return {
+    sql: `DELETE FROM server_locations WHERE server_mailbox_id = ? AND uid IN ${JSON_LIST}`,
+    parameters: [serverMailboxId, JSON.stringify(uids)],
+  };
+}
+
 /** Records `uidValidity` and discards the locations of any other. Messages are unaffected. */
 export function createUidValidityUpdate(
   serverMailboxId: number,

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '../../errors/archive-error';
+import { ArchiveError, type ErrorCode } from '../../errors/archive-error';
 import type { Account } from '../../storage/accounts';
 import {
   createServerMailboxInsert,
@@ -9,8 +9,35 @@ import type { ActiveRun } from '../runs/active-run';
 import { isRunEndingError, type RunSource } from '../runs/run';
 import { isExchange } from '../server/exchange';
 import { formatMailboxName, readServerMailboxes } from '../server/server-mailbox';
-import { withServerSession } from '../server/server-session';
+import { withServerSession, type ServerSession } from '../server/server-session';
 import type { AccountSync, SyncMailbox } from './types';
+
+/** Lists the server's mailboxes with their rows, and adds a row for each new one. */
+export async function readAccountMailboxes(
+  { database }: Archive,
+  session: ServerSession,
+  account: Account,
+): Promise<Pick<AccountSync, 'mailboxes' | 'isExchange'>> {
+  const server = await session.execute(async (connection) => ({
+    mailboxes: await readServerMailboxes(connection, account),
+    isExchange: isExchange(connection, account),
+  }));
+  const paths = server.mailboxes.map(({ path }) => path);
+  await database
+    .executeBatch([createServerMailboxInsert(account.id, paths)])
+    .catch((cause: unknown) => {
+      throw new ArchiveError('writeFailed', `Cannot add ${paths.length} server mailboxes`, {
+        cause,
+      });
+    });
+  const selections = await listServerMailboxSelections(database, account.id);
+  const selectionsByPath = new Map(selections.map((selection) => [selection.path, selection]));
+  const mailboxes = server.mailboxes.flatMap((mailbox) => {
+    const selection = selectionsByPath.get(mailbox.path);
+    return selection ? { ...mailbox, selection } : [];
+  });
+  return { ...server, mailboxes };
+}
 
 /** Signs in, lists the mailboxes and runs `task`, then logs out. */
 export function withAccountSync(
@@ -20,19 +47,8 @@ export function withAccountSync(
   task: (sync: AccountSync) => Promise<void>,
 ): Promise<void> {
   return withServerSession(archive, account, { run }, async (session) => {
-    const server = await session.execute(async (connection) => ({
-      mailboxes: await readServerMailboxes(connection, account),
-      isExchange: isExchange(connection, account),
-    }));
-    const paths = server.mailboxes.map(({ path }) => path);
-    await run.commit([createServerMailboxInsert(account.id, paths)]);
-    const selections = await listServerMailboxSelections(archive.database, account.id);
-    const selectionsByPath = new Map(selections.map((selection) => [selection.path, selection]));
-    const mailboxes = server.mailboxes.flatMap((mailbox) => {
-      const selection = selectionsByPath.get(mailbox.path);
-      return selection ? { ...mailbox, selection } : [];
-    });
-    await task({ ...server, archive, run, account, session, mailboxes, mailboxErrors: [] });
+    const server = await readAccountMailboxes(archive, session, account);
+    await task({ ...server, archive, run, account, session, mailboxErrors: [] });
   });
 }
 

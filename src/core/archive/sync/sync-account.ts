@@ -4,6 +4,7 @@ import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import { getEndState, sumCounts } from '../runs/run';
 import { updateAccountQuota } from '../server/account-quota';
+import { deleteAfterArchiving } from '../server-deletion/delete-after-archiving';
 import { withAccountSync } from './account-sync';
 import { archivePendingMessages } from './archive-pending-messages';
 import { findPendingMessages } from './find-pending-messages';
@@ -28,6 +29,7 @@ async function archiveAccount(sync: AccountSync): Promise<void> {
   const pendingMessages = await findPendingMessages(sync);
   run.phase = null;
   await archivePendingMessages(sync, pendingMessages);
+  await deleteAfterArchiving(sync);
   // The mail is saved, so a failure to read the quota does not fail the account.
   await Promise.allSettled([updateAccountQuota(archive, session, account.id)]);
   throwMailboxError(sync);

@@ -6,6 +6,8 @@ import { readNumber } from '../wire/values';
 import { collectData } from './collect-data';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+/** Keeps a command under 1,000 bytes. */
+const MAX_GMAIL_ID_COUNT = 25;
 
 /** Returns ascending UIDs. iCloud omits the SEARCH response when nothing matches. */
 async function searchUids(connection: ImapConnection, keys: CommandArgument[]): Promise<number[]> {
@@ -50,12 +52,22 @@ export function searchUidsByHeader(
   return searchUids(connection, [...charset, ...keys]);
 }
 
-export function searchUidsByGmailMessageId(
+/** Returns the UIDs that have any of `gmailMessageIds`. */
+export async function searchUidsByGmailMessageIds(
   connection: ImapConnection,
-  gmailMessageId: string,
+  gmailMessageIds: readonly string[],
 ): Promise<number[]> {
-  if (!/^\d+$/.test(gmailMessageId)) throw new RangeError('gmailMessageId is not a number');
-  return searchUids(connection, ['X-GM-MSGID', gmailMessageId]);
+  if (!gmailMessageIds.every((id) => /^\d+$/.test(id))) {
+    throw new RangeError('A gmailMessageId is not a number');
+  }
+  const foundUids: number[] = [];
+  for (let offset = 0; offset < gmailMessageIds.length; offset += MAX_GMAIL_ID_COUNT) {
+    const ids = gmailMessageIds.slice(offset, offset + MAX_GMAIL_ID_COUNT);
+    // OR takes two keys, so it precedes every key but the last.
+    const keys = ids.map((id, index) => `${index < ids.length - 1 ? 'OR ' : ''}X-GM-MSGID ${id}`);
+    foundUids.push(...(await searchUids(connection, keys)));
+  }
+  return foundUids;
 }
 
 /**

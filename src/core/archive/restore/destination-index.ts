@@ -1,0 +1,104 @@
+import { getErrorCode } from '../../errors/archive-error';
+import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
+import { searchUidsNearTimeRange } from '../../imap/commands/search';
+import type { ImapConnection } from '../../imap/connection';
+import { hasFlag } from '../../imap/flags';
+import type { Ports } from '../../ports';
+import type { Message } from '../../storage/messages';
+import { computeFingerprints, fetchFingerprints } from '../server/message-fingerprints';
+import { ensureMailboxOpen } from '../server/scan-mailbox';
+import type { ServerSession } from '../server/server-session';
+import { clampToServerTime, getUploadDate } from './upload-date';
+
+/** Leaves one reconnection, in case the candidate itself is what ends the connection. */
+const MAX_FETCH_ATTEMPT_COUNT = 2;
+
+export interface Destination {
+  path: string;
+  uidValidity: number;
+}
+
+/**
+ * Finds the copies that a mailbox already has. Message-ID cannot decide that: some messages have
+ * none and different messages share one. So a server message with the same size or INTERNALDATE is
+ * downloaded, at most once, and compared.
+ */
+export class DestinationIndex {
+  private readonly uids = new Set<number>();
+  /** The UIDs that have not been downloaded, by "size N" and by "date N". */
+  private readonly candidateUidsByKey = new Map<string, number[]>();
+  private readonly downloadedUids = new Set<number>();
+  private readonly fingerprints = new Set<string>();
+
+  constructor(
+    private readonly ports: Ports,
+    private readonly session: ServerSession,
+    private readonly destination: Destination,
+  ) {}
+
+  /** Indexes the server messages near the dates of `messages`, including new arrivals. */
+  async loadCandidates(messages: readonly Message[]): Promise<void> {
+    const times = messages
+      .flatMap((message) => [getUploadDate(message), clampToServerTime(message.date, message)])
+      .sort((left, right) => left - right);
+    const [startTime = 0, endTime = 0] = [times[0], times.at(-1)];
+    await this.execute(async (connection) => {
+      const uids = await searchUidsNearTimeRange(connection, startTime, endTime + 1);
+      const newUids = uids.filter((uid) => !this.uids.has(uid));
+      await fetchMetadata(connection, newUids, (metadata) => this.addCandidate(metadata));
+    });
+  }
+
+  /** `recordedUids` are the UIDs under which the archive has seen `message` in this mailbox. */
+  async hasCopy(
+    message: Message,
+    wireMessage: Uint8Array,
+    recordedUids: readonly number[],
+  ): Promise<boolean> {
+    if (recordedUids.some((uid) => this.uids.has(uid))) return true;
+    for (const key of [`date ${getUploadDate(message)}`, `size ${wireMessage.length}`]) {
+      for (const uid of this.candidateUidsByKey.get(key) ?? []) await this.downloadCandidate(uid);
+      this.candidateUidsByKey.delete(key);
+    }
+    return (
+      this.fingerprints.size > 0 &&
+      computeFingerprints(this.ports, wireMessage).some((value) => this.fingerprints.has(value))
+    );
+  }
+
+  private addCandidate({ uid, flags, sizeBytes, internalDate }: MessageMetadata): void {
+    // The next expunge removes a flagged copy, so it does not count.
+    if (hasFlag(flags, '\\Deleted')) return;
+    this.uids.add(uid);
+    for (const key of [`date ${internalDate}`, `size ${sizeBytes}`]) {
+      const uids = this.candidateUidsByKey.get(key) ?? [];
+      this.candidateUidsByKey.set(key, uids);
+      uids.push(uid);
+    }
+  }
+
+  private async downloadCandidate(uid: number): Promise<void> {
+    if (this.downloadedUids.has(uid)) return;
+    try {
+      const fingerprints = await this.execute(
+        (connection) => fetchFingerprints(this.ports, connection, uid),
+        MAX_FETCH_ATTEMPT_COUNT,
+      );
+      for (const fingerprint of fingerprints) this.fingerprints.add(fingerprint);
+    } catch (error) {
+      // Dovecot answers BYE for an unreadable message, which is no usable copy.
+      if (this.session.hasFailed || getErrorCode(error) !== 'serverDisconnected') throw error;
+    }
+    this.downloadedUids.add(uid);
+  }
+
+  private execute<Result>(
+    task: (connection: ImapConnection) => Promise<Result>,
+    maxAttemptCount?: number,
+  ): Promise<Result> {
+    return this.session.execute(async (connection) => {
+      await ensureMailboxOpen(connection, this.destination);
+      return task(connection);
+    }, maxAttemptCount);
+  }
+}

@@ -1,0 +1,90 @@
+import { getErrorCode, type ErrorCode } from '../../errors/archive-error';
+import type { AppendedUid } from '../../imap/commands/append';
+import { createDamagedUpdate, type Message } from '../../storage/messages';
+import { createLocationUpsert } from '../../storage/server-locations';
+import { createUpdateStatement } from '../../storage/sql';
+import type { Archive } from '../archive';
+import type { ActiveRun } from '../runs/active-run';
+import { isDisconnection } from '../server/classify-error';
+import { toWireFormat } from '../server/message-fingerprints';
+import type { ServerSession } from '../server/server-session';
+import type { Destination, DestinationIndex } from './destination-index';
+import { getUploadDate } from './upload-date';
+import { uploadMessage } from './upload-message';
+
+/** After one of these, the server certainly holds no new copy. */
+const REFUSAL_CODES: ErrorCode[] = ['uploadTooLarge', 'uploadRefused', 'serverFull'];
+
+export interface RestoreContext {
+  archive: Archive;
+  run: ActiveRun;
+  session: ServerSession;
+  destination: Destination & { serverMailboxId: number };
+  index: DestinationIndex;
+  recordedUidsByMessageId: ReadonlyMap<number, readonly number[]>;
+}
+
+function setRestoredMark(run: ActiveRun, message: Message, isRestored: boolean): Promise<void> {
+  const values = { is_restored: Number(isRestored) };
+  return run.commit([createUpdateStatement('messages', message.id, values)]);
+}
+
+async function readWireMessage({ archive, run }: RestoreContext, message: Message) {
+  try {
+    return toWireFormat(archive.ports.encoding, await archive.files.readFile(message));
+  } catch (error) {
+    await run.commit([createDamagedUpdate([message.id], true)]);
+    throw error;
+  }
+}
+
+/** Exchange rewrites uploaded mail, which a sync would otherwise take for a new message. */
+async function recordLocation(
+  { run, destination }: RestoreContext,
+  message: Message,
+  appendedUid: AppendedUid | null,
+): Promise<void> {
+  if (appendedUid?.uidValidity !== destination.uidValidity) return;
+  const location = {
+    ...appendedUid,
+    serverMailboxId: destination.serverMailboxId,
+    state: 'archived',
+    messageId: message.id,
+    messageDate: message.date,
+    gmailMessageId: null,
+  } as const;
+  await run.commit([createLocationUpsert(location, false)]);
+}
+
+/** Uploads `message` unless the destination has it. Resolves to the count to increment. */
+export async function restoreMessage(
+  context: RestoreContext,
+  message: Message,
+): Promise<'succeededCount' | 'duplicateCount'> {
+  const { run, session, destination, index } = context;
+  const wireMessage = await readWireMessage(context, message);
+  const recordedUids = context.recordedUidsByMessageId.get(message.id) ?? [];
+  const hasCopy = await index.hasCopy(message, wireMessage, recordedUids);
+
+  // Committed first, so that no crash leaves an uploaded copy that server deletion may take.
+  await setRestoredMark(run, message, true);
+  if (hasCopy) return 'duplicateCount';
+
+  try {
+    const appendedUid = await uploadMessage(session, {
+      path: destination.path,
+      rawMessage: wireMessage,
+      flags: message.flags,
+      internalDate: getUploadDate(message),
+    });
+    await recordLocation(context, message, appendedUid);
+  } catch (error) {
+    const errorCode = getErrorCode(error);
+    if (REFUSAL_CODES.includes(errorCode)) await setRestoredMark(run, message, message.isRestored);
+    if (!isDisconnection(errorCode)) throw error;
+    // The connection may have ended after the server stored the message.
+    await index.loadCandidates([message]);
+    if (!(await index.hasCopy(message, wireMessage, []))) throw error;
+  }
+  return 'succeededCount';
+}

@@ -1,0 +1,42 @@
+import { createDeletionUpdate, listRequestedCopies } from '../../storage/server-deletions';
+import type { RunSource } from '../runs/run';
+import { formatMailboxName } from '../server/server-mailbox';
+import { addMailboxSource } from '../sync/account-sync';
+import type { AccountSync, SyncMailbox } from '../sync/types';
+import { deleteServerCopies, groupByMailbox } from './delete-server-copies';
+import { createAutomaticScope } from './deletion-scope';
+
+/** A mailbox that this run did not read has no source yet. */
+function findOrAddSource(sync: AccountSync, mailbox: SyncMailbox): RunSource {
+  const mailboxName = formatMailboxName(mailbox);
+  const source = sync.run.sources.find(
+    ({ accountId, name, role }) =>
+      accountId === sync.account.id && name === mailboxName && role === mailbox.role,
+  );
+  return source ?? Object.assign(addMailboxSource(sync, mailbox), { state: 'completed' });
+}
+
+/**
+ * The last step of an account's sync: deletes the server copies of the messages that this run
+ * added, and finishes the deletions that an earlier run left pending.
+ */
+export async function deleteAfterArchiving(sync: AccountSync): Promise<void> {
+  const { archive, run, account, mailboxes } = sync;
+  if (!account.deleteAfterArchive) return;
+  const locations = await listRequestedCopies(archive.database, account.id, run.id);
+  if (locations.length === 0) return;
+
+  run.phase = 'deletingFromServer';
+  const scope = createAutomaticScope(account, mailboxes);
+  const groups = groupByMailbox(mailboxes, scope, locations);
+  // A duplicate in a second mailbox becomes pending before the first copy stops being so.
+  const confirmedLocations = groups
+    .filter(({ mailbox }) => scope.isMailboxConfirmed(mailbox))
+    .flatMap((group) => group.locations);
+  await run.commit(createDeletionUpdate(account.id, confirmedLocations, 'pending'));
+
+  for (const group of groups) {
+    await deleteServerCopies(sync, scope, group, findOrAddSource(sync, group.mailbox));
+  }
+  run.phase = null;
+}

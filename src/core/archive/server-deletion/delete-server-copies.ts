@@ -1,0 +1,89 @@
+import { fsyncMessageFiles } from '../../storage/file-maintenance';
+import { getMessages } from '../../storage/messages';
+import type { CopyLocation } from '../../storage/server-deletions';
+import type { RunSource } from '../runs/run';
+import type { AccountSync, SyncMailbox } from '../sync/types';
+import { deleteBatch } from './delete-batch';
+import { recordOutcomes } from './record-outcomes';
+import type { DeletionScope, MailboxDeletion } from './types';
+
+/** Keeps each command well within the inactivity timeout, and each check close to its STORE. */
+const BATCH_SIZE = 100;
+
+export interface MailboxCopies {
+  mailbox: SyncMailbox;
+  uidValidity: number;
+  locations: CopyLocation[];
+}
+
+/**
+ * Groups `locations` by mailbox, and omits those whose mailbox or UIDVALIDITY no longer exists. A
+ * Gmail message is listed once: in a confirmed mailbox that still has it, if there is one.
+ */
+export function groupByMailbox(
+  mailboxes: readonly SyncMailbox[],
+  scope: DeletionScope,
+  locations: readonly CopyLocation[],
+): MailboxCopies[] {
+  const groups = new Map<number, MailboxCopies>();
+  for (const mailbox of mailboxes) {
+    const { id, uidValidity } = mailbox.selection;
+    if (uidValidity !== null) groups.set(id, { mailbox, uidValidity, locations: [] });
+  }
+  const rankedLocations = locations.flatMap((location) => {
+    const group = groups.get(location.serverMailboxId);
+    if (group?.uidValidity !== location.uidValidity) return [];
+    const isConfirmed = scope.isMailboxConfirmed(group.mailbox);
+    const rank =
+      (isConfirmed ? 0 : 4) + (location.isOnServer ? 0 : 2) + Number(group.mailbox.isView);
+    return { location, group, rank };
+  });
+
+  const listedGmailIds = new Set<string>();
+  for (const { location, group } of rankedLocations.sort((left, right) => left.rank - right.rank)) {
+    if (location.gmailMessageId !== null) {
+      if (listedGmailIds.has(location.gmailMessageId)) continue;
+      listedGmailIds.add(location.gmailMessageId);
+    }
+    group.locations.push(location);
+  }
+  return [...groups.values()].filter((group) => group.locations.length > 0);
+}
+
+/**
+ * The only path by which mail is deleted from a server. Counts each copy on `source` as removed or
+ * retained, unless it had already left the server, and calls `onProgress` after each batch.
+ */
+export async function deleteServerCopies(
+  sync: AccountSync,
+  scope: DeletionScope,
+  { mailbox, uidValidity, locations }: MailboxCopies,
+  source: RunSource,
+  onProgress?: (copyCount: number) => void,
+): Promise<void> {
+  const { archive, session } = sync;
+  const deletion: MailboxDeletion = { ...sync, scope, mailbox };
+  await fsyncMessageFiles(archive);
+
+  // A plain EXPUNGE acts on the whole mailbox, including what an interrupted run flagged.
+  const hasUidplus = await session.execute((connection) =>
+    Promise.resolve(connection.hasCapability('UIDPLUS')),
+  );
+  const batchSize = hasUidplus ? BATCH_SIZE : locations.length;
+
+  for (let offset = 0; offset < locations.length; offset += batchSize) {
+    const batch = locations.slice(offset, offset + batchSize);
+    const messages = await getMessages(
+      archive.database,
+      batch.map(({ messageId }) => messageId),
+    );
+    const messagesById = new Map(messages.map((message) => [message.id, message]));
+    const copies = batch.flatMap((location) => {
+      const message = messagesById.get(location.messageId);
+      return message ? { ...location, message } : [];
+    });
+    const outcomes = await deleteBatch(deletion, { path: mailbox.path, uidValidity }, copies);
+    onProgress?.(batch.length);
+    await recordOutcomes(deletion, source, outcomes);
+  }
+}

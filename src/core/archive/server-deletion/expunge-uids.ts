@@ -1,0 +1,47 @@
+import { ArchiveError } from '../../errors/archive-error';
+import { addDeletedFlag, expungeMailbox, expungeMessages } from '../../imap/commands/delete';
+import { searchDeletedUids, searchExistingUids } from '../../imap/commands/search';
+import { selectMailbox } from '../../imap/commands/select';
+import type { ImapConnection } from '../../imap/connection';
+import type { MailboxIdentity } from './types';
+
+/** Opens the mailbox for changes. Throws unless its UIDs still name the same messages. */
+export async function selectForDeletion(
+  connection: ImapConnection,
+  { path, uidValidity }: MailboxIdentity,
+): Promise<void> {
+  const selected = await selectMailbox(connection, path);
+  if (selected.uidValidity !== uidValidity) {
+    throw new ArchiveError('mailboxChanged', `UIDVALIDITY is no longer ${uidValidity}`);
+  }
+  if (selected.isReadOnly) throw new ArchiveError('mailboxReadOnly', 'SELECT answered READ-ONLY');
+}
+
+async function assertNoOtherFlagged(connection: ImapConnection, uids: readonly number[]) {
+  const ownUids = new Set(uids);
+  const otherUid = (await searchDeletedUids(connection)).find((uid) => !ownUids.has(uid));
+  if (otherUid !== undefined) {
+    throw new ArchiveError('otherMailFlagged', `EXPUNGE would also remove uid ${otherUid}`);
+  }
+}
+
+/** Irreversible, and safe to repeat. Returns those of `uids` that the server still has. */
+export async function expungeUids(
+  connection: ImapConnection,
+  mailbox: MailboxIdentity,
+  uids: readonly number[],
+): Promise<number[]> {
+  await selectForDeletion(connection, mailbox);
+  if (connection.hasCapability('UIDPLUS')) {
+    await addDeletedFlag(connection, uids);
+    await expungeMessages(connection, uids);
+  } else {
+    await assertNoOtherFlagged(connection, uids);
+    await addDeletedFlag(connection, uids);
+    // Another client may have flagged a message in the meantime.
+    await assertNoOtherFlagged(connection, uids);
+    await expungeMailbox(connection);
+  }
+  // STORE and EXPUNGE answer OK even when they change nothing.
+  return searchExistingUids(connection, uids);
+}

@@ -1,0 +1,69 @@
+import { OPEN_DATE_RANGE } from '../../date-range';
+import { getErrorCode } from '../../errors/archive-error';
+import { getAccount, type Account } from '../../storage/accounts';
+import { listMessageCopies } from '../../storage/server-deletions';
+import type { Archive } from '../archive';
+import type { RunHandle } from '../runs/run-manager';
+import { updateAccountQuota } from '../server/account-quota';
+import { assertOnline } from '../server/assert-online';
+import { scanMailbox } from '../server/scan-mailbox';
+import { addMailboxSource, withAccountSync } from '../sync/account-sync';
+import { reconcileLocations } from '../sync/reconcile-locations';
+import type { AccountSync } from '../sync/types';
+import { deleteServerCopies, groupByMailbox } from './delete-server-copies';
+import { createManualScope } from './deletion-scope';
+
+/** Learns which labels still hold each Gmail message. Deletion reports any other change. */
+async function reconcileGmailLabels(sync: AccountSync, messageIds: readonly number[]) {
+  const locations = await listMessageCopies(sync.archive.database, sync.account.id, messageIds);
+  const gmailLocations = locations.filter(({ gmailMessageId }) => gmailMessageId !== null);
+  const mailboxIds = new Set(gmailLocations.map(({ serverMailboxId }) => serverMailboxId));
+  for (const { path, selection } of sync.mailboxes) {
+    if (!mailboxIds.has(selection.id)) continue;
+    try {
+      const scan = await scanMailbox(sync.session, path, OPEN_DATE_RANGE);
+      if (scan.uidValidity !== selection.uidValidity) continue;
+      await reconcileLocations(sync, selection, scan);
+    } catch (error) {
+      if (getErrorCode(error) !== 'mailboxUnavailable') throw error;
+    }
+  }
+}
+
+async function deleteMessages(sync: AccountSync, messageIds: readonly number[]): Promise<void> {
+  const { archive, run, session, account, mailboxes } = sync;
+  await reconcileGmailLabels(sync, messageIds);
+  const scope = createManualScope(account, mailboxes);
+  const locations = await listMessageCopies(archive.database, account.id, messageIds);
+  const steps = groupByMailbox(mailboxes, scope, locations).map((group) => {
+    const source = addMailboxSource(sync, group.mailbox);
+    source.totalAmount = group.locations.length;
+    return { group, source };
+  });
+
+  run.phase = null;
+  for (const { group, source } of steps) {
+    await run.processSource(source, () =>
+      deleteServerCopies(sync, scope, group, source, (copyCount) => {
+        source.completedAmount += copyCount;
+      }),
+    );
+  }
+  // The mail is deleted, so a failure to read the quota does not fail the run.
+  await Promise.allSettled([updateAccountQuota(archive, session, account.id)]);
+}
+
+/** Free up space: deletes the account's server copies of `messageIds`. Throws `archiveBusy`. */
+export function startServerDeletion(
+  archive: Archive,
+  { id: accountId, label }: Pick<Account, 'id' | 'label'>,
+  messageIds: readonly number[],
+): RunHandle {
+  const options = { kind: 'serverDeletion', title: label, accountId } as const;
+  return archive.runs.startRun(options, async (run) => {
+    run.phase = 'connecting';
+    await assertOnline(archive.ports.network);
+    const account = await getAccount(archive.database, accountId);
+    await withAccountSync(archive, run, account, (sync) => deleteMessages(sync, messageIds));
+  });
+}

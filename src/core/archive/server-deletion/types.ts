@@ -1,0 +1,32 @@
+import type { ErrorCode } from '../../errors/archive-error';
+import type { Message } from '../../storage/messages';
+import type { CopyLocation } from '../../storage/server-deletions';
+import type { AccountSync, SyncMailbox } from '../sync/types';
+
+/** What the user's confirmation covers. */
+export interface DeletionScope {
+  isMailboxConfirmed: (mailbox: SyncMailbox) => boolean;
+  /** The Gmail labels that retain a message. */
+  isLabelProtected: (label: string) => boolean;
+}
+
+/** The deletion work in one server mailbox. */
+export interface MailboxDeletion extends AccountSync {
+  scope: DeletionScope;
+  mailbox: SyncMailbox;
+}
+
+export interface ServerCopy extends CopyLocation {
+  message: Message;
+}
+
+/** `absent`: the copy had already left the server. An error code is the reason to retain it. */
+export type DeletionOutcome = 'removed' | 'absent' | ErrorCode;
+
+export type DeletionOutcomes = Map<ServerCopy, DeletionOutcome>;
+
+/** The mailbox in which a UID has its meaning. */
+export interface MailboxIdentity {
+  path: string;
+  uidValidity: number;
+}

@@ -1,0 +1,43 @@
+import { fetchBodies } from '../../imap/commands/fetch';
+import type { ImapConnection } from '../../imap/connection';
+import { parseMessage } from '../../mime/parse-message';
+import type { Ports } from '../../ports';
+import type { Encoding } from '../../ports/encoding';
+import { computeContentHash, computeDedupKey } from '../ingest/message-identity';
+
+/** Converts line endings to CRLF and adds the final one, without which Yahoo refuses APPEND. */
+export function toWireFormat(encoding: Encoding, rawMessage: Uint8Array): Uint8Array {
+  const text = encoding.decodeLatin1(rawMessage).replaceAll('\r\n', '\n').replaceAll('\n', '\r\n');
+  return encoding.encodeLatin1(text.endsWith('\r\n') ? text : `${text}\r\n`);
+}
+
+/** Two messages in wire format are copies of each other if they share a fingerprint. */
+export function computeFingerprints(ports: Ports, wireMessage: Uint8Array): string[] {
+  const { crypto, encoding } = ports;
+  // Dovecot serves NUL as 0x80.
+  const servedMessage = wireMessage.includes(0)
+    ? encoding.encodeLatin1(encoding.decodeLatin1(wireMessage).replaceAll('\0', '\x80'))
+    : wireMessage;
+  const rawHash = crypto.hashSha256(servedMessage);
+  try {
+    const parsed = parseMessage(servedMessage, encoding);
+    const contentHash = computeContentHash(ports, parsed);
+    return contentHash ? [rawHash, computeDedupKey(ports, parsed) + contentHash] : [rawHash];
+  } catch {
+    // A message that cannot be parsed matches only its own bytes.
+    return [rawHash];
+  }
+}
+
+/** Downloads `uid` from the open mailbox. A message without a body has no fingerprints. */
+export async function fetchFingerprints(
+  ports: Ports,
+  connection: ImapConnection,
+  uid: number,
+): Promise<string[]> {
+  const bodies: Uint8Array[] = [];
+  await fetchBodies(connection, [uid], (_uid, body) => {
+    if (body instanceof Uint8Array) bodies.push(body);
+  });
+  return bodies.flatMap((body) => computeFingerprints(ports, toWireFormat(ports.encoding, body)));
+}
