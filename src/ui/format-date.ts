@@ -22,6 +22,9 @@ export const formatDate = createFormatter({ year: 'numeric', month: 'short', day
 /** "December 2026" */
 export const formatMonth = createFormatter({ year: 'numeric', month: 'long' });
 
+/** "Dec 2026" */
+export const formatShortMonth = createFormatter({ year: 'numeric', month: 'short' });
+
 /** "Monday, December 14, 2026 at 4:18 PM" */
 export function formatFullDate(time: number): string {
   return `${formatLongDate(time)} at ${formatTime(time)}`;
