@@ -36,6 +36,7 @@ export const MESSAGES_SCHEMA = [
     is_fsynced INTEGER NOT NULL DEFAULT 0,
     is_damaged INTEGER NOT NULL DEFAULT 0,
     is_restored INTEGER NOT NULL DEFAULT 0,
+    backed_up_at INTEGER,
     archived_at INTEGER NOT NULL
   )`,
   'CREATE INDEX messages_by_mailbox ON messages (mailbox_id, date)',
