@@ -11,7 +11,7 @@ export const FILE_ERROR_TEXTS = {
     title: 'This part of the file isn’t a message',
     explanation: 'It has no sender, date or subject lines. The messages around it were read.',
   },
-  fileUnreadable: {
+  importFileUnreadable: {
     title: 'The file couldn’t be read',
     explanation: 'If it is in cloud storage, download it to this phone, then choose it again.',
   },

@@ -23,11 +23,11 @@ export async function readExactRange(
   length: number,
 ): Promise<Uint8Array> {
   const bytes = await source.readRange(offset, length).catch((cause: unknown) => {
-    throw new ArchiveError('fileUnreadable', `Read failed at offset ${offset}`, { cause });
+    throw new ArchiveError('importFileUnreadable', `Read failed at offset ${offset}`, { cause });
   });
   if (bytes.length !== length) {
     throw new ArchiveError(
-      'fileUnreadable',
+      'importFileUnreadable',
       `Read ${bytes.length} bytes, not length ${length}, at offset ${offset}`,
     );
   }

@@ -29,7 +29,11 @@ export interface ReadOptions {
 }
 
 /** Errors that concern the whole file or run, and so never just one entry of a zip. */
-const FILE_ENDING_CODES: readonly ErrorCode[] = ['fileUnreadable', 'cancelled', 'backgrounded'];
+const FILE_ENDING_CODES: readonly ErrorCode[] = [
+  'importFileUnreadable',
+  'cancelled',
+  'backgrounded',
+];
 
 /**
  * Yields the mail in an mbox, .eml, gzip or zip file. Throws if the file is of another kind. An

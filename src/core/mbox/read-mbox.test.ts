@@ -100,7 +100,7 @@ describe('failed parts', () => {
   it('fails rather than ending early when the file is shorter than its size', async () => {
     const file = { ...createMemoryFile('mail.mbox', buildMbox([FIRST])), sizeBytes: 9999 };
 
-    await expect(readMailItems(file)).rejects.toMatchObject({ code: 'fileUnreadable' });
+    await expect(readMailItems(file)).rejects.toMatchObject({ code: 'importFileUnreadable' });
   });
 });
 

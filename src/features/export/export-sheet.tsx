@@ -62,7 +62,7 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
         <ButtonRow>
           <Button label="Cancel" variant="neutral" onPress={onClose} />
           <Button
-            label={error === null ? 'Export' : 'Try again'}
+            label={error === null ? 'Export and share' : 'Try again'}
             isDisabled={planQuery.isPending}
             onPress={() => scope && exportScope(scope, format)}
           />

@@ -8,10 +8,10 @@ import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/tokens';
 
 const SOURCES = [
-  { title: 'Gmail', subtitle: 'Download Mail from Google Takeout, and choose the zip.' },
-  { title: 'Apple Mail', subtitle: 'Use Export Mailbox, then compress the folder it makes.' },
+  { title: 'Gmail', subtitle: 'Download your mail from Google Takeout.' },
+  { title: 'Apple Mail', subtitle: 'Use Export Mailbox, then zip the folder.' },
   { title: 'Thunderbird', subtitle: 'Copy a mail file, such as Inbox, from your profile.' },
-  { title: 'Outlook', subtitle: 'Download messages as .eml files. A PST can’t be read.' },
+  { title: 'Outlook', subtitle: 'Download messages as .eml files.' },
 ];
 
 export function ImportIntroduction({ hasHeading }: { hasHeading: boolean }) {

@@ -44,14 +44,14 @@ export function ImportOptionFields({ form, pickedFiles }: ImportOptionFieldsProp
           {pickedFiles.hasLabels && (
             <SwitchRow
               title="Turn Gmail labels into mailboxes"
-              subtitle="Each message is filed under one of its labels."
+              subtitle="Each message goes under one label."
               {...bindSwitch('groupByLabel')}
             />
           )}
           {pickedFiles.hasSeveralMailboxes && (
             <SwitchRow
               title="Keep folders apart"
-              subtitle="Each mbox file or folder gets its own mailbox."
+              subtitle="Each file or folder gets a mailbox."
               {...bindSwitch('groupByFile')}
             />
           )}

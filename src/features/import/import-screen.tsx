@@ -10,6 +10,7 @@ import { QueryView } from '../../ui/query-view';
 import { CANCEL_ACTION, FormScreen, StackScreen } from '../../ui/screen/screen';
 import { Footnote } from '../../ui/section';
 import { DiscardSheet } from '../../ui/sheet/discard-sheet';
+import { useTheme } from '../../ui/theme';
 import { useStartRun } from '../runs/start-run';
 import { useArchive } from '../session/archive-context';
 import { FileSummary } from './file-summary';
@@ -42,6 +43,7 @@ export function ImportScreen() {
 
 function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
   const { messageLimit } = useArchive().settings;
+  const { isLargeText } = useTheme();
   const startRun = useStartRun();
   const form = useForm<ImportFormValues>({
     defaultValues: DEFAULT_VALUES,
@@ -78,7 +80,8 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
 
   const footer = canImport ? (
     <>
-      {startRun.isError ? <ErrorBanner error={startRun.error} /> : <RoomNote count={roomCount} />}
+      {startRun.isError && <ErrorBanner error={startRun.error} />}
+      {!isLargeText && <RoomNote count={roomCount} />}
       <Button
         label="Import"
         isBusy={startRun.isPending || pickMutation.isPending}
@@ -99,6 +102,7 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
       {pickedFiles && <FileSummary pickedFiles={pickedFiles} onChange={pickFiles} />}
       {canImport ? (
         <>
+          {isLargeText && <RoomNote count={roomCount} />}
           <TargetFields form={form} mailboxes={mailboxes} />
           <ImportOptionFields form={form} pickedFiles={pickedFiles} />
         </>

@@ -35,7 +35,7 @@ export function usePickedFiles(onPick: (pickedFiles: PickedFiles) => void) {
   const pickMutation = useMutation({
     async mutationFn() {
       const files = await filePicker.pickFiles({ allowsMultiple: true }).catch((cause: unknown) => {
-        throw new ArchiveError('fileUnreadable', 'The file picker failed', { cause });
+        throw new ArchiveError('importFileUnreadable', 'The file picker failed', { cause });
       });
       if (files.length === 0) {
         return;

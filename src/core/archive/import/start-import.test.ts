@@ -151,7 +151,7 @@ it('imports the other files when one cannot be read', async () => {
   const run = await importFiles(archive, [missingFile, writeMbox('b.mbox', 2)]);
 
   expect(run).toMatchObject({ state: 'completed', addedCount: 2 });
-  expect(run.sources.map(({ errorCode }) => errorCode)).toEqual(['fileUnreadable', null]);
+  expect(run.sources.map(({ errorCode }) => errorCode)).toEqual(['importFileUnreadable', null]);
 });
 
 it('stops at the limit without starting the next file', async () => {
