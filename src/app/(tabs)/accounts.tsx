@@ -1,5 +1,1 @@
-import { TabScreen } from '../../ui/screen/screen';
-
-export default function AccountsRoute() {
-  return <TabScreen title="Accounts" />;
-}
+export { AccountsScreen as default } from '../../features/accounts/accounts-screen';

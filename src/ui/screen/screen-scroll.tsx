@@ -7,7 +7,10 @@ import {
   type NativeSyntheticEvent,
   type ScrollViewProps,
 } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { SPACING } from '../tokens';
 import { ScreenBodyContext } from './contexts';
@@ -24,6 +27,8 @@ function useScrollProps(paddingHorizontal: number, gap?: number) {
     onLayout: (event: LayoutChangeEvent) =>
       updateHeights({ viewport: event.nativeEvent.layout.height }),
     onContentSizeChange: (_width: number, height: number) => updateHeights({ content: height }),
+    // A hardware keyboard can scroll content that has no control only if the view takes the focus.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 16,
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
@@ -49,12 +54,16 @@ export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProp
   );
 }
 
-export function FormScroll({ children }: PropsWithChildren) {
+interface FormScrollProps extends PropsWithChildren {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+export function FormScroll({ ref, children }: FormScrollProps) {
   const { footerHeight } = useContext(ScreenBodyContext);
   const scrollProps = useScrollProps(SPACING.lg, SPACING.md);
   return (
     // The offset leaves room for the focused field's error text.
-    <KeyboardAwareScrollView bottomOffset={footerHeight + SPACING.xxxl} {...scrollProps}>
+    <KeyboardAwareScrollView ref={ref} bottomOffset={footerHeight + SPACING.xxxl} {...scrollProps}>
       {children}
     </KeyboardAwareScrollView>
   );

@@ -106,6 +106,19 @@ export function saveMailboxSelection(
   });
 }
 
+/** Needs no mailbox list, so it works offline. Cancels the pending deletions. */
+export function disableServerDeletion(
+  { database, runs }: Archive,
+  accountId: string,
+): Promise<void> {
+  return runs.executeExclusively(() =>
+    database.executeBatch([
+      createAccountUpdate(accountId, { deleteAfterArchive: false }),
+      ...createDeletionConfirmationUpdate(accountId, []),
+    ]),
+  );
+}
+
 /** Removes the credentials and the server locations. The archived mail stays. */
 export function deleteAccount(
   { ports, database, runs }: Archive,

@@ -1,0 +1,1 @@
+export { MailboxSelectionScreen as default } from '../../../../features/mailbox-selection/mailbox-selection-screen';

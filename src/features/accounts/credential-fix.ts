@@ -1,0 +1,26 @@
+import type { ErrorCode } from '../../core/errors/archive-error';
+import type { Account } from '../../core/storage/accounts';
+
+const CREDENTIAL_ERROR_CODES: ErrorCode[] = [
+  'authenticationFailed',
+  'appPasswordRequired',
+  'passwordExpired',
+  'credentialsMissing',
+  'signInExpired',
+  'microsoftSignInRequired',
+];
+
+export function isCredentialError(code: ErrorCode | null): boolean {
+  return code !== null && CREDENTIAL_ERROR_CODES.includes(code);
+}
+
+/** Returns the label of the action that resolves `code`, or null if new credentials would not. */
+export function getCredentialFixLabel(
+  { authMethod }: Pick<Account, 'authMethod'>,
+  code: ErrorCode | null,
+): string | null {
+  if (!isCredentialError(code)) return null;
+  return authMethod === 'oauth' || code === 'microsoftSignInRequired'
+    ? 'Sign in again'
+    : 'Update password';
+}

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatMailboxName, type ServerMailbox } from '../../../core/archive/server/server-mailbox';
+import { Banner } from '../../../ui/banner';
+import { formatCount, formatPlural } from '../../../ui/format';
+import { Icon } from '../../../ui/icon';
+import { getMailboxIcon } from '../../../ui/mailbox-icon';
+import { Text } from '../../../ui/text';
+import { useTheme } from '../../../ui/theme';
+import { SPACING } from '../../../ui/tokens';
+
+const MAX_LISTED_COUNT = 12;
+
+export function ConnectedBanner({ mailboxes }: { mailboxes: ServerMailbox[] }) {
+  const { isLargeText } = useTheme();
+  const unlistedCount = mailboxes.length - MAX_LISTED_COUNT;
+  return (
+    <Banner
+      isAnnounced
+      tone="accent"
+      title={`Connected. ${formatPlural(mailboxes.length, 'mailbox', 'mailboxes')} found.`}
+    >
+      <View style={styles.grid}>
+        {mailboxes.slice(0, MAX_LISTED_COUNT).map((mailbox) => (
+          <View key={mailbox.path} style={[styles.cell, { width: isLargeText ? '100%' : '50%' }]}>
+            <Icon icon={getMailboxIcon(mailbox.role)} size={15} />
+            <Text variant="footnote" numberOfLines={1} style={styles.name}>
+              {formatMailboxName(mailbox)}
+            </Text>
+          </View>
+        ))}
+        {unlistedCount > 0 && <Text variant="footnote">and {formatCount(unlistedCount)} more</Text>}
+      </View>
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginTop: SPACING.xs },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: SPACING.xs },
+  name: { flex: 1 },
+});
