@@ -8,7 +8,8 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (time: number) =>
 
 /** "8:12 AM" */
 export const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
-const formatMonthAndDay = createFormatter({ month: 'short', day: 'numeric' });
+/** "Dec 14" */
+export const formatMonthAndDay = createFormatter({ month: 'short', day: 'numeric' });
 const formatLongDate = createFormatter({
   weekday: 'long',
   year: 'numeric',
@@ -61,6 +62,6 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function isSameDay(firstTime: number, secondTime: number): boolean {
+export function isSameDay(firstTime: number, secondTime: number): boolean {
   return toDay(firstTime) === toDay(secondTime);
 }

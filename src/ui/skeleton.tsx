@@ -23,23 +23,33 @@ export function SkeletonRows({ variant = 'list' }: SkeletonRowsProps) {
     return null;
   }
 
-  const leadingSize = variant === 'message' ? 40 : 22;
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.rows}>
       {FIRST_LINE_PERCENTAGES.map((percentage) => (
-        <View key={percentage} style={styles.row}>
-          <Shape width={leadingSize} height={leadingSize} />
-          <View style={styles.lines}>
-            <Shape width={`${percentage}%`} height={13} />
-            {variant === 'message' && (
-              <>
-                <Shape width={`${percentage + 28}%`} height={11} />
-                <Shape width={`${percentage + 46}%`} height={11} />
-              </>
-            )}
-          </View>
-        </View>
+        <SkeletonRow key={percentage} variant={variant} percentage={percentage} />
       ))}
+    </View>
+  );
+}
+
+/** `percentage` is the width of the first line. */
+export function SkeletonRow({
+  variant,
+  percentage = 40,
+}: SkeletonRowsProps & { percentage?: number }) {
+  const leadingSize = variant === 'message' ? 40 : 22;
+  return (
+    <View style={styles.row}>
+      <Shape width={leadingSize} height={leadingSize} />
+      <View style={styles.lines}>
+        <Shape width={`${percentage}%`} height={13} />
+        {variant === 'message' && (
+          <>
+            <Shape width={`${percentage + 28}%`} height={11} />
+            <Shape width={`${percentage + 46}%`} height={11} />
+          </>
+        )}
+      </View>
     </View>
   );
 }

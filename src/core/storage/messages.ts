@@ -174,6 +174,19 @@ export async function getMessageTotals(
   return totals ?? { messageCount: 0, sizeBytes: 0, onlyCopyCount: 0 };
 }
 
+/** Returns the mailbox that holds all of `messageIds`, or null if there is no such mailbox. */
+export async function findCommonMailboxId(
+  database: Database,
+  messageIds: readonly number[],
+): Promise<string | null> {
+  const [mailboxId = null, otherId] = await queryColumn<string>(
+    database,
+    `SELECT DISTINCT mailbox_id FROM messages WHERE id IN ${JSON_LIST} LIMIT 2`,
+    [JSON.stringify(messageIds)],
+  );
+  return otherId === undefined ? mailboxId : null;
+}
+
 export function createDamagedUpdate(
   messageIds: readonly number[],
   isDamaged: boolean,

@@ -17,7 +17,7 @@ export interface ExportPlan {
   sizeBytes: number;
 }
 
-async function resolveScope(
+export async function resolveScope(
   archive: Archive,
   scope: ExportScope,
 ): Promise<{ title: string; filter: MessageFilter }> {

@@ -1,0 +1,92 @@
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+
+import { ScreenList } from '../../ui/screen/screen-scroll';
+import { useMailboxesById } from '../mailboxes/queries';
+import { useAccounts } from '../runs/queries';
+import { createListItems, getItemKey, type MessageListItem } from './list-items';
+import type { MessageActionRequest } from './message-actions';
+import { MessageCell } from './message-cell';
+import { MonthHeader } from './month-header';
+import type { Listing } from './queries';
+import type { RowContext } from './row-content';
+import type { Selection } from './use-selection';
+
+interface MessageListProps {
+  listing: Listing;
+  selection: Selection;
+  showsMailboxPath: boolean;
+  onOpen: (messageId: number) => void;
+  onRequest: (request: MessageActionRequest) => void;
+  onMonthPress: () => void;
+}
+
+export function MessageList(props: MessageListProps) {
+  const { listing, selection, showsMailboxPath, onOpen, onRequest, onMonthPress } = props;
+  const { selectedIds, toggleMessage } = selection;
+  const { items, headerIndices } = useMemo(() => createListItems(listing), [listing]);
+  const context = useRowContext(showsMailboxPath, headerIndices.length > 0);
+
+  const listRef = useRef<FlashListRef<MessageListItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listing.request]);
+
+  const [swipedId, setSwipedId] = useState<number | null>(null);
+  const changeSwipe = useCallback((messageId: number, isOpen: boolean) => {
+    setSwipedId((openId) => (isOpen ? messageId : openId === messageId ? null : openId));
+  }, []);
+  const requestAction = useCallback(
+    (request: MessageActionRequest) => {
+      setSwipedId(null);
+      onRequest(request);
+    },
+    [onRequest],
+  );
+
+  function renderItem({ item, index, target }: ListRenderItemInfo<MessageListItem>) {
+    if (item.type === 'month') {
+      const isPinned = target === 'StickyHeader';
+      return <MonthHeader month={item.month} isPinned={isPinned} onPress={onMonthPress} />;
+    }
+    return (
+      <MessageCell
+        listing={listing}
+        messageId={item.messageId}
+        messageIndex={item.messageIndex}
+        context={context}
+        hasSeparator={items[index + 1]?.type === 'message'}
+        isSelected={selectedIds?.has(item.messageId)}
+        isSwipeOpen={selectedIds === null && item.messageId === swipedId}
+        onOpen={onOpen}
+        onToggle={toggleMessage}
+        onRequest={requestAction}
+        onSwipeChange={changeSwipe}
+      />
+    );
+  }
+
+  return (
+    <ScreenList
+      ref={listRef}
+      isFullWidth
+      testID="message-list"
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      stickyHeaderIndices={headerIndices}
+      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => setSwipedId(null)}
+    />
+  );
+}
+
+function useRowContext(showsMailboxPath: boolean, hasMonthHeaders: boolean): RowContext {
+  const mailboxesById = useMailboxesById();
+  const accounts = useAccounts().data;
+  return useMemo(() => {
+    const ownAddresses = (accounts ?? []).map(({ username }) => username.toLowerCase());
+    return { mailboxesById, ownAddresses, showsMailboxPath, hasMonthHeaders };
+  }, [mailboxesById, accounts, showsMailboxPath, hasMonthHeaders]);
+}

@@ -1,0 +1,62 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet, View } from 'react-native';
+
+import { formatPlural } from '../../ui/format';
+import { formatMonth } from '../../ui/format-date';
+import { Icon } from '../../ui/icon';
+import { SplitRow } from '../../ui/split-row';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+import { getHitSlop, Touchable } from '../../ui/touchable';
+import type { Period } from './periods';
+
+const HEADER_HEIGHT = 36;
+
+interface MonthHeaderProps {
+  month: Period;
+  /** The pinned copy of a header, which screen readers skip. */
+  isPinned: boolean;
+  onPress: () => void;
+}
+
+export function MonthHeader({ month, isPinned, onPress }: MonthHeaderProps) {
+  const { colors } = useTheme();
+  const title = formatMonth(month.startTime);
+  const countText = formatPlural(month.messageCount, 'message');
+  return (
+    <View aria-hidden={isPinned} style={{ backgroundColor: colors.surface }}>
+      <Touchable
+        aria-label={`${title}, ${countText}`}
+        accessibilityHint="Filters by date"
+        tabIndex={isPinned ? -1 : 0}
+        onPress={onPress}
+        hitSlop={getHitSlop(HEADER_HEIGHT)}
+        style={styles.header}
+      >
+        <SplitRow>
+          <View style={styles.title}>
+            <Text variant="subhead" weight="semibold" color="accent" style={styles.shrinking}>
+              {title}
+            </Text>
+            <Icon icon={ChevronDown} size={15} strokeWidth={2.2} />
+          </View>
+          <Text variant="footnote" color="textSecondary" isTabular>
+            {countText}
+          </Text>
+        </SplitRow>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: HEADER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  shrinking: { flexShrink: 1 },
+});
