@@ -69,7 +69,7 @@ export function SwitchRow({
             onValueChange={onChange}
             disabled={row.isDisabled}
             trackColor={{
-              false: colors.outline,
+              false: colors[IS_ANDROID ? 'outline' : 'separator'],
               true: colors[IS_ANDROID ? 'accentMuted' : 'accent'],
             }}
             thumbColor={LIGHT_COLORS.surface}

@@ -12,6 +12,11 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Presses the header's back button, whose label on iOS names the previous screen. */
+export function pressBack() {
+  return pressButton(/^Back( to |$)/);
+}
+
 /** Replaces the text of the field that has `label`. */
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

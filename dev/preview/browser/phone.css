@@ -113,3 +113,25 @@ body.disconnected::after {
   background: rgb(128 128 128 / 16%);
   font: inherit;
 }
+
+/* react-native-web draws an old Android switch. This gives it the shape of the one on iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin-left: 2px !important;
+    background-color: white !important;
+  }
+
+  &:has(> input:checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
+}

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { setAppState } from '../../../test/screens/fake-system';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
-import { pressButton } from '../../../test/screens/user-actions';
+import { pressBack, pressButton } from '../../../test/screens/user-actions';
 import { addServerMessages } from '../../../test/test-account';
 
 /** Starts a run that has archived INBOX and stalls on the bodies in Clients. */
@@ -43,7 +43,7 @@ describe('Run Progress', () => {
   it('is reachable from Home while the run continues', async () => {
     const app = await startStalledRun();
 
-    await pressButton('Back');
+    await pressBack();
     await pressButton(/Show progress$/);
     app.server.resumeStalled();
 

@@ -7,6 +7,7 @@ import { buildMessage } from '../../../test/build-message';
 import { pressAndroidBack } from '../../../test/screens/fake-system';
 import { renderApp } from '../../../test/screens/render-app';
 import {
+  pressBack,
   pressButton,
   pressControl,
   typeText,
@@ -56,7 +57,7 @@ describe('navigation', () => {
     });
     await waitUntilTextIsGone('Search');
 
-    await pressButton('Back');
+    await pressBack();
 
     expect(await screen.findByRole('tab', { name: 'Search' })).toBeOnTheScreen();
   });

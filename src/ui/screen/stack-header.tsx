@@ -53,7 +53,7 @@ function AppBar({
 function NavigationBar({
   title,
   subtitle,
-  backLabel = 'Back',
+  backLabel,
   leadingAction,
   actions = [],
 }: StackHeaderProps) {
@@ -96,12 +96,16 @@ function NavigationBar({
   );
 }
 
-function BackButton({ label }: { label: string }) {
+function BackButton({ label }: { label?: string }) {
   return (
-    <Touchable aria-label="Back" onPress={goBack} style={styles.backButton}>
+    <Touchable
+      aria-label={label === undefined ? 'Back' : `Back to ${label}`}
+      onPress={goBack}
+      style={styles.backButton}
+    >
       <Icon icon={ChevronLeft} size={26} strokeWidth={2} />
       <Text color="accent" maxScale={1} numberOfLines={1} style={styles.backLabel}>
-        {label}
+        {label ?? 'Back'}
       </Text>
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -10,7 +10,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '../theme';
@@ -38,12 +38,16 @@ interface SheetModalProps extends PropsWithChildren {
 export function SheetModal({ label, isOpen, onClose, onHidden, children }: SheetModalProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Inside an iOS modal the top inset is 0, but the sheet covers the whole window.
+  const topInset = Math.max(insets.top, initialWindowMetrics?.insets.top ?? 0);
   const windowHeight = useWindowDimensions().height;
   const isReducedMotion = useReducedMotion();
   const isPresented = useIsFirstInQueue();
   const openRatio = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   const sheetHeight = useSharedValue(windowHeight);
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (isOpen && !isPresented) {
@@ -100,7 +104,7 @@ export function SheetModal({ label, isOpen, onClose, onHidden, children }: Sheet
             role="button"
             aria-label="Close"
             onPress={onClose}
-            style={{ flexGrow: 1, minHeight: insets.top + SPACING.xxxl }}
+            style={{ flexGrow: 1, minHeight: topInset + SPACING.xxxl }}
           />
           <Animated.View
             onAccessibilityEscape={onClose}
