@@ -68,7 +68,7 @@ const ASSIGNMENTS = {
   deleted: 'is_deletion_pending = 0, is_on_server = 0',
 };
 
-/** Gmail deletes a message from all its labels, so the end of a deletion applies to each. */
+/** Gmail deletes a message from all its labels, so the state applies to each of them. */
 export function createDeletionUpdate(
   accountId: string,
   locations: readonly CopyLocation[],
@@ -91,7 +91,5 @@ export function createDeletionUpdate(
     sql: `${update} WHERE gmail_message_id IN ${JSON_LIST} AND ${IS_ACCOUNT_LOCATION}`,
     parameters: [JSON.stringify(gmailMessageIds), accountId],
   };
-  return state === 'pending' || gmailMessageIds.length === 0
-    ? [locationUpdate]
-    : [locationUpdate, labelUpdate];
+  return gmailMessageIds.length === 0 ? [locationUpdate] : [locationUpdate, labelUpdate];
 }

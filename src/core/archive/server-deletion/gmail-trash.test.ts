@@ -107,6 +107,16 @@ describe('deletion on Gmail', () => {
     expect(user.getUsedBytes()).toBe(0);
   });
 
+  it('counts a message as the only copy when cancelled after the move', async () => {
+    const fixture = await openSyncFixture({ profile: createGmailProfile() });
+    const { archive, account, user, sync } = fixture;
+    addServerMessages(user, 'INBOX', ['Moved']);
+    await sync();
+    cancelAfterMove(fixture);
+    await runServerDeletion(archive, account);
+    expect(await getMessageTotals(archive.database, {})).toMatchObject({ onlyCopyCount: 1 });
+  });
+
   it('finds a message that has left the inbox since it was archived', async () => {
     const { archive, account, user, sync } = await openSyncFixture({
       profile: createGmailProfile(),

@@ -1,0 +1,1 @@
+export { FreeUpSpaceScreen as default } from '../../../features/free-up-space/free-up-space-screen';

@@ -1,0 +1,49 @@
+import type { RemovableMessage } from '../../core/archive/server-deletion/list-removable-messages';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+export interface FilterOption {
+  label: string;
+  value: number;
+}
+
+/** In months. */
+export const AGE_OPTIONS: FilterOption[] = [
+  { label: 'Older than 1 month', value: 1 },
+  { label: 'Older than 6 months', value: 6 },
+  { label: 'Older than 1 year', value: 12 },
+  { label: 'Older than 2 years', value: 24 },
+  { label: 'Older than 5 years', value: 60 },
+];
+
+/** In bytes. */
+export const SIZE_OPTIONS: FilterOption[] = [
+  { label: 'Larger than 100 KB', value: 100 * KILOBYTE },
+  { label: 'Larger than 1 MB', value: MEGABYTE },
+  { label: 'Larger than 5 MB', value: 5 * MEGABYTE },
+  { label: 'Larger than 10 MB', value: 10 * MEGABYTE },
+];
+
+export interface Filters {
+  age: FilterOption | null;
+  size: FilterOption | null;
+}
+
+export const NO_FILTERS: Filters = { age: null, size: null };
+
+export function filterMessages(
+  messages: readonly RemovableMessage[],
+  { age, size }: Filters,
+  currentTime: number,
+): RemovableMessage[] {
+  const cutoff = new Date(currentTime);
+  const endTime = age ? cutoff.setMonth(cutoff.getMonth() - age.value) : Infinity;
+  return messages.filter(
+    ({ date, sizeBytes }) => date < endTime && sizeBytes > (size?.value ?? -1),
+  );
+}
+
+export function sumBytes(messages: readonly RemovableMessage[]): number {
+  return messages.reduce((byteCount, { sizeBytes }) => byteCount + sizeBytes, 0);
+}

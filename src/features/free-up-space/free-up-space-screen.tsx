@@ -1,0 +1,98 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import type { Account } from '../../core/storage/accounts';
+import { Banner } from '../../ui/banner';
+import { formatBytes } from '../../ui/format';
+import { QueryView } from '../../ui/query-view';
+import { useAccounts } from '../runs/queries';
+import { useActiveRunId } from '../session/archive-context';
+import { FreeUpSpaceFrame } from './free-up-space-frame';
+import {
+  AccountMissingState,
+  LoadingState,
+  NothingToRemoveState,
+  RunActiveState,
+  ServerErrorState,
+} from './free-up-space-states';
+import { MessagePicker } from './message-picker';
+import { useRemovableMail } from './queries';
+
+export function FreeUpSpaceScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const accountsQuery = useAccounts();
+  const activeRunId = useActiveRunId();
+  const [firstUsedBytes, setFirstUsedBytes] = useState<number | null>(null);
+  const account = accountsQuery.data?.find((candidate) => candidate.id === id);
+
+  if (!account) {
+    return (
+      <FreeUpSpaceFrame>
+        <QueryView query={accountsQuery}>{() => <AccountMissingState />}</QueryView>
+      </FreeUpSpaceFrame>
+    );
+  }
+  // A run changes what can be removed. Mounting the list after it asks the server again.
+  if (activeRunId !== null) {
+    return (
+      <FreeUpSpaceFrame account={account}>
+        <RunActiveState runId={activeRunId} />
+      </FreeUpSpaceFrame>
+    );
+  }
+  return (
+    <ServerMailView
+      account={account}
+      firstUsedBytes={firstUsedBytes}
+      onFirstQuota={setFirstUsedBytes}
+    />
+  );
+}
+
+interface ServerMailViewProps {
+  account: Account;
+  /** The server's usage when the screen first loaded. */
+  firstUsedBytes: number | null;
+  onFirstQuota: (usedBytes: number) => void;
+}
+
+function ServerMailView({ account, firstUsedBytes, onFirstQuota }: ServerMailViewProps) {
+  const { data: mail, error, isFetching, refetch } = useRemovableMail(account.id);
+  const usedBytes = mail?.quota?.usedBytes;
+  useEffect(() => {
+    if (firstUsedBytes === null && usedBytes !== undefined) onFirstQuota(usedBytes);
+  }, [firstUsedBytes, usedBytes, onFirstQuota]);
+
+  if (isFetching || !mail) {
+    return (
+      <FreeUpSpaceFrame account={account}>
+        {isFetching ? (
+          <LoadingState />
+        ) : (
+          <ServerErrorState
+            error={error}
+            onRetry={() => void refetch()}
+            onEditAccount={() => router.push(`/account/${account.id}`)}
+          />
+        )}
+      </FreeUpSpaceFrame>
+    );
+  }
+
+  const banner =
+    firstUsedBytes !== null && usedBytes !== undefined && usedBytes < firstUsedBytes ? (
+      <Banner
+        isAnnounced
+        tone="accent"
+        title={`${formatBytes(firstUsedBytes - usedBytes)} freed`}
+        explanation={`The server now holds ${formatBytes(usedBytes)}, down from ${formatBytes(firstUsedBytes)}.`}
+      />
+    ) : null;
+  return mail.messages.length > 0 ? (
+    <MessagePicker account={account} mail={mail} banner={banner} />
+  ) : (
+    <FreeUpSpaceFrame account={account}>
+      <NothingToRemoveState account={account} quota={mail.quota} banner={banner} />
+    </FreeUpSpaceFrame>
+  );
+}

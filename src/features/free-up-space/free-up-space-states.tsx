@@ -1,0 +1,114 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Server from 'lucide-react-native/icons/server';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
+import type { Quota } from '../../core/imap/commands/quota';
+import type { Account } from '../../core/storage/accounts';
+import { useAnnouncement } from '../../ui/announce';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { EmptyState, StatusHeading } from '../../ui/empty-state';
+import { goBack } from '../../ui/navigation';
+import { ScreenScroll } from '../../ui/screen/screen-scroll';
+import { SkeletonRows } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { showRun, useStartRun } from '../runs/start-run';
+import { createSyncRequest } from '../runs/sync-request';
+import { QuotaPanel } from './space-panel';
+
+export function LoadingState() {
+  return (
+    <>
+      <Text variant="subhead" color="textSecondary" align="center" style={styles.loadingText}>
+        Checking what’s still on the server…
+      </Text>
+      <SkeletonRows />
+    </>
+  );
+}
+
+export function RunActiveState({ runId }: { runId: string }) {
+  return (
+    <EmptyState
+      icon={Hourglass}
+      title="A run is in progress"
+      explanation="You can choose mail to remove as soon as it ends."
+    >
+      <Button label="Show progress" variant="tonal" onPress={() => showRun(runId)} />
+    </EmptyState>
+  );
+}
+
+export function AccountMissingState() {
+  return (
+    <EmptyState icon={AtSign} title="Account not found" explanation="It’s no longer in this app.">
+      <Button label="Go back" variant="tonal" onPress={goBack} />
+    </EmptyState>
+  );
+}
+
+interface ServerErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  onEditAccount: () => void;
+}
+
+export function ServerErrorState({ error, onRetry, onEditAccount }: ServerErrorStateProps) {
+  const code = getErrorCode(error);
+  const { title, explanation } = getErrorText(code);
+  const isOffline = code === 'offline';
+  useAnnouncement(title);
+  return (
+    <EmptyState
+      icon={isOffline ? WifiOff : CircleAlert}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={title}
+      explanation={isOffline ? 'Connect to see what’s still on the server.' : explanation}
+    >
+      <Button label="Try again" variant="tonal" onPress={onRetry} />
+      {!isOffline && <Button label="Edit account" variant="text" onPress={onEditAccount} />}
+    </EmptyState>
+  );
+}
+
+interface NothingToRemoveStateProps {
+  account: Account;
+  quota: Quota | null;
+  banner: ReactElement | null;
+}
+
+export function NothingToRemoveState({ account, quota, banner }: NothingToRemoveStateProps) {
+  const start = useStartRun();
+  return (
+    <ScreenScroll contentContainerStyle={styles.filling}>
+      {banner}
+      {quota && <QuotaPanel quota={quota} />}
+      {start.error && <ErrorBanner error={start.error} />}
+      <View style={[styles.filling, styles.centered]}>
+        <StatusHeading
+          icon={Server}
+          title="Nothing to remove"
+          explanation="Only mail with a copy in your archive can be removed from the server. Mail that you restored stays there."
+        />
+        <Button
+          label="Archive now"
+          variant="tonal"
+          isBusy={start.isPending}
+          onPress={() => start.mutate(createSyncRequest([account]))}
+        />
+      </View>
+    </ScreenScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  loadingText: { padding: SPACING.lg },
+  filling: { flexGrow: 1 },
+  centered: { alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+});

@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { listRemovableMessages } from '../../core/archive/server-deletion/list-removable-messages';
+import { useArchive } from '../session/archive-context';
+import { WITHOUT_REFRESH } from '../session/query-refresh';
+
+/** Asks the server each time that it mounts, because stars and presence change there. */
+export function useRemovableMail(accountId: string) {
+  const archive = useArchive();
+  return useQuery({
+    queryKey: ['removable-mail', accountId],
+    async queryFn({ signal }) {
+      const mail = await listRemovableMessages(archive, accountId, signal);
+      return { ...mail, loadedAt: archive.ports.clock.getTime() };
+    },
+    gcTime: 0,
+    ...WITHOUT_REFRESH,
+  });
+}
