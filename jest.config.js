@@ -25,6 +25,9 @@ const createScreenProject = (platform) => ({
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    // Metro loads this source. Babel cannot make worklets of the compiled build's callbacks.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   setupFilesAfterEnv: ['<rootDir>/test/setup/screen-environment.ts'],
 });

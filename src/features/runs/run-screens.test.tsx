@@ -83,6 +83,17 @@ describe('the summary', () => {
     expect(app.device.playHaptic).toHaveBeenCalledWith('success');
   });
 
+  it('leads to only the messages that the run added', async () => {
+    const app = await renderWithAccount({ archivedSubjects: { INBOX: ['Earlier'] } });
+    addServerMessages(app.user, 'INBOX', ['Latest']);
+
+    await pressButton('Archive now');
+    await pressButton('View new messages');
+
+    expect(await screen.findByLabelText(/Latest/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Earlier/)).toBeNull();
+  });
+
   it('gives the reason for a failed message, and Retry fetches it', async () => {
     const app = await renderWithAccount();
     const [message] = addServerMessages(app.user, 'INBOX', ['One', 'Two', 'Three']);

@@ -43,7 +43,7 @@ export function RunSummaryView({ run, time }: RunSnapshot) {
   const actionError = retry.error ?? result.error;
 
   function showNewMessages() {
-    router.dismissTo(`/messages?runId=${run.id}`, { withAnchor: true });
+    router.push(`/messages?runId=${run.id}`);
   }
 
   const footer = (
