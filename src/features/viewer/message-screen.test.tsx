@@ -8,6 +8,7 @@ import { createFakeHttp } from '../../../test/html/fake-http';
 import { PNG_BYTES, PNG_DATA_URI } from '../../../test/html/images';
 import { toBytes } from '../../../test/mail-files';
 import { renderApp } from '../../../test/screens/render-app';
+import { renderWithAccount } from '../../../test/screens/render-with-account';
 import { pressButton, pressControl } from '../../../test/screens/user-actions';
 import { addMessages, createTestPorts, listMessages } from '../../../test/test-archive';
 import { MAX_MIME_PART_COUNT } from '../../core/limits';
@@ -198,4 +199,37 @@ it('moves to the next result of the search that opened it, and stops at the last
 
   await screen.findByRole('heading', { name: 'Old invoice' });
   expect(screen.getByRole('button', { name: 'Next message' })).toBeDisabled();
+});
+
+describe('an archived server message', () => {
+  const renderServerMessage = () =>
+    renderWithAccount({
+      archivedSubjects: { INBOX: ['Lease'], Receipts: ['Fare'] },
+      url: '/message/1',
+    });
+
+  it('says that it is still on the server', async () => {
+    await renderServerMessage();
+
+    expect(await screen.findByText(/Inbox · Still on the server/)).toBeOnTheScreen();
+  });
+
+  it('shows its new mailbox after Move', async () => {
+    await renderServerMessage();
+
+    await pressButton('Move');
+    await pressButton(/Receipts/);
+
+    expect(await screen.findByText(/Receipts · Still on the server/)).toBeOnTheScreen();
+  });
+
+  it('closes after Delete', async () => {
+    const app = await renderServerMessage();
+
+    await pressButton('Delete');
+    await pressButton('Delete message');
+
+    await waitFor(() => expect(app.getPathname()).toBe('/'));
+    expect(await listMessages(await app.getArchive())).toMatchObject([{ subject: 'Fare' }]);
+  });
 });

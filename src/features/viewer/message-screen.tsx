@@ -1,12 +1,19 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
 
 import type { MessageReference } from '../../core/archive/viewer/read-message';
 import { getErrorCode } from '../../core/errors/archive-error';
+import { goBack } from '../../ui/navigation';
 import type { HeaderAction } from '../../ui/screen/header-button';
 import { StackScreen } from '../../ui/screen/screen';
 import { SkeletonRows } from '../../ui/skeleton';
-import { MessageActions } from './message-actions';
+import {
+  MessageActionBar,
+  type MessageActionName,
+  type MessageActionRequest,
+  MessageActionSheets,
+} from '../messages/message-actions';
 import { MessageView } from './message-view';
 import { showMessage, useViewerRoute } from './navigation';
 import { useAdjacentMessageIds, useMessageContent, useMessageStatus } from './queries';
@@ -28,10 +35,19 @@ export function MessageScreen() {
   const { previousId, nextId } = useAdjacentMessageIds(reference.messageId, list);
   const isMissing = getErrorCode(useMessageStatus(reference.messageId).error) === 'messageMissing';
   const isAttached = reference.partPath.length > 0;
+  const [request, setRequest] = useState<MessageActionRequest | null>(null);
+  const [isDeleted, setIsDeleted] = useState(false);
   const stepActions = [
     createStepAction({ label: 'Previous message', icon: ChevronUp }, previousId),
     createStepAction({ label: 'Next message', icon: ChevronDown }, nextId),
   ];
+
+  function leaveIfDeleted(actionName: MessageActionName) {
+    if (actionName !== 'delete') return;
+    // Otherwise "Message not found" would show while the screen slides away.
+    setIsDeleted(true);
+    goBack();
+  }
 
   return (
     <StackScreen
@@ -39,9 +55,17 @@ export function MessageScreen() {
       title={isAttached ? 'Attached message' : undefined}
       backLabel={backLabel}
       actions={list === undefined ? [] : stepActions}
-      actionBar={!isAttached && !isMissing && <MessageActions messageId={reference.messageId} />}
+      actionBar={
+        !isAttached &&
+        !isMissing && <MessageActionBar messageIds={[reference.messageId]} onRequest={setRequest} />
+      }
     >
-      <MessageLoader key={reference.messageId} reference={reference} />
+      {!isDeleted && <MessageLoader key={reference.messageId} reference={reference} />}
+      <MessageActionSheets
+        request={request}
+        onClose={() => setRequest(null)}
+        onCompleted={leaveIfDeleted}
+      />
     </StackScreen>
   );
 }

@@ -17,8 +17,8 @@ import { ImageDownloader } from './image-downloader';
 import { storeImages } from './store-images';
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
-/** Bounds the time and storage that one message can take. */
-const MAX_IMAGE_COUNT_PER_MESSAGE = 200;
+/** Bounds the time and storage that one message can take in one run or retry. */
+const MAX_DOWNLOAD_COUNT_PER_MESSAGE = 200;
 
 interface FetchSession {
   downloader: ImageDownloader;
@@ -59,12 +59,9 @@ async function fetchMessageImages(
   { downloader, executeWrite }: FetchSession,
 ): Promise<void> {
   const allUrls = await readImageUrls(archive, message);
-  const urls = await linkStoredImages(
-    archive,
-    message.id,
-    allUrls.slice(0, MAX_IMAGE_COUNT_PER_MESSAGE),
-  );
-  let isComplete = allUrls.length <= MAX_IMAGE_COUNT_PER_MESSAGE;
+  const missingUrls = await linkStoredImages(archive, message.id, allUrls);
+  const urls = missingUrls.slice(0, MAX_DOWNLOAD_COUNT_PER_MESSAGE);
+  let isComplete = urls.length === missingUrls.length;
 
   for (let index = 0; index < urls.length; index += CONCURRENT_DOWNLOAD_COUNT) {
     const results = await Promise.all(
