@@ -1,3 +1,4 @@
+import { BACKUP_ERROR_TEXTS } from './backup-errors';
 import type { ErrorText } from './error-text';
 import { FILE_ERROR_TEXTS } from './file-errors';
 import { SERVER_ERROR_TEXTS } from './server-errors';
@@ -11,6 +12,7 @@ const ERROR_TEXTS = {
   ...SERVER_WRITE_ERROR_TEXTS,
   ...FILE_ERROR_TEXTS,
   ...VAULT_ERROR_TEXTS,
+  ...BACKUP_ERROR_TEXTS,
 };
 
 /** Codes are stored in run history, so renaming one needs a migration. */
