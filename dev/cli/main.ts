@@ -14,6 +14,7 @@ import { listCommand } from './commands/list';
 import { restoreCommand } from './commands/restore';
 import { searchCommand } from './commands/search';
 import { syncCommand } from './commands/sync';
+import { verifyCommand } from './commands/verify';
 import { openSession } from './open-session';
 import { parseArguments } from './parse-arguments';
 
@@ -25,6 +26,7 @@ const COMMANDS = new Map<string, Command>([
   ['export', exportCommand],
   ['restore', restoreCommand],
   ['encrypt', encryptCommand],
+  ['verify', verifyCommand],
 ]);
 
 function getUsageText(): string {

@@ -27,6 +27,12 @@ export function listPendingMessageIds(database: Database): Promise<number[]> {
   );
 }
 
+export function listRemoteImages(database: Database): Promise<RemoteImage[]> {
+  return database.query<RemoteImage>(
+    'SELECT raw_hash AS rawHash, file_id AS fileId, size_bytes AS sizeBytes FROM remote_images',
+  );
+}
+
 export function listMessageImages(database: Database, messageId: number): Promise<MessageImage[]> {
   return database.query<MessageImage>(
     `SELECT url, raw_hash AS rawHash, file_id AS fileId, size_bytes AS sizeBytes

@@ -1,0 +1,144 @@
+import { BackupReader } from '../../backup-format/backup-reader';
+import type { BackupRecord, MessageMetadata } from '../../backup-format/records';
+import { OPEN_DATE_RANGE } from '../../date-range';
+import { parseMessage } from '../../mime/parse-message';
+import type { SqlStatement } from '../../ports/database';
+import { createImageLink } from '../../storage/remote-images';
+import { createUpdateStatement } from '../../storage/sql';
+import type { Archive } from '../archive';
+import { storeImages } from '../external-content/store-images';
+import { ingestMessages } from '../ingest/ingest-messages';
+import { createTextUpdateStatements } from '../ingest/message-statements';
+import type { IncomingMessage, IngestOutcome } from '../ingest/types';
+import type { ActiveRun } from '../runs/active-run';
+import type { RunSource } from '../runs/run';
+import type { RunHandle } from '../runs/run-manager';
+import { createBackedUpUpdate } from './backup-status';
+import { mergeManifest, type MergedIds } from './merge-manifest';
+import type { BackupRestorePlan } from './plan-backup-restore';
+
+const BATCH_BYTES = 1024 * 1024;
+const BATCH_COUNT = 100;
+
+interface BackupMessage extends IncomingMessage, MessageMetadata {}
+
+class BackupRestore {
+  /** The archive's id for each message of the backup that was added or found. */
+  private readonly messageIds = new Map<number, number>();
+  private firstImageRecord: BackupRecord | null = null;
+
+  constructor(
+    private readonly archive: Archive,
+    private readonly run: ActiveRun,
+    private readonly source: RunSource,
+    private readonly reader: BackupReader,
+    private readonly ids: MergedIds,
+  ) {}
+
+  restoreMessages(): Promise<void> {
+    return ingestMessages(this.archive, this.readMessageBatches(), {
+      run: this.run,
+      source: this.source,
+      accountId: null,
+      dateRange: OPEN_DATE_RANGE,
+      fetchExternal: false,
+      resolveMailboxId: ({ mailboxId }) => Promise.resolve(this.ids.mailboxIds.getId(mailboxId)),
+      createStatements: (message, outcome) => this.createStatements(message, outcome),
+    });
+  }
+
+  /** Skips the messages that the limit left unread. */
+  async restoreImages(): Promise<void> {
+    if (this.firstImageRecord) await this.restoreImage(this.firstImageRecord);
+    for await (const record of this.reader.readRecords()) {
+      await this.run.checkpoint();
+      await this.restoreImage(record);
+    }
+  }
+
+  private async *readMessageBatches(): AsyncGenerator<BackupMessage[]> {
+    let batch: BackupMessage[] = [];
+    let batchBytes = 0;
+    for await (const { metadata, body } of this.reader.readRecords()) {
+      await this.run.checkpoint();
+      if (metadata.type === 'image') {
+        this.firstImageRecord = { metadata, body };
+        break;
+      }
+      if (metadata.type === 'damagedMessage') {
+        const { subject } = metadata;
+        this.run.addIssue(this.source, 'failed', { errorCode: 'damagedWhenBackedUp', subject });
+        this.source.completedAmount += 1;
+        continue;
+      }
+      batch.push({ ...metadata, rawMessage: body });
+      batchBytes += body.length;
+      if (batch.length >= BATCH_COUNT || batchBytes >= BATCH_BYTES) {
+        yield batch;
+        batch = [];
+        batchBytes = 0;
+      }
+    }
+    yield batch;
+  }
+
+  /** A message that the archive already has keeps its own mailbox and state. */
+  private createStatements(message: BackupMessage, outcome: IngestOutcome): SqlStatement[] {
+    if (outcome.type === 'outOfRange') return [];
+    const { messageId } = outcome;
+    const { createdAt } = this.reader.manifest;
+    this.messageIds.set(message.id, messageId);
+    if (outcome.type === 'duplicate') return [createBackedUpUpdate([messageId], createdAt)];
+
+    const stateUpdate = createUpdateStatement('messages', messageId, {
+      account_id: this.ids.accountIds.getNullableId(message.accountId),
+      date: message.date,
+      archived_at: message.archivedAt,
+      external_content: message.externalContent,
+      is_restored: Number(message.isRestored),
+      backed_up_at: createdAt,
+    });
+    if (message.charsetOverride === null) return [stateUpdate];
+    const { encoding } = this.archive.ports;
+    const parsed = parseMessage(message.rawMessage, encoding, message.charsetOverride);
+    return [stateUpdate, ...createTextUpdateStatements(encoding, messageId, parsed)];
+  }
+
+  private async restoreImage({ metadata, body }: BackupRecord): Promise<void> {
+    if (metadata.type !== 'image') return;
+    const [firstLink, ...otherLinks] = metadata.links.flatMap((link) => {
+      const messageId = this.messageIds.get(link.messageId);
+      return messageId === undefined ? [] : { messageId, url: link.url };
+    });
+    if (firstLink === undefined) return;
+    await storeImages(this.archive, firstLink.messageId, [{ url: firstLink.url, bytes: body }]);
+    if (otherLinks.length === 0) return;
+    const rawHash = this.archive.ports.crypto.hashSha256(body);
+    await this.run.commit(
+      otherLinks.map(({ messageId, url }) => createImageLink(messageId, url, rawHash)),
+    );
+  }
+}
+
+/** Merges the backup into the archive. Safe to repeat. Throws `archiveBusy` during another run. */
+export function startBackupRestore(archive: Archive, plan: BackupRestorePlan): RunHandle {
+  const { name, chunkedFile, manifest, overLimitCount } = plan;
+  return archive.runs.startRun({ kind: 'backupRestore', title: name }, (run) => {
+    const source = run.addSource({ name: 'Messages', totalAmount: manifest.messageCount });
+    return run.processSource(source, async () => {
+      const reader = await BackupReader.open(chunkedFile, () => run.checkpoint());
+      const ids = await mergeManifest(archive, run, reader.manifest);
+      const restore = new BackupRestore(archive, run, source, reader, ids);
+      try {
+        await restore.restoreMessages();
+      } catch (error) {
+        if (run.getErrorCode(error) === 'limitReached') {
+          source.counts.overLimitCount = overLimitCount;
+          await restore.restoreImages();
+        }
+        throw error;
+      }
+      await restore.restoreImages();
+    });
+  });
+}

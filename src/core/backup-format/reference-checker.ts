@@ -1,0 +1,67 @@
+import { throwDamage } from './damage';
+import type { ContentMetadata, Manifest } from './records';
+
+/** The mailbox tree is built recursively. */
+const MAX_MAILBOX_DEPTH = 100;
+
+/** Checks that every id in a backup is unique and names something that precedes it. */
+export class ReferenceChecker {
+  private readonly depthsByMailboxId = new Map<string, number>();
+  private readonly accountIds = new Set<string>();
+  private readonly messageIds = new Set<number>();
+  private messageCount = 0;
+  private hasImages = false;
+
+  constructor(private readonly manifest: Manifest) {
+    for (const { id, parentId } of manifest.mailboxes) {
+      const depth = this.getMailboxDepth(parentId) + 1;
+      if (depth > MAX_MAILBOX_DEPTH) throwDamage(`depth ${depth} exceeds ${MAX_MAILBOX_DEPTH}`);
+      if (this.depthsByMailboxId.has(id)) throwDamage(`mailboxId ${id} is repeated`);
+      this.depthsByMailboxId.set(id, depth);
+    }
+    for (const { id, rootMailboxId, serverMailboxes } of manifest.accounts) {
+      this.checkMailboxId(rootMailboxId);
+      serverMailboxes.forEach(({ mailboxId }) => this.checkMailboxId(mailboxId));
+      if (this.accountIds.has(id)) throwDamage(`accountId ${id} is repeated`);
+      this.accountIds.add(id);
+    }
+  }
+
+  checkRecord(metadata: ContentMetadata): void {
+    if (metadata.type === 'image') {
+      this.hasImages = true;
+      const link = metadata.links.find(({ messageId }) => !this.messageIds.has(messageId));
+      if (link) throwDamage(`An image names the unknown messageId ${link.messageId}`);
+      return;
+    }
+    if (this.hasImages) throwDamage('A message follows an image');
+    this.messageCount += 1;
+    if (metadata.type === 'damagedMessage') return;
+
+    const { id, mailboxId, accountId } = metadata;
+    this.checkMailboxId(mailboxId);
+    if (accountId !== null && !this.accountIds.has(accountId)) {
+      throwDamage(`messageId ${id} names an unknown account`);
+    }
+    if (this.messageIds.has(id)) throwDamage(`messageId ${id} is repeated`);
+    this.messageIds.add(id);
+  }
+
+  checkEnd(): void {
+    const expectedCount = this.manifest.messageCount;
+    if (this.messageCount !== expectedCount) {
+      throwDamage(`Read ${this.messageCount} messages, not messageCount ${expectedCount}`);
+    }
+  }
+
+  private checkMailboxId(mailboxId: string | null): void {
+    if (mailboxId !== null && !this.depthsByMailboxId.has(mailboxId)) {
+      throwDamage('A mailboxId names no preceding mailbox');
+    }
+  }
+
+  private getMailboxDepth(mailboxId: string | null): number {
+    this.checkMailboxId(mailboxId);
+    return this.depthsByMailboxId.get(mailboxId ?? '') ?? 0;
+  }
+}
