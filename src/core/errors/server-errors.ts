@@ -61,9 +61,9 @@ export const SERVER_ERROR_TEXTS = {
     explanation: 'Nothing was changed. Try signing in again.',
   },
   signInExpired: {
-    title: 'Sign in again',
+    title: 'Sign-in expired',
     explanation:
-      'Microsoft no longer accepts the saved sign-in for this address. Your archived mail is kept.',
+      'Microsoft no longer accepts the saved sign-in for this address. Sign in again. Your archived mail is kept.',
   },
   adminConsentRequired: {
     title: 'Your organization must approve this app',

@@ -7,11 +7,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 
 import type { AccountOverview } from '../../core/archive/accounts/account-overview';
-import { ErrorBanner } from '../../ui/banner';
+import { getErrorText } from '../../core/errors/archive-error';
+import { Banner } from '../../ui/banner';
 import { formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
+import { getErrorTone } from './account-errors';
 
 export type AccountAction =
   'archive' | 'chooseMailboxes' | 'edit' | 'freeUpSpace' | 'archiveDeleted' | 'delete';
@@ -30,6 +32,7 @@ export function AccountActionsSheet({
   onClose,
   onAction,
 }: AccountActionsSheetProps) {
+  const { lastErrorCode } = account;
   const chosenAction = useRef<AccountAction | null>(null);
   function chooseAction(action: AccountAction): void {
     chosenAction.current = action;
@@ -48,7 +51,9 @@ export function AccountActionsSheet({
       title={account.label}
       explanation={account.username}
     >
-      {account.lastErrorCode !== null && <ErrorBanner code={account.lastErrorCode} />}
+      {lastErrorCode !== null && (
+        <Banner tone={getErrorTone(lastErrorCode)} {...getErrorText(lastErrorCode)} />
+      )}
       <Group variant="plain">
         {account.hasSelection && (
           <ListRow

@@ -27,7 +27,7 @@ import { useTheme } from '../../ui/theme';
 import { MIN_TARGET_SIZE, SPACING, type TextColorName } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useArchive } from '../session/archive-context';
-import { getCredentialFixLabel } from './credential-fix';
+import { getCredentialFixLabel, getErrorTone } from './account-errors';
 import { PROVIDER_ICONS } from './provider-icons';
 
 const TEXT_INSET = 68;
@@ -110,10 +110,9 @@ function RunStatus({ account }: { account: Account }) {
     return <StatusLine icon={RefreshCw}>Archiving…</StatusLine>;
   }
   if (lastErrorCode !== null) {
-    const isAtLimit = lastErrorCode === 'limitReached';
-    const color = isAtLimit ? 'warning' : 'danger';
+    const color = getErrorTone(lastErrorCode);
     return (
-      <StatusLine icon={isAtLimit ? TriangleAlert : CircleAlert} color={color}>
+      <StatusLine icon={color === 'warning' ? TriangleAlert : CircleAlert} color={color}>
         <Text variant="footnote" weight="semibold" color={color}>
           {getErrorText(lastErrorCode).title}
         </Text>

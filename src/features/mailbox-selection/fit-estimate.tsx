@@ -15,17 +15,13 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useArchive } from '../session/archive-context';
+import type { Estimate } from './use-estimate';
 
 const ORDER_OPTIONS = [
   { value: 'oldest', label: 'Oldest first' },
   { value: 'newest', label: 'Newest first' },
   { value: 'largest', label: 'Largest first' },
 ] as const;
-
-export type Estimate =
-  | { state: 'noMailboxes' | 'invalidRange' | 'counting' }
-  | { state: 'failed'; retry: () => void }
-  | { state: 'counted'; newCount: number };
 
 const PENDING_TITLES = {
   noMailboxes: 'No mailbox would be archived',
@@ -114,7 +110,7 @@ export function FitEstimate({
       <Detail>
         {roomCount === 0
           ? `Delete some archived mail to make room for ${formatPlural(newCount, 'new message')}.`
-          : `The archive holds ${formatCount(messageLimit)}. The rest stay on the server.`}
+          : `The limit is ${formatCount(messageLimit)}. The rest stay on the server.`}
       </Detail>
       {roomCount > 0 && (
         <SegmentedControl

@@ -19,12 +19,12 @@ const MODE_OPTIONS = [
 const MODE_TEXTS = {
   include: {
     heading: 'Mailboxes to archive',
-    note: 'A mailbox that is created later isn’t archived until you select it.',
+    note: 'Mailboxes that you create later aren’t included.',
     gmailNote: 'All Mail holds every message outside Spam and Trash, whatever its labels.',
   },
   exclude: {
     heading: 'Mailboxes to skip',
-    note: 'All the others are archived, including any that are created later.',
+    note: 'All the others are archived, including new ones.',
     gmailNote: 'A message with a selected label is skipped, even if it’s in another mailbox too.',
   },
 };

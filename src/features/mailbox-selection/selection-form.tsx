@@ -1,12 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { accountOptionsSchema } from '../../core/archive/accounts/account-schema';
-import {
-  saveMailboxSelection,
-  type MailboxSelection,
-} from '../../core/archive/accounts/edit-account';
 import type { Account } from '../../core/storage/accounts';
 import { ErrorBanner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
@@ -15,10 +10,7 @@ import { StackScreen } from '../../ui/screen/screen';
 import type { StackHeaderProps } from '../../ui/screen/stack-header';
 import { DiscardSheet } from '../../ui/sheet/discard-sheet';
 import { useTheme } from '../../ui/theme';
-import { useToast } from '../../ui/toast';
 import { SPACING } from '../../ui/tokens';
-import { useStartRun } from '../runs/start-run';
-import { createSyncRequest } from '../runs/sync-request';
 import { useArchive } from '../session/archive-context';
 import { DeletionSheet, type DeletionAnswer } from './deletion-sheet';
 import { FitEstimate } from './fit-estimate';
@@ -28,11 +20,10 @@ import type { SelectionSource } from './queries';
 import { SelectionOptions } from './selection-options';
 import { groupByConfirmation, pruneConfirmation } from './selection-rules';
 import { useEstimate } from './use-estimate';
+import { useSelectionDraft, type SaveAction } from './use-selection-draft';
 
 /** Above this, the options precede the mailboxes, since nobody would find them at the end. */
 const MAX_ROW_COUNT_ABOVE_OPTIONS = 15;
-
-type SaveAction = 'saveOnly' | 'saveAndArchive';
 
 interface SelectionFormProps {
   account: Account;
@@ -44,16 +35,11 @@ interface SelectionFormProps {
 
 export function SelectionForm({ account, source, header, onFinish }: SelectionFormProps) {
   const { mailboxes, archivedCount } = source;
-  const archive = useArchive();
+  const { messageLimit } = useArchive().settings;
   const { isLargeText } = useTheme();
-  const showToast = useToast();
-  const start = useStartRun();
   const rows = useMemo(() => createMailboxRows(mailboxes), [mailboxes]);
-
-  const [selection, setSelection] = useState(source.savedSelection);
-  const [savedSelection, setSavedSelection] = useState(source.savedSelection);
-  const changeSelection = (changes: Partial<MailboxSelection>) =>
-    setSelection({ ...selection, ...changes });
+  const { selection, changeSelection, saveSelection, hasChanges, isBusy, saveError, startError } =
+    useSelectionDraft(account, source.savedSelection, onFinish);
   const rangeErrorText = accountOptionsSchema.validate(selection).error?.message;
   const { estimate, maxNewCount, countNewMessages } = useEstimate(
     account.id,
@@ -61,22 +47,6 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
     selection,
     rangeErrorText === undefined,
   );
-
-  const save = useMutation({
-    mutationFn: (request: { selection: MailboxSelection; action: SaveAction }) =>
-      saveMailboxSelection(archive, account.id, request.selection),
-    onSuccess(_result, request) {
-      setSelection(request.selection);
-      setSavedSelection(request.selection);
-      if (request.action === 'saveOnly') showToast('Mailboxes saved');
-      else start.mutate({ ...createSyncRequest([account]), replacesScreen: true });
-    },
-  });
-  // Leaving waits for a render in which DiscardSheet has no changes to guard.
-  const isFinished = save.isSuccess && save.variables.action === 'saveOnly';
-  useEffect(() => {
-    if (isFinished) onFinish();
-  }, [isFinished, onFinish]);
 
   const { confirmed, unconfirmed } = groupByConfirmation(mailboxes, selection);
   const unconfirmedPaths = unconfirmed.map(({ path }) => path);
@@ -88,14 +58,9 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
     setIsSheetOpen(true);
   }
 
-  function saveSelection(finalSelection: MailboxSelection, action: SaveAction): void {
-    start.reset();
-    save.mutate({ selection: pruneConfirmation(mailboxes, finalSelection), action });
-  }
-
   function requestSave(action: SaveAction): void {
     if (selection.deleteAfterArchive && unconfirmed.length > 0) askAboutDeletion(action);
-    else saveSelection(selection, action);
+    else saveSelection(pruneConfirmation(mailboxes, selection), action);
   }
 
   function applyAnswer(answer: DeletionAnswer): void {
@@ -104,8 +69,10 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
       answer === 'delete'
         ? { ...selection, deleteAfterArchive: true, deletionConfirmedPaths }
         : selection;
-    setSelection(answeredSelection);
-    if (actionAfterSheet !== null) saveSelection(answeredSelection, actionAfterSheet);
+    changeSelection(answeredSelection);
+    if (actionAfterSheet !== null) {
+      saveSelection(pruneConfirmation(mailboxes, answeredSelection), actionAfterSheet);
+    }
   }
 
   const estimateView = (
@@ -138,9 +105,9 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
   }
 
   const isValid = estimate.state !== 'noMailboxes' && estimate.state !== 'invalidRange';
-  const mayExceedLimit = archivedCount + maxNewCount > archive.settings.messageLimit;
-  const isBusy = save.isPending || start.isPending || start.isSuccess;
-  const error = save.error ?? start.error;
+  // The run must not start before the user could have seen the limit's warning.
+  const mayExceedLimit = archivedCount + maxNewCount > messageLimit;
+  const error = saveError ?? startError;
   const footer = (
     <>
       {error === null ? (
@@ -148,9 +115,7 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
       ) : (
         <ErrorBanner
           error={error}
-          explanation={
-            start.isError ? 'Your choices are saved, but nothing was archived.' : undefined
-          }
+          explanation={startError ? 'Your choices are saved, but nothing was archived.' : undefined}
         />
       )}
       <ButtonRow>
@@ -182,7 +147,7 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
         onClose={() => setIsSheetOpen(false)}
         onAnswer={applyAnswer}
       />
-      <DiscardSheet hasChanges={selection !== savedSelection && !isFinished} />
+      <DiscardSheet hasChanges={hasChanges} />
     </StackScreen>
   );
 }

@@ -12,7 +12,7 @@ import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { Footnote } from '../../ui/section';
 import { SkeletonRows } from '../../ui/skeleton';
 import { useToast } from '../../ui/toast';
-import { getCredentialFixLabel } from '../accounts/credential-fix';
+import { getCredentialFixLabel } from '../accounts/account-errors';
 import { useArchive } from '../session/archive-context';
 import { DELETION_SWITCH_TITLE } from './selection-options';
 

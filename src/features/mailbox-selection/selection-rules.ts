@@ -8,6 +8,16 @@ export function hasGmailLabels(mailboxes: readonly ServerMailbox[]): boolean {
   return mailboxes.some(({ gmailLabel }) => gmailLabel !== null);
 }
 
+export function isSameSelection(first: MailboxSelection, second: MailboxSelection): boolean {
+  const serializeSelection = (selection: MailboxSelection) =>
+    JSON.stringify({
+      ...selection,
+      selectedPaths: [...selection.selectedPaths].sort(),
+      deletionConfirmedPaths: [...selection.deletionConfirmedPaths].sort(),
+    });
+  return serializeSelection(first) === serializeSelection(second);
+}
+
 export function setPathsChecked(
   { selectedPaths }: MailboxSelection,
   paths: readonly string[],

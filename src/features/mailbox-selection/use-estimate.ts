@@ -4,8 +4,12 @@ import {
   estimateNewMessageCount,
   getIncludedMailboxes,
 } from '../../core/archive/server/mailbox-selection';
-import type { Estimate } from './fit-estimate';
 import { useNewMessageCounts } from './queries';
+
+export type Estimate =
+  | { state: 'noMailboxes' | 'invalidRange' | 'counting' }
+  | { state: 'failed'; retry: () => void }
+  | { state: 'counted'; newCount: number };
 
 /** Estimates the messages that a run with `selection` would add. */
 export function useEstimate(

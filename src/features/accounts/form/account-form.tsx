@@ -1,10 +1,9 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { router } from 'expo-router';
 import Joi from 'joi';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getErrorCode, type ErrorCode } from '../../../core/errors/archive-error';
 import type { Account } from '../../../core/storage/accounts';
@@ -16,7 +15,7 @@ import { CANCEL_ACTION, StackScreen } from '../../../ui/screen/screen';
 import { FormScroll } from '../../../ui/screen/screen-scroll';
 import { DiscardSheet } from '../../../ui/sheet/discard-sheet';
 import { useToast } from '../../../ui/toast';
-import { isCredentialError } from '../credential-fix';
+import { isCredentialError } from '../account-errors';
 import { AccountFields } from './account-fields';
 import { ConnectedBanner } from './connected-banner';
 import { FormNotice } from './form-notice';
@@ -30,6 +29,7 @@ import {
 } from './form-values';
 import { useConnectionTest } from './use-connection-test';
 import { useSaveAccount } from './use-save-account';
+import { useScrollToOutcome } from './use-scroll-to-outcome';
 import { useServerChoice } from './use-server-choice';
 
 const SERVER_ERROR_CODES: (ErrorCode | null)[] = [
@@ -65,20 +65,13 @@ export function AccountForm({ initialAccount, accounts }: AccountFormProps) {
   const test = useConnectionTest(account, values);
   const save = useSaveAccount(account);
 
-  const error = save.error ?? test.error;
-  const errorCode = error && getErrorCode(error);
   const hasSavedLogin = isSavedLogin(account, values);
-  const isOnlyRenamed = hasSavedLogin && values.password === '' && isDirty;
+  const usesStoredSecret = hasSavedLogin && values.password === '';
+  const isOnlyRenamed = usesStoredSecret && isDirty;
   const canSave = test.result !== null || isOnlyRenamed;
-
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
-  const outcome = error ?? test.result;
-  useEffect(() => {
-    if (outcome === null) return;
-    // The outcome is below the fields, and must be laid out before it can be scrolled to.
-    const frameId = requestAnimationFrame(() => scrollView.current?.scrollToEnd());
-    return () => cancelAnimationFrame(frameId);
-  }, [outcome]);
+  const error = canSave ? save.error : test.error;
+  const errorCode = error && getErrorCode(error);
+  const scrollView = useScrollToOutcome(error ?? test.result);
 
   // Leaving waits for a render in which DiscardSheet has no changes to guard.
   useEffect(() => {
@@ -154,8 +147,7 @@ export function AccountForm({ initialAccount, accounts }: AccountFormProps) {
     />
   );
 
-  const hasStoredError = hasSavedLogin && values.password === '' && !test.isPending;
-  const storedErrorCode = hasStoredError ? (account?.lastErrorCode ?? null) : null;
+  const storedErrorCode = usesStoredSecret ? (account?.lastErrorCode ?? null) : null;
   const shownErrorCode = errorCode ?? (isCredentialError(storedErrorCode) ? storedErrorCode : null);
 
   return (
@@ -173,14 +165,14 @@ export function AccountForm({ initialAccount, accounts }: AccountFormProps) {
           serverChoice={serverChoice}
           suggestedLabel={suggestLabel(values, otherAccounts)}
           hasStoredPassword={hasSavedLogin && storedErrorCode !== 'credentialsMissing'}
-          invalidFields={getInvalidFields(errorCode)}
+          invalidFields={getInvalidFields(test.result ? null : shownErrorCode)}
           onSubmit={submitTest}
         />
         {account?.deleteAfterArchive && !hasSavedLogin && (
           <Banner
             tone="warning"
             title="Deleting from the server will be turned off"
-            explanation="Another host, port or username may be another mailbox. Your archived mail is kept."
+            explanation="Another host, port or username may be another account. Your archived mail is kept."
           />
         )}
         {test.result !== null && error === null ? (

@@ -9,7 +9,7 @@ import { InlineButton, type Action } from '../../../ui/button';
 import { Footnote } from '../../../ui/section';
 import { SPACING } from '../../../ui/tokens';
 import { useArchive } from '../../session/archive-context';
-import { isCredentialError } from '../credential-fix';
+import { isCredentialError } from '../account-errors';
 import type { AccountFormValues } from './form-values';
 import { PasswordHelpSheet } from './password-help-sheet';
 

@@ -5,6 +5,7 @@ import { isSameLogin } from '../../../core/archive/accounts/edit-account';
 import {
   DEFAULT_IMAP_PORT,
   getPreset,
+  isMicrosoftHost,
   PROVIDER_PRESETS,
   type ProviderPreset,
 } from '../../../core/archive/server/providers';
@@ -38,7 +39,10 @@ export function getInitialValues(account: Account | null): AccountFormValues {
     return { ...getServerValues(PROVIDER_PRESETS.imap), label: '', username: '', password: '' };
   }
   const { label, provider, authMethod, host, port, username } = account;
-  return { label, provider, authMethod, host, port: String(port), username, password: '' };
+  const values = { label, provider, authMethod, host, port: String(port), username, password: '' };
+  // A backup can name any host, and only Microsoft's may receive an access token.
+  const hasForeignHost = authMethod === 'oauth' && !isMicrosoftHost(host);
+  return hasForeignHost ? { ...values, ...getServerValues(PROVIDER_PRESETS.exchange) } : values;
 }
 
 /** Normalizes the fields as the schema does, without validating them. */

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { assertOnline } from '../../../core/archive/server/assert-online';
 import {
   completeMicrosoftSignIn,
   createMicrosoftAuthorizationRequest,
 } from '../../../core/archive/server/microsoft-oauth';
 import type { ServerMailbox } from '../../../core/archive/server/server-mailbox';
 import { testConnection } from '../../../core/archive/server/test-connection';
-import { assertOnline } from '../../../core/archive/server/assert-online';
 import { ArchiveError } from '../../../core/errors/archive-error';
 import type { Account } from '../../../core/storage/accounts';
 import { useServices } from '../../../services/services';

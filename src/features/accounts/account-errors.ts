@@ -10,6 +10,11 @@ const CREDENTIAL_ERROR_CODES: ErrorCode[] = [
   'microsoftSignInRequired',
 ];
 
+/** A limit or a missing connection is no fault of the account. */
+export function getErrorTone(code: ErrorCode): 'warning' | 'danger' {
+  return ['limitReached', 'bandwidthExceeded', 'offline'].includes(code) ? 'warning' : 'danger';
+}
+
 export function isCredentialError(code: ErrorCode | null): boolean {
   return code !== null && CREDENTIAL_ERROR_CODES.includes(code);
 }
