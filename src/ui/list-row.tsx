@@ -41,6 +41,8 @@ interface ListRowProps extends RowContentProps, RowAccessibilityProps {
   icon?: IconComponent;
   /** Takes the position of `icon`. */
   leading?: ReactNode;
+  /** A decorative icon at the end of the row. */
+  trailingIcon?: IconComponent;
   /** A control at the end of the row, with its own touch target. */
   accessory?: ReactNode;
   /** Colours the title and the icon. */
@@ -61,6 +63,7 @@ export function ListRow({
   isDisabled = false,
   icon,
   leading,
+  trailingIcon,
   accessory,
   color,
   isEmphasized = false,
@@ -102,6 +105,7 @@ export function ListRow({
         {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
+      {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} />}
       {hasChevron && <Chevron />}
     </>
   );

@@ -1,5 +1,1 @@
-import { TabScreen } from '../../ui/screen/screen';
-
-export default function SearchRoute() {
-  return <TabScreen title="Search" />;
-}
+export { SearchScreen as default } from '../../features/search/search-screen';

@@ -6,6 +6,8 @@ export interface MailboxSection {
   title: string;
   /** The account's username. */
   detail?: string;
+  /** The account's root mailbox. */
+  rootId?: string;
   nodes: MailboxNode[];
 }
 
@@ -25,7 +27,13 @@ export function groupMailboxes(tree: MailboxNode[], accounts: Account[]): Mailbo
     // Mail that was moved into the root itself needs a row.
     const needsOwnRow = root.messageCount > 0 || root.children.length === 0;
     const nodes = needsOwnRow ? [{ ...root, children: [] }, ...root.children] : root.children;
-    return { key: `section/${root.id}`, title: root.name, detail: username, nodes };
+    return {
+      key: `section/${root.id}`,
+      title: root.name,
+      detail: username,
+      rootId: root.id,
+      nodes,
+    };
   });
 
   const rootIds = new Set(accounts.map(({ rootMailboxId }) => rootMailboxId));

@@ -75,8 +75,8 @@ function OnlyCopyBanner({ messageCount, onlyCopyCount }: MessageTotals) {
     return (
       <Banner
         tone="neutral"
-        title={messageCount === 1 ? 'It was still on the server' : 'All were still on the server'}
-        explanation="That was true at the last run. Deleting here doesn’t change the server."
+        title={`${messageCount === 1 ? 'It was' : 'All were'} on the server at the last run`}
+        explanation="Deleting here doesn’t change the server, and later runs skip what you delete."
       />
     );
   }

@@ -4,19 +4,19 @@ import type { Listing } from './queries';
 export type MessageListItem =
   { type: 'month'; month: Period } | { type: 'message'; messageId: number; messageIndex: number };
 
-/** Returns the rows with a header before each month, and the indices of those headers. */
-export function createListItems({ messageIds, months }: Listing) {
+/** Returns the rows, with a header before each month. */
+export function createListItems({ messageIds, months }: Listing): MessageListItem[] {
   const items: MessageListItem[] = [];
-  const headerIndices: number[] = [];
+  let monthIndex = 0;
   messageIds.forEach((messageId, messageIndex) => {
-    const month = months[headerIndices.length];
+    const month = months[monthIndex];
     if (month?.startIndex === messageIndex) {
-      headerIndices.push(items.length);
       items.push({ type: 'month', month });
+      monthIndex += 1;
     }
     items.push({ type: 'message', messageId, messageIndex });
   });
-  return { items, headerIndices };
+  return items;
 }
 
 export function getItemKey(item: MessageListItem): string {

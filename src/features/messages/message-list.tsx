@@ -1,5 +1,6 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ScreenList } from '../../ui/screen/screen-scroll';
 import { useMailboxesById } from '../mailboxes/queries';
@@ -8,6 +9,7 @@ import { createListItems, getItemKey, type MessageListItem } from './list-items'
 import type { MessageActionRequest } from './message-actions';
 import { MessageCell } from './message-cell';
 import { MonthHeader } from './month-header';
+import { PinnedMonthHeader, type PinnedMonthHeaderHandle } from './pinned-month-header';
 import type { Listing } from './queries';
 import type { RowContext } from './row-content';
 import type { Selection } from './use-selection';
@@ -24,13 +26,18 @@ interface MessageListProps {
 export function MessageList(props: MessageListProps) {
   const { listing, selection, showsMailboxPath, onOpen, onRequest, onMonthPress } = props;
   const { selectedIds, toggleMessage } = selection;
-  const { items, headerIndices } = useMemo(() => createListItems(listing), [listing]);
-  const context = useRowContext(showsMailboxPath, headerIndices.length > 0);
+  const items = useMemo(() => createListItems(listing), [listing]);
+  const context = useRowContext(showsMailboxPath, listing.months.length > 0);
 
   const listRef = useRef<FlashListRef<MessageListItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listing.request]);
+
+  const pinnedHeaderRef = useRef<PinnedMonthHeaderHandle>(null);
+  function updatePinnedHeader() {
+    if (listRef.current) pinnedHeaderRef.current?.updatePosition(listRef.current);
+  }
 
   const [swipedId, setSwipedId] = useState<number | null>(null);
   const changeSwipe = useCallback((messageId: number, isOpen: boolean) => {
@@ -44,10 +51,9 @@ export function MessageList(props: MessageListProps) {
     [onRequest],
   );
 
-  function renderItem({ item, index, target }: ListRenderItemInfo<MessageListItem>) {
+  function renderItem({ item, index }: ListRenderItemInfo<MessageListItem>) {
     if (item.type === 'month') {
-      const isPinned = target === 'StickyHeader';
-      return <MonthHeader month={item.month} isPinned={isPinned} onPress={onMonthPress} />;
+      return <MonthHeader month={item.month} onPress={onMonthPress} />;
     }
     return (
       <MessageCell
@@ -67,18 +73,22 @@ export function MessageList(props: MessageListProps) {
   }
 
   return (
-    <ScreenList
-      ref={listRef}
-      isFullWidth
-      testID="message-list"
-      data={items}
-      keyExtractor={getItemKey}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      stickyHeaderIndices={headerIndices}
-      keyboardDismissMode="on-drag"
-      onScrollBeginDrag={() => setSwipedId(null)}
-    />
+    <View style={styles.clipped}>
+      <ScreenList
+        ref={listRef}
+        isFullWidth
+        testID="message-list"
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        onScroll={updatePinnedHeader}
+        onCommitLayoutEffect={updatePinnedHeader}
+        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => setSwipedId(null)}
+      />
+      <PinnedMonthHeader ref={pinnedHeaderRef} months={listing.months} onPress={onMonthPress} />
+    </View>
   );
 }
 
@@ -90,3 +100,5 @@ function useRowContext(showsMailboxPath: boolean, hasMonthHeaders: boolean): Row
     return { mailboxesById, ownAddresses, showsMailboxPath, hasMonthHeaders };
   }, [mailboxesById, accounts, showsMailboxPath, hasMonthHeaders]);
 }
+
+const styles = StyleSheet.create({ clipped: { flex: 1, overflow: 'hidden' } });

@@ -15,21 +15,18 @@ const HEADER_HEIGHT = 36;
 
 interface MonthHeaderProps {
   month: Period;
-  /** The pinned copy of a header, which screen readers skip. */
-  isPinned: boolean;
   onPress: () => void;
 }
 
-export function MonthHeader({ month, isPinned, onPress }: MonthHeaderProps) {
+export function MonthHeader({ month, onPress }: MonthHeaderProps) {
   const { colors } = useTheme();
   const title = formatMonth(month.startTime);
   const countText = formatPlural(month.messageCount, 'message');
   return (
-    <View aria-hidden={isPinned} style={{ backgroundColor: colors.surface }}>
+    <View style={{ backgroundColor: colors.surface }}>
       <Touchable
         aria-label={`${title}, ${countText}`}
         accessibilityHint="Filters by date"
-        tabIndex={isPinned ? -1 : 0}
         onPress={onPress}
         hitSlop={getHitSlop(HEADER_HEIGHT)}
         style={styles.header}

@@ -69,14 +69,18 @@ export function FormScroll({ ref, children }: FormScrollProps) {
   );
 }
 
-interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
+interface ScreenListProps<Item> extends FlashListProps<Item> {
   /** Omits the screen margin, for rows that span the screen. */
   isFullWidth?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualized list as a screen's content. GroupItem gives its rows the grouped look. */
-export function ScreenList<Item>({ isFullWidth = false, ...props }: ScreenListProps<Item>) {
+export function ScreenList<Item>({
+  isFullWidth = false,
+  onScroll,
+  ...props
+}: ScreenListProps<Item>) {
   const scrollProps = useScrollProps(isFullWidth ? 0 : SPACING.lg);
   return (
     <FlashList
@@ -84,6 +88,10 @@ export function ScreenList<Item>({ isFullWidth = false, ...props }: ScreenListPr
       maintainVisibleContentPosition={{ disabled: true }}
       {...scrollProps}
       {...props}
+      onScroll={(event) => {
+        scrollProps.onScroll(event);
+        onScroll?.(event);
+      }}
     />
   );
 }
