@@ -49,6 +49,12 @@ export function EmptyHome({ mainAction, banner }: EmptyHomeProps) {
                 variant="tonal"
                 onPress={() => router.push('/import')}
               />
+              <Button
+                label="Restore a backup"
+                variant="text"
+                isCompact
+                onPress={() => router.push('/restore-backup')}
+              />
             </>
           ) : (
             <ActiveRunButton runId={activeRunId} />

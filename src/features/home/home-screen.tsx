@@ -11,6 +11,7 @@ import { TabScreen } from '../../ui/screen/screen';
 import { SearchButton } from '../../ui/search-field';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { BackupReminder } from '../backup/backup-reminder';
 import { showRun } from '../runs/start-run';
 import { useActiveRunId } from '../session/archive-context';
 import { ArchivePanel } from './archive-panel';
@@ -65,6 +66,7 @@ function HomeContent({ overview }: { overview: Overview }) {
           <SearchButton label="Search all mail" onPress={openSearch} />
           {banner}
           <ArchivePanel overview={overview} mainAction={mainAction} />
+          <BackupReminder />
         </View>
       }
     />

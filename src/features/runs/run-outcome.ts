@@ -8,6 +8,15 @@ import { RUN_KIND_TEXTS } from './run-kinds';
 /** `partial`: the run reached its end, but a message or a source failed. */
 export type OutcomeStatus = 'success' | 'partial' | 'cancelled' | 'limitReached' | 'failed';
 
+/** For a source that is a check, and so has no counts. */
+const CHECK_TEXTS: Record<RunSource['state'], string> = {
+  pending: 'Not reached',
+  running: 'Not finished',
+  stopped: 'Not finished',
+  completed: 'Passed',
+  failed: 'Didn’t pass',
+};
+
 export function getOutcomeStatus({ state, sources }: Run): OutcomeStatus {
   if (state !== 'completed' && state !== 'running') {
     return state;
@@ -61,7 +70,7 @@ export function describeSourceCounts(kind: RunKind, source: RunSource): string {
   const labelledCounts: [number, string][] = [
     [counts.addedCount, 'added'],
     [counts.succeededCount, resultCount === 'succeededCount' ? resultVerb : 'done'],
-    [counts.duplicateCount, counts.duplicateCount === 1 ? 'duplicate' : 'duplicates'],
+    [counts.duplicateCount, describeDuplicates(kind, counts.duplicateCount)],
     [counts.outOfRangeCount, 'outside the date range'],
     [counts.overLimitCount, 'over the limit'],
     [counts.failedCount, 'failed'],
@@ -75,7 +84,18 @@ export function describeSourceCounts(kind: RunKind, source: RunSource): string {
   if (parts.length > 0) {
     return parts.join(' · ');
   }
+  if (kind === 'verify' || kind === 'backup') {
+    return CHECK_TEXTS[source.state];
+  }
   return source.state === 'completed' ? 'Nothing new' : 'Not reached';
+}
+
+/** In a verification, a message that is fetched again replaces its damaged copy. */
+function describeDuplicates(kind: RunKind, count: number): string {
+  if (kind === 'verify') {
+    return 'repaired from the server';
+  }
+  return count === 1 ? 'duplicate' : 'duplicates';
 }
 
 /** Adds the account's label where a run covers several accounts. */

@@ -44,7 +44,7 @@ export function RunProgressView({ run, time }: RunSnapshot) {
   );
   // A mailbox with nothing new would only push the others out of view.
   const sources = run.sources.filter(
-    ({ state, totalAmount }) => state !== 'completed' || totalAmount > 0,
+    ({ state, totalAmount }) => run.kind === 'verify' || state !== 'completed' || totalAmount > 0,
   );
   const sourceItems = [
     createItem('sources-header', <SectionHeader title={sourcesTitle} />),

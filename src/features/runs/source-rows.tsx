@@ -42,13 +42,14 @@ export function SourceProgressRow({ name, source }: SourceRowProps) {
   const formatAmount = source.unit === 'bytes' ? formatBytes : formatCount;
   const total = formatAmount(source.totalAmount);
   const value = state === 'running' ? `${formatAmount(source.completedAmount)} of ${total}` : total;
+  const hasAmount = source.totalAmount > 0;
   return (
     <ListRow
       role="group"
-      aria-label={`${name}, ${STATE_LABELS[state]}, ${value}`}
+      aria-label={`${name}, ${STATE_LABELS[state]}${hasAmount ? `, ${value}` : ''}`}
       title={name}
       subtitle={state === 'failed' && errorCode ? getErrorText(errorCode).title : undefined}
-      value={value}
+      value={hasAmount ? value : undefined}
       numberOfLines={1}
       isEmphasized={state === 'running'}
       color={state === 'pending' ? 'textSecondary' : undefined}

@@ -6,8 +6,19 @@ import { ConfirmationSheet } from './confirmation-sheet';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+const FORM_TEXT = {
+  title: 'Discard your changes?',
+  explanation: 'What you entered here hasn’t been saved.',
+  cancelLabel: 'Keep editing',
+};
+
+interface DiscardSheetProps {
+  hasChanges: boolean;
+  text?: typeof FORM_TEXT;
+}
+
 /** Asks before Cancel, a swipe or Android's back drops a form's input. Saving may navigate on. */
-export function DiscardSheet({ hasChanges }: { hasChanges: boolean }) {
+export function DiscardSheet({ hasChanges, text = FORM_TEXT }: DiscardSheetProps) {
   // A screen's own dispatch adds itself as the source, which a parent stack cannot resolve.
   const navigation = useNavigationContainerRef();
   const [request, setRequest] = useState<{
@@ -27,9 +38,7 @@ export function DiscardSheet({ hasChanges }: { hasChanges: boolean }) {
     <ConfirmationSheet
       isOpen={request?.answer === null}
       isDestructive
-      title="Discard your changes?"
-      explanation="What you entered here hasn’t been saved."
-      cancelLabel="Keep editing"
+      {...text}
       confirmLabel="Discard"
       onClose={() => setRequest(request && { ...request, answer: 'keep' })}
       onConfirm={() => setRequest(request && { ...request, answer: 'discard' })}

@@ -1,0 +1,1 @@
+export { RestoreBackupScreen as default } from '../../features/backup/restore-backup-screen';

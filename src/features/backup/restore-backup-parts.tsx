@@ -1,0 +1,131 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import FolderTree from 'lucide-react-native/icons/folder-tree';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet, View } from 'react-native';
+
+import type { BackupRestorePlan } from '../../core/archive/backup/plan-backup-restore';
+import { Banner } from '../../ui/banner';
+import { StatusHeading } from '../../ui/empty-state';
+import { formatCount, formatPercent, formatPlural } from '../../ui/format';
+import { formatDate, formatTime } from '../../ui/format-date';
+import { Group, GroupContent } from '../../ui/group';
+import { ListRow } from '../../ui/list-row';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Section } from '../../ui/section';
+import { SplitRow } from '../../ui/split-row';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { useArchive } from '../session/archive-context';
+
+const STEPS = [
+  {
+    icon: ShieldCheck,
+    title: 'The file is checked first',
+    subtitle: 'Nothing changes until all of it has passed.',
+  },
+  {
+    icon: CopyCheck,
+    title: 'Mail on this phone is kept',
+    subtitle: 'The backup is added to it, without duplicates.',
+  },
+  {
+    icon: KeyRound,
+    title: 'You sign in again',
+    subtitle: 'A backup never holds account passwords.',
+  },
+];
+
+export function RestoreIntroduction() {
+  return (
+    <>
+      <View style={styles.heading}>
+        <StatusHeading
+          icon={ArchiveRestore}
+          title="Bring your archive back"
+          explanation="Choose the .emailarchive file that you saved with Back up, on this phone or another."
+        />
+      </View>
+      <Section title="What happens">
+        <Group>
+          {STEPS.map((step) => (
+            <ListRow key={step.title} {...step} />
+          ))}
+        </Group>
+      </Section>
+    </>
+  );
+}
+
+export function CheckProgress({ percentage }: { percentage: number }) {
+  const label = 'Checking the backup…';
+  return (
+    <Group>
+      <GroupContent>
+        <SplitRow>
+          <Text variant="subhead">{label}</Text>
+          <Text variant="subhead" color="textSecondary" isTabular>
+            {formatPercent(percentage / 100)}
+          </Text>
+        </SplitRow>
+        <ProgressBar label={label} segments={[{ value: percentage }]} total={100} />
+      </GroupContent>
+    </Group>
+  );
+}
+
+export function PlanSummary({ plan }: { plan: BackupRestorePlan }) {
+  const { messageLimit } = useArchive().settings;
+  const { manifest, newCount, duplicateCount, damagedCount, overLimitCount } = plan;
+  const { createdAt, mailboxes, accounts } = manifest;
+  const passwordNote = accounts.length > 0 ? 'You’ll enter account passwords again. ' : '';
+  return (
+    <>
+      <Banner
+        isAnnounced
+        tone="accent"
+        title="The backup passed its check"
+        explanation={`Made ${formatDate(createdAt)} at ${formatTime(createdAt)}.`}
+      />
+      {overLimitCount > 0 && (
+        <Banner
+          isAnnounced
+          tone="warning"
+          title={`${formatPlural(overLimitCount, 'message')} won’t fit`}
+          explanation={`Your archive holds up to ${formatCount(messageLimit)}, so the backup’s newest mail will be left out. Keep the file: you can make room and restore it again.`}
+        />
+      )}
+      {damagedCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatPlural(damagedCount, 'message')} can’t be restored`}
+          explanation={`${damagedCount === 1 ? 'It was' : 'They were'} already damaged when the backup was made.`}
+        />
+      )}
+      <Section
+        title="In this backup"
+        footnote={`${passwordNote}Restoring turns off “Delete from server after archiving” for every account.`}
+      >
+        <Group>
+          <ListRow icon={MailPlus} title="New messages" value={formatCount(newCount)} />
+          {duplicateCount > 0 && (
+            <ListRow
+              icon={CopyCheck}
+              title="Already in your archive"
+              value={formatCount(duplicateCount)}
+            />
+          )}
+          <ListRow icon={FolderTree} title="Mailboxes" value={formatCount(mailboxes.length)} />
+          <ListRow icon={AtSign} title="Accounts" value={formatCount(accounts.length)} />
+        </Group>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,132 @@
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useState } from 'react';
+
+import type { BackupRestorePlan } from '../../core/archive/backup/plan-backup-restore';
+import { startBackupRestore } from '../../core/archive/backup/start-backup-restore';
+import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
+import { ErrorBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { formatBytes, formatPlural } from '../../ui/format';
+import { CANCEL_ACTION, FormScreen } from '../../ui/screen/screen';
+import { Footnote } from '../../ui/section';
+import { TextField } from '../../ui/text-field';
+import { FileCard } from '../file-picker/file-card';
+import { useStartRun } from '../runs/start-run';
+import { describeBackupFile } from './backup-text';
+import { CheckProgress, PlanSummary, RestoreIntroduction } from './restore-backup-parts';
+import { useRestorePlan } from './use-restore-plan';
+
+const HEADER = { title: 'Restore a backup', leadingAction: CANCEL_ACTION };
+
+export function RestoreBackupScreen() {
+  const { pickedBackup, pickMutation, planMutation, percentage, releaseAfter } = useRestorePlan();
+  const startRun = useStartRun();
+  const [password, setPassword] = useState('');
+
+  const pickError = pickMutation.isError && <ErrorBanner error={pickMutation.error} />;
+  const pickFile = () => {
+    if (!pickMutation.isPending) pickMutation.mutate();
+  };
+  const renderPickButton = (label: string) => (
+    <Button label={label} isBusy={pickMutation.isPending} onPress={pickFile} />
+  );
+  if (pickedBackup === null) {
+    return (
+      <FormScreen {...HEADER} background="background" footer={renderPickButton('Choose backup')}>
+        {pickError}
+        <RestoreIntroduction />
+      </FormScreen>
+    );
+  }
+
+  const { file, hasPassword } = pickedBackup;
+  const { data: plan, isPending: isChecking } = planMutation;
+  const planErrorCode = planMutation.isError ? getErrorCode(planMutation.error) : null;
+  const isPasswordIncorrect = planErrorCode === 'incorrectPassword';
+  const rejectionCode = pickedBackup.errorCode ?? (isPasswordIncorrect ? null : planErrorCode);
+  const needsPassword = hasPassword && !plan && !isChecking && rejectionCode === null;
+
+  function submitPassword(): void {
+    if (password !== '') planMutation.mutate({ file, password });
+  }
+
+  function restoreBackup(checkedPlan: BackupRestorePlan): void {
+    startRun.mutate({
+      replacesScreen: true,
+      startRun(archive) {
+        const run = startBackupRestore(archive, checkedPlan);
+        releaseAfter(run.completion);
+        return run;
+      },
+    });
+  }
+
+  function renderFooter() {
+    if (rejectionCode !== null) return renderPickButton('Choose another file');
+    if (plan === undefined) {
+      return (
+        <Button
+          label="Check backup"
+          isBusy={isChecking}
+          isDisabled={needsPassword && password === ''}
+          onPress={submitPassword}
+        />
+      );
+    }
+    const fittingCount = plan.newCount - plan.overLimitCount;
+    return (
+      <>
+        {startRun.isError && <ErrorBanner error={startRun.error} />}
+        <Button
+          label={fittingCount > 0 ? `Restore ${formatPlural(fittingCount, 'message')}` : 'Restore'}
+          isBusy={startRun.isPending}
+          onPress={() => restoreBackup(plan)}
+        />
+      </>
+    );
+  }
+
+  const fileAppearance = rejectionCode
+    ? ({ icon: FileX, tone: 'danger', subtitle: formatBytes(file.sizeBytes) } as const)
+    : {
+        icon: hasPassword ? FileLock : FileArchive,
+        subtitle: describeBackupFile(file.sizeBytes, hasPassword),
+      };
+  return (
+    <FormScreen {...HEADER} background="background" footer={renderFooter()}>
+      {pickError}
+      <FileCard
+        {...fileAppearance}
+        title={file.name}
+        onChange={isChecking ? undefined : pickFile}
+      />
+      {rejectionCode !== null && (
+        <>
+          <ErrorBanner code={rejectionCode} />
+          <Footnote>Nothing in your archive has changed.</Footnote>
+        </>
+      )}
+      {needsPassword && (
+        <TextField
+          isPassword
+          autoFocus
+          label="Backup password"
+          hint="The one you chose when you made this backup."
+          errorText={isPasswordIncorrect ? getErrorText(planErrorCode).title : undefined}
+          autoComplete="current-password"
+          returnKeyType="go"
+          value={password}
+          onChangeText={(text) => {
+            setPassword(text);
+            planMutation.reset();
+          }}
+          onSubmitEditing={submitPassword}
+        />
+      )}
+      {isChecking && <CheckProgress percentage={percentage} />}
+      {plan && <PlanSummary plan={plan} />}
+    </FormScreen>
+  );
+}
