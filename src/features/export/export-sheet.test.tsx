@@ -6,6 +6,7 @@ import { buildMessage } from '../../../test/build-message';
 import { renderApp } from '../../../test/screens/render-app';
 import { pressButton, pressControl } from '../../../test/screens/user-actions';
 import { addMessages, listMessages } from '../../../test/test-archive';
+import { createMailbox } from '../../core/archive/mailboxes/create-mailbox';
 
 const RAW_MESSAGE = buildMessage({ subject: 'Lease: 2014/15' });
 
@@ -99,4 +100,34 @@ it('cancels the run and shares nothing on Cancel', async () => {
 
   expect(await runs.listRuns({ limit: 1 })).toMatchObject([{ state: 'cancelled' }]);
   expect(app.device.sharing.shareFile).not.toHaveBeenCalled();
+});
+
+describe('for a mailbox', () => {
+  async function openMailboxExportSheet(seed) {
+    const app = await renderApp({ url: '/mailboxes', seed });
+    await pressButton(/^Inbox, .*options$/);
+    await pressButton(/^Export/);
+    return app;
+  }
+
+  it('names a damaged message instead of opening the share sheet', async () => {
+    const app = await openMailboxExportSheet(async (archive) => {
+      await addMessages(archive, [buildMessage({ subject: 'Lost' }), buildMessage({})]);
+      await archive.files.removeFile((await listMessages(archive))[0].fileId);
+    });
+
+    await pressButton('Export and share');
+
+    expect(await screen.findByText('1 damaged message left out')).toBeOnTheScreen();
+    expect(screen.getByText('Lost')).toBeOnTheScreen();
+    expect(app.device.sharing.shareFile).not.toHaveBeenCalled();
+  });
+
+  it('says that an empty one has nothing to export', async () => {
+    await openMailboxExportSheet((archive) =>
+      createMailbox(archive, { parentId: null, name: 'Inbox' }),
+    );
+
+    expect(await screen.findByText('Nothing to export')).toBeOnTheScreen();
+  });
 });

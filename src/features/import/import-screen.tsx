@@ -11,6 +11,7 @@ import { CANCEL_ACTION, FormScreen, StackScreen } from '../../ui/screen/screen';
 import { Footnote } from '../../ui/section';
 import { DiscardSheet } from '../../ui/sheet/discard-sheet';
 import { useTheme } from '../../ui/theme';
+import { useMailboxTree } from '../mailboxes/queries';
 import { useStartRun } from '../runs/start-run';
 import { useArchive } from '../session/archive-context';
 import { FileSummary } from './file-summary';
@@ -23,7 +24,6 @@ import {
 } from './import-form-values';
 import { ImportIntroduction } from './import-introduction';
 import { ImportOptionFields } from './import-option-fields';
-import { useMailboxTree } from './queries';
 import { TargetFields } from './target-fields';
 import { usePickedFiles } from './use-picked-files';
 

@@ -1,7 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs';
 
+import { generateSampleMail } from '../../../../dev/sample-mail/generate-sample-mail';
 import { buildMessage } from '../../../../test/build-message';
 import { exportMessages, importFiles, writeImportFile } from '../../../../test/mail-files';
+import { openSyncFixture } from '../../../../test/test-account';
 import { addMessages, listMessages, openTestArchive } from '../../../../test/test-archive';
 import { MIN_FREE_BYTES } from '../../limits';
 import { createMailbox } from '../mailboxes/create-mailbox';
@@ -82,6 +84,20 @@ it('gives a file that imports as duplicates only, across several writes', async 
   const run = await importFiles(archive, [writeImportFile('a.mbox', readFileSync(outputPath))]);
 
   expect(run).toMatchObject({ addedCount: 0, duplicateCount: 4, failedCount: 0 });
+});
+
+it('exports mail that was archived over IMAP so that it imports as duplicates only', async () => {
+  const { archive, user, sync } = await openSyncFixture();
+  for (const { mailboxName, rawMessage } of generateSampleMail({ count: 40 })) {
+    user.addMessage(mailboxName, rawMessage);
+  }
+  const { addedCount } = await sync();
+  const { outputPath } = await exportMessages(archive, WHOLE_ARCHIVE);
+
+  const run = await importFiles(archive, [writeImportFile('a.mbox', readFileSync(outputPath))]);
+
+  expect(addedCount).toBe(40);
+  expect(run).toMatchObject({ addedCount: 0, duplicateCount: 40, failedCount: 0 });
 });
 
 it('keeps the date of a message that has no Date header', async () => {
