@@ -13,6 +13,10 @@ export const VAULT_ERROR_TEXTS = {
     title: 'Too many attempts',
     explanation: 'Wait 30 seconds, then try again.',
   },
+  biometricsRefused: {
+    title: 'This phone didn’t confirm it’s you',
+    explanation: 'Nothing has changed, and your password still works. Try again.',
+  },
   vaultDamaged: {
     title: 'The archive’s key file is damaged or missing',
     explanation:

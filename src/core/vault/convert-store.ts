@@ -102,7 +102,7 @@ export async function convertStore(
   );
 
   const isEncrypting = target.keys !== null;
-  const summaries = await withStore(ports, isEncrypting ? target : source, ({ database }) =>
+  const contents = await withStore(ports, isEncrypting ? target : source, ({ database }) =>
     copyDatabase(
       database,
       isEncrypting
@@ -112,7 +112,7 @@ export async function convertStore(
     ),
   );
   await withStore(ports, target, async ({ database }) => {
-    await verifyDatabaseCopy(database, summaries, trackStep('verifyingDatabase'));
+    await verifyDatabaseCopy(database, contents, trackStep('verifyingDatabase'));
     await database.executeBatch([createDamagedUpdate(damagedMessageIds, true)]);
   });
   await fsyncStoreDirectory(ports, target.directory);

@@ -1,29 +1,21 @@
 import { ArchiveError } from '../errors/archive-error';
-import type { Database } from '../ports/database';
+import type { Database, SqlStatement } from '../ports/database';
 import { splitIntoBatches } from '../split-batches';
-import { queryNumber } from '../storage/sql';
-import {
-  compareKey,
-  iterateRowPages,
-  listTables,
-  type RowSummary,
-  type Table,
-} from './table-pages';
+import { compareKey, listTables, summarizeRows, type RowSummary, type Table } from './tables';
 
 const BATCH_LIMITS = {
-  maxCount: Infinity,
-  maxBytes: 256 * 1024,
+  maxCount: 500,
+  maxBytes: 128 * 1024,
   getBytes: (row: RowSummary) => row.length,
 };
 
 /** Awaited between steps, with the fraction of the work that is done. */
 export type ProgressListener = (fraction: number) => Promise<void>;
 
-/** What was copied into a table. */
-export interface TableSummary {
+/** The rows of a table in the source. */
+export interface TableContent {
   table: Table;
-  rowCount: number;
-  length: number;
+  rows: RowSummary[];
 }
 
 interface SchemaNames {
@@ -31,41 +23,22 @@ interface SchemaNames {
   target: string;
 }
 
-function addRows(summary: TableSummary, rows: readonly RowSummary[]): void {
-  summary.rowCount += rows.length;
-  summary.length += rows.reduce((length, row) => length + row.length, 0);
+function sumLengths(rows: readonly RowSummary[]): number {
+  return rows.reduce((length, row) => length + row.length, 0);
 }
 
-async function copyTable(
-  connection: Database,
-  { source, target }: SchemaNames,
+function createRowCopy(
+  schemaNames: SchemaNames,
   table: Table,
-  onRowsCopied: (rowCount: number) => Promise<void>,
-): Promise<TableSummary> {
+  rows: readonly RowSummary[],
+): SqlStatement {
   const columnList = table.columns.join();
-  const sql = `INSERT INTO ${target}."${table.name}" (${columnList})
-    SELECT ${columnList} FROM ${source}."${table.name}"
-    WHERE ${compareKey(table, '>=')} AND ${compareKey(table, '<=')}`;
-  const summary = { table, rowCount: 0, length: 0 };
-
-  await connection.executeBatch([{ sql: `DELETE FROM ${target}."${table.name}"` }]);
-  for await (const page of iterateRowPages(connection, source, table)) {
-    for (const rows of splitIntoBatches(page, BATCH_LIMITS)) {
-      const parameters = [rows[0], rows.at(-1)].flatMap((row) => row?.key ?? []);
-      await connection.executeBatch([{ sql, parameters }]);
-      addRows(summary, rows);
-      await onRowsCopied(rows.length);
-    }
-  }
-  return summary;
-}
-
-async function countRows(connection: Database, schemaName: string, tables: readonly Table[]) {
-  let rowCount = 0;
-  for (const { name } of tables) {
-    rowCount += await queryNumber(connection, `SELECT count(*) FROM ${schemaName}."${name}"`);
-  }
-  return rowCount;
+  return {
+    sql: `INSERT INTO ${schemaNames.target}."${table.name}" (${columnList})
+      SELECT ${columnList} FROM ${schemaNames.source}."${table.name}"
+      WHERE ${compareKey(table, '>=')} AND ${compareKey(table, '<=')}`,
+    parameters: [rows[0], rows.at(-1)].flatMap((row) => row?.key ?? []),
+  };
 }
 
 /**
@@ -77,7 +50,7 @@ export async function copyDatabase(
   encryptedConnection: Database,
   plaintext: { path: string; role: 'source' | 'target' },
   onProgress: ProgressListener,
-): Promise<TableSummary[]> {
+): Promise<TableContent[]> {
   const schemaNames =
     plaintext.role === 'source'
       ? { source: 'plaintext', target: 'main' }
@@ -88,37 +61,39 @@ export async function copyDatabase(
   await encryptedConnection.query('PRAGMA foreign_keys = OFF');
   await encryptedConnection.query(`PRAGMA ${schemaNames.target}.synchronous = OFF`);
 
-  const totalRowCount = await countRows(encryptedConnection, schemaNames.source, tables);
-  let copiedRowCount = 0;
-  const summaries: TableSummary[] = [];
+  const contents: TableContent[] = [];
   for (const table of tables) {
-    summaries.push(
-      await copyTable(encryptedConnection, schemaNames, table, (rowCount) => {
-        copiedRowCount += rowCount;
-        return onProgress(copiedRowCount / totalRowCount);
-      }),
+    const rows = await summarizeRows(encryptedConnection, schemaNames.source, table, () =>
+      onProgress(0),
     );
+    contents.push({ table, rows });
   }
-  if (copiedRowCount !== totalRowCount) {
-    throw new Error(`copiedRowCount ${copiedRowCount} differs from totalRowCount ${totalRowCount}`);
+  const totalLength = sumLengths(contents.flatMap(({ rows }) => rows));
+  let copiedLength = 0;
+  for (const { table, rows } of contents) {
+    // The target can already have rows, from a migration or in `sqlite_sequence`.
+    await encryptedConnection.query(`DELETE FROM ${schemaNames.target}."${table.name}"`);
+    for (const batch of splitIntoBatches(rows, BATCH_LIMITS)) {
+      await encryptedConnection.executeBatch([createRowCopy(schemaNames, table, batch)]);
+      copiedLength += sumLengths(batch);
+      await onProgress(copiedLength / totalLength);
+    }
   }
-  return summaries;
+  return contents;
 }
 
 /** Reads every row back. `database` must be a new connection, so that no page is cached. */
 export async function verifyDatabaseCopy(
   database: Database,
-  summaries: readonly TableSummary[],
+  contents: readonly TableContent[],
   onProgress: ProgressListener,
 ): Promise<void> {
-  for (const [index, expected] of summaries.entries()) {
-    const actual = { table: expected.table, rowCount: 0, length: 0 };
-    for await (const page of iterateRowPages(database, 'main', expected.table)) {
-      addRows(actual, page);
-      await onProgress(index / summaries.length);
-    }
-    if (actual.rowCount !== expected.rowCount || actual.length !== expected.length) {
-      throw new ArchiveError('writeFailed', `The copy of table ${expected.table.name} differs`);
+  for (const [index, { table, rows }] of contents.entries()) {
+    const copiedRows = await summarizeRows(database, 'main', table, () =>
+      onProgress(index / contents.length),
+    );
+    if (JSON.stringify(copiedRows) !== JSON.stringify(rows)) {
+      throw new ArchiveError('writeFailed', `The copy of table ${table.name} differs`);
     }
   }
 }

@@ -101,7 +101,7 @@ describe('locking', () => {
   it('leaves no way to read through a retained archive', async () => {
     const archive = session.getArchive();
 
-    await session.lock();
+    await session.lock('user');
 
     await expect(archive.files.readFile(messages[0])).rejects.toThrow();
     await expect(listMessages(archive)).rejects.toThrow();
@@ -110,7 +110,7 @@ describe('locking', () => {
   it('removes temporary files', async () => {
     const path = await writeTemporaryFile();
 
-    await session.lock();
+    await session.lock('user');
 
     expect(await ports.fileSystem.getFileSize(path)).toBeNull();
   });
@@ -118,7 +118,7 @@ describe('locking', () => {
   it('does nothing to a plaintext archive', async () => {
     await session.disableEncryption(PASSWORD);
 
-    await session.lock();
+    await session.lock('user');
 
     expect(session.getState().status).toBe('open');
   });

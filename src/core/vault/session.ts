@@ -14,13 +14,21 @@ import {
 import { assertSpaceForCopy, type ConversionOptions, type ConversionResult } from './convert-store';
 import { createVaultEncryption, isDataKeyOf } from './data-key';
 import { unwrapKey } from './key-wrapping';
+import {
+  DEFAULT_LOCK_PREFERENCES,
+  readLockPreferences,
+  writeLockPreferences,
+  type LockPreferences,
+} from './lock-preferences';
 import { Lockout } from './lockout';
 import { loadVault } from './vault';
+
+export type LockReason = 'start' | 'user' | 'timeout';
 
 /** The status is also `opening` while the store is being converted or erased. */
 export type SessionState =
   | { status: 'opening' }
-  | { status: 'locked' }
+  | { status: 'locked'; reason: LockReason }
   | { status: 'open'; archive: Archive }
   | { status: 'failed'; error: unknown };
 
@@ -29,6 +37,7 @@ export class Session {
   readonly lockout: Lockout;
   private readonly listeners = new Listeners();
   private state: SessionState = { status: 'opening' };
+  private preferences = DEFAULT_LOCK_PREFERENCES;
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -41,6 +50,8 @@ export class Session {
   readonly subscribe = this.listeners.subscribe;
 
   readonly getState = (): SessionState => this.state;
+
+  readonly getPreferences = (): LockPreferences => this.preferences;
 
   /** Returns the open archive, or throws the reason that there is none. */
   getArchive(): Archive {
@@ -86,10 +97,10 @@ export class Session {
   }
 
   /** Does nothing unless an encrypted archive is open. */
-  lock(): Promise<void> {
+  lock(reason: LockReason): Promise<void> {
     return this.enqueue(async () => {
       if (this.state.status !== 'open' || !this.state.archive.files.isEncrypted) return;
-      await this.leaveState({ status: 'locked' });
+      await this.leaveState({ status: 'locked', reason });
       await removeTemporaryFiles(this.ports.fileSystem);
     });
   }
@@ -113,6 +124,15 @@ export class Session {
   changePassword(currentPassword: string, newPassword: string): Promise<void> {
     return this.enqueue(async () => {
       await replacePassword(this.ports, await this.unwrapDataKey(currentPassword), newPassword);
+    });
+  }
+
+  updatePreferences(changes: Partial<LockPreferences>): Promise<void> {
+    return this.enqueue(async () => {
+      const preferences = { ...this.preferences, ...changes };
+      await writeLockPreferences(this.ports, preferences);
+      this.preferences = preferences;
+      this.listeners.notify();
     });
   }
 
@@ -154,11 +174,12 @@ export class Session {
   private async enterVault(dataKeys: readonly (Uint8Array | null)[]): Promise<void> {
     try {
       const record = await loadVault(this.ports);
+      this.preferences = await readLockPreferences(this.ports);
       const dataKey = dataKeys.find((key) => key && isDataKeyOf(this.ports, record, key)) ?? null;
       if (record.encryption !== null && dataKey === null) {
         await removeTemporaryFiles(this.ports.fileSystem);
         await this.lockout.load();
-        this.setState({ status: 'locked' });
+        this.setState({ status: 'locked', reason: 'start' });
       } else {
         const archive = await openArchive(this.ports, this.settings, dataKey);
         this.setState({ status: 'open', archive });

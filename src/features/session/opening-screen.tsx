@@ -4,13 +4,13 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
-export function OpeningScreen() {
+export function OpeningScreen({ text = 'Opening your archive…' }: { text?: string }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <ActivityIndicator aria-hidden color={colors.accent} />
       <Text variant="subhead" color="textSecondary" align="center">
-        Opening your archive…
+        {text}
       </Text>
     </View>
   );

@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { SheetQueueProvider } from '../../ui/sheet/sheet-queue';
 import { useTheme } from '../../ui/theme';
 import { ToastProvider } from '../../ui/toast';
 
@@ -16,12 +15,10 @@ export function RootStack() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <ToastProvider>
-        <SheetQueueProvider>
-          <Stack screenOptions={SCREEN_OPTIONS}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="(modal)" options={{ presentation: 'modal' }} />
-          </Stack>
-        </SheetQueueProvider>
+        <Stack screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(modal)" options={{ presentation: 'modal' }} />
+        </Stack>
       </ToastProvider>
     </ThemeProvider>
   );

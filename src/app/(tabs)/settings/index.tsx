@@ -1,5 +1,1 @@
-import { TabScreen } from '../../../ui/screen/screen';
-
-export default function SettingsRoute() {
-  return <TabScreen title="Settings" />;
-}
+export { SettingsScreen as default } from '../../../features/settings/settings-screen';

@@ -47,24 +47,26 @@ export function compareKey({ keyColumns }: Table, operator: '>' | '>=' | '<='): 
   return `(${keyColumns.join()}) ${operator} (${keyColumns.map(() => '?').join()})`;
 }
 
-/** Reads every value of the table in key order, a page at a time. */
-export async function* iterateRowPages(
+/** Reads every value of the table in key order, and awaits `onPageRead` after each page. */
+export async function summarizeRows(
   database: Database,
   schemaName: string,
   table: Table,
-): AsyncGenerator<RowSummary[]> {
+  onPageRead: () => Promise<void>,
+): Promise<RowSummary[]> {
   const keyList = table.keyColumns.join();
   const lengthSum = table.columns.map((column) => `ifnull(length(${column}), 0)`).join(' + ');
-  let lastKey: SqlValue[] | undefined;
-  do {
-    const rows = await database.query<{ key: string; length: number }>(
+  const rows: RowSummary[] = [];
+  for (;;) {
+    const lastKey = rows.at(-1)?.key;
+    const page = await database.query<{ key: string; length: number }>(
       `SELECT json_array(${keyList}) AS key, ${lengthSum} AS length
         FROM ${schemaName}."${table.name}" WHERE ${lastKey ? compareKey(table, '>') : 'TRUE'}
         ORDER BY ${keyList} LIMIT ${PAGE_ROW_COUNT}`,
       lastKey,
     );
-    const page = rows.map(({ key, length }) => ({ key: JSON.parse(key) as SqlValue[], length }));
-    yield page;
-    lastKey = page[PAGE_ROW_COUNT - 1]?.key;
-  } while (lastKey);
+    rows.push(...page.map(({ key, length }) => ({ key: JSON.parse(key) as SqlValue[], length })));
+    await onPageRead();
+    if (page.length < PAGE_ROW_COUNT) return rows;
+  }
 }

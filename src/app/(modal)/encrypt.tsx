@@ -1,0 +1,1 @@
+export { EncryptScreen as default } from '../../features/settings/encrypt-screen';

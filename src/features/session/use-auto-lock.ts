@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import type { Session } from '../../core/vault/session';
+import { useServices } from '../../services/services';
+
+/** Locking would discard the picked file, or remove the file that is being saved or shared. */
+const MIN_DELAY_IN_DIALOG_MINUTES = 5;
+
+/** Locks an encrypted archive once the app has been in the background for the chosen delay. */
+export function useAutoLock(session: Session, isDialogOpen: () => boolean): void {
+  const { clock } = useServices().ports;
+
+  useEffect(() => {
+    let absence: { startTime: number; delayMs: number; cancelTimer: () => void } | null = null;
+    const lockSession = () => void session.lock('timeout');
+
+    function startAbsence() {
+      const minDelayMinutes = isDialogOpen() ? MIN_DELAY_IN_DIALOG_MINUTES : 0;
+      const delayMs =
+        Math.max(session.getPreferences().autoLockDelayMinutes, minDelayMinutes) * 60_000;
+      const cancelTimer = clock.startTimer(delayMs, lockSession);
+      absence = { startTime: clock.getTime(), delayMs, cancelTimer };
+      if (delayMs === 0) lockSession();
+    }
+
+    // A suspended app fires no timer, so the time decides too. A clock that was set back locks.
+    function endAbsence() {
+      if (absence === null) return;
+      const elapsedMs = clock.getTime() - absence.startTime;
+      if (elapsedMs < 0 || elapsedMs >= absence.delayMs) lockSession();
+      absence.cancelTimer();
+      absence = null;
+    }
+
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background' && absence === null) startAbsence();
+      if (appState === 'active') endAbsence();
+    });
+    return () => {
+      subscription.remove();
+      absence?.cancelTimer();
+    };
+  }, [clock, session, isDialogOpen]);
+}
