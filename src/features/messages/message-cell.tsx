@@ -70,6 +70,7 @@ export const MessageCell = memo(function MessageCell(props: MessageCellProps) {
         {content ? (
           <Touchable
             feedback="fill"
+            testID="message-row"
             disabled={props.isSwipeOpen}
             role={isSelecting ? 'checkbox' : 'button'}
             aria-checked={isSelected}

@@ -1,4 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { SearchRequest } from '../../core/search/search-messages';
 import { useAnnouncement } from '../../ui/announce';
@@ -25,9 +27,13 @@ export function NoMatches({ unfilteredRequest, onClearFilters }: NoMatchesProps)
     unfilteredCount,
   );
   return (
-    <EmptyState icon={SearchX} title={TITLE} explanation={explanation}>
-      {onClearFilters && <Button label="Clear filters" variant="tonal" onPress={onClearFilters} />}
-    </EmptyState>
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.frame}>
+      <EmptyState icon={SearchX} title={TITLE} explanation={explanation}>
+        {onClearFilters && (
+          <Button label="Clear filters" variant="tonal" onPress={onClearFilters} />
+        )}
+      </EmptyState>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -43,3 +49,5 @@ function describeNoMatches(query: string, isFiltered: boolean, unfilteredCount?:
       : formatPlural(unfilteredCount, 'match', 'matches');
   return `${statement} There ${unfilteredCount === 1 ? 'is' : 'are'} ${countText} without them.`;
 }
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,6 +1,13 @@
 import { router } from 'expo-router';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import History from 'lucide-react-native/icons/history';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Search from 'lucide-react-native/icons/search';
+import Send from 'lucide-react-native/icons/send';
+import Type from 'lucide-react-native/icons/type';
+import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 
 import { ErrorBanner } from '../../ui/banner';
@@ -13,12 +20,13 @@ import { Section } from '../../ui/section';
 import { useRecentSearches, useRecentSearchRemoval } from './queries';
 
 const OPERATOR_HINTS = [
-  { example: 'from:amara', meaning: 'Sender', text: 'from:' },
-  { example: 'to:elias', meaning: 'Recipient', text: 'to:' },
-  { example: 'subject:lease', meaning: 'In the subject', text: 'subject:' },
-  { example: 'filename:pdf', meaning: 'Attachment name', text: 'filename:' },
-  { example: 'before:2020', meaning: 'Or after:2019/6/30', text: 'before:' },
-  { example: 'larger:5M', meaning: 'Size', text: 'larger:' },
+  { icon: UserRound, operator: 'from:', example: 'amara', meaning: 'Sender' },
+  { icon: Send, operator: 'to:', example: 'elias', meaning: 'Recipient' },
+  { icon: Type, operator: 'subject:', example: 'lease', meaning: 'Subject' },
+  { icon: Paperclip, operator: 'filename:', example: 'pdf', meaning: 'Attachment' },
+  { icon: CalendarArrowDown, operator: 'before:', example: '2020', meaning: 'Older than' },
+  { icon: CalendarArrowUp, operator: 'after:', example: '2019/6/30', meaning: 'Newer than' },
+  { icon: HardDrive, operator: 'larger:', example: '5M', meaning: 'Size' },
 ];
 
 interface SearchSuggestionsProps {
@@ -65,13 +73,13 @@ export function SearchSuggestions({ onSelectRecent, onSelectOperator }: SearchSu
         footnote="Put quotes around an exact phrase, and a minus sign before a word to leave it out."
       >
         <Group variant="plain">
-          {OPERATOR_HINTS.map(({ example, meaning, text }) => (
+          {OPERATOR_HINTS.map(({ icon, operator, example, meaning }) => (
             <ListRow
-              key={text}
-              icon={Search}
-              title={example}
+              key={operator}
+              icon={icon}
+              title={operator + example}
               value={meaning}
-              onPress={() => onSelectOperator(text)}
+              onPress={() => onSelectOperator(operator)}
             />
           ))}
         </Group>
