@@ -11,7 +11,11 @@ interface ToggleRowProps extends RowContentProps {
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckboxRow({ isChecked, onChange, ...row }: ToggleRowProps) {
+export function CheckboxRow({
+  isChecked,
+  onChange,
+  ...row
+}: ToggleRowProps & { isEmphasized?: boolean }) {
   const markStyle = useMarkStyle(isChecked, row.isDisabled);
   return (
     <ListRow

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 const POLLING = { interval: 15 };
 
@@ -31,4 +31,10 @@ export async function pickDay(label, day) {
 /** Polling `expect(element).toBeNull()` instead would print the whole tree on every attempt. */
 export function waitUntilTextIsGone(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0), POLLING);
+}
+
+/** For a sheet's button that has the same name as one on the screen below it. */
+export async function pressSheetButton(title, name) {
+  const sheet = await screen.findByLabelText(title, {}, POLLING);
+  fireEvent.press(await within(sheet).findByRole('button', { name, disabled: false }, POLLING));
 }
