@@ -76,12 +76,13 @@ function highlightLine(text: string, matchers: readonly TermMatcher[]): TextSegm
   return highlightText(truncateText(text, MAX_LINE_LENGTH), matchers);
 }
 
-export async function searchMessages(
+/** Returns the rows of `pageIds` with the terms of `query` highlighted, omitting deleted messages. */
+export async function getSearchResults(
   database: Database,
-  request: SearchRequest,
-  { offset, limit }: { offset: number; limit: number },
-): Promise<SearchPage> {
-  const terms = listPositiveTerms(parseQuery(request.query));
+  query: string,
+  pageIds: readonly number[],
+): Promise<SearchResult[]> {
+  const terms = listPositiveTerms(parseQuery(query));
   const createMatchers = (column: SearchColumn): TermMatcher[] =>
     terms.filter((term) => (term.column ?? column) === column).map(createTermMatcher);
   const senderMatchers = createMatchers('sender');
@@ -89,15 +90,13 @@ export async function searchMessages(
   const bodyMatchers = createMatchers('body');
   const filenameMatchers = createMatchers('filenames');
 
-  const matchIds = await searchMessageIds(database, request);
-  const pageIds = matchIds.slice(offset, offset + limit);
   const needsSources = bodyMatchers.length > 0 || filenameMatchers.length > 0;
   const [messages, sources] = await Promise.all([
     getMessages(database, pageIds),
     getSnippetSources(database, needsSources ? pageIds : []),
   ]);
 
-  const results = messages.map((message) => {
+  return messages.map((message) => {
     const { body = '', filenames = '' } = sources.get(message.id) ?? {};
     return {
       message,
@@ -109,5 +108,15 @@ export async function searchMessages(
         highlightText(message.preview, []),
     };
   });
+}
+
+export async function searchMessages(
+  database: Database,
+  request: SearchRequest,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<SearchPage> {
+  const matchIds = await searchMessageIds(database, request);
+  const pageIds = matchIds.slice(offset, offset + limit);
+  const results = await getSearchResults(database, request.query, pageIds);
   return { matchCount: matchIds.length, results };
 }

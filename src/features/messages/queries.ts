@@ -10,8 +10,8 @@ import {
 import { resolveScope, type ExportScope } from '../../core/archive/export/export-plan';
 import type { Database } from '../../core/ports/database';
 import {
+  getSearchResults,
   searchMessageIds,
-  searchMessages,
   type SearchRequest,
 } from '../../core/search/search-messages';
 import { listMessageDates } from '../../core/storage/message-dates';
@@ -45,10 +45,7 @@ function createPageQuery(database: Database, listing: Listing, messageIndex: num
   const { query } = listing.request;
   return queryOptions({
     queryKey: ['messagePage', query, messageIds],
-    async queryFn() {
-      const request: SearchRequest = { query, filter: { messageIds }, order: 'newest' };
-      return (await searchMessages(database, request, { offset: 0, limit: PAGE_SIZE })).results;
-    },
+    queryFn: () => getSearchResults(database, query, messageIds),
     staleTime: Infinity,
     gcTime: PAGE_CACHE_DURATION_MS,
   });
@@ -66,7 +63,7 @@ export function useListing(request: SearchRequest | null) {
     async queryFn({ signal }) {
       const listing = request && (await readListing(database, request));
       if (listing && !signal.aborted) {
-        await queryClient.prefetchQuery(createPageQuery(database, listing, 0));
+        await queryClient.query(createPageQuery(database, listing, 0));
       }
       return listing;
     },
