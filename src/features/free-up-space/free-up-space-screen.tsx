@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { Account } from '../../core/storage/accounts';
@@ -6,7 +6,7 @@ import { Banner } from '../../ui/banner';
 import { formatBytes } from '../../ui/format';
 import { QueryView } from '../../ui/query-view';
 import { useAccounts } from '../runs/queries';
-import { useActiveRunId } from '../session/archive-context';
+import { useActiveRunId, useArchive } from '../session/archive-context';
 import { FreeUpSpaceFrame } from './free-up-space-frame';
 import {
   AccountMissingState,
@@ -18,11 +18,20 @@ import {
 import { MessagePicker } from './message-picker';
 import { useRemovableMail } from './queries';
 
+/** A run changes what can be removed, so the list starts afresh after each, however short. */
+function useRunChangeCount(): number {
+  const { runs } = useArchive();
+  const [changeCount, setChangeCount] = useState(0);
+  useEffect(() => runs.subscribe(() => setChangeCount((count) => count + 1)), [runs]);
+  return changeCount;
+}
+
 export function FreeUpSpaceScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const accountsQuery = useAccounts();
   const activeRunId = useActiveRunId();
   const [firstUsedBytes, setFirstUsedBytes] = useState<number | null>(null);
+  const runChangeCount = useRunChangeCount();
   const account = accountsQuery.data?.find((candidate) => candidate.id === id);
 
   if (!account) {
@@ -32,7 +41,6 @@ export function FreeUpSpaceScreen() {
       </FreeUpSpaceFrame>
     );
   }
-  // A run changes what can be removed. Mounting the list after it asks the server again.
   if (activeRunId !== null) {
     return (
       <FreeUpSpaceFrame account={account}>
@@ -42,6 +50,7 @@ export function FreeUpSpaceScreen() {
   }
   return (
     <ServerMailView
+      key={runChangeCount}
       account={account}
       firstUsedBytes={firstUsedBytes}
       onFirstQuota={setFirstUsedBytes}
@@ -69,11 +78,7 @@ function ServerMailView({ account, firstUsedBytes, onFirstQuota }: ServerMailVie
         {isFetching ? (
           <LoadingState />
         ) : (
-          <ServerErrorState
-            error={error}
-            onRetry={() => void refetch()}
-            onEditAccount={() => router.push(`/account/${account.id}`)}
-          />
+          <ServerErrorState account={account} error={error} onRetry={() => void refetch()} />
         )}
       </FreeUpSpaceFrame>
     );
@@ -85,7 +90,7 @@ function ServerMailView({ account, firstUsedBytes, onFirstQuota }: ServerMailVie
         isAnnounced
         tone="accent"
         title={`${formatBytes(firstUsedBytes - usedBytes)} freed`}
-        explanation={`The server now holds ${formatBytes(usedBytes)}, down from ${formatBytes(firstUsedBytes)}.`}
+        explanation={`Down from ${formatBytes(firstUsedBytes)} to ${formatBytes(usedBytes)} used.`}
       />
     ) : null;
   return mail.messages.length > 0 ? (

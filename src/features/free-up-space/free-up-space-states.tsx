@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -18,6 +19,7 @@ import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { getCredentialFixLabel } from '../accounts/account-errors';
 import { showRun, useStartRun } from '../runs/start-run';
 import { createSyncRequest } from '../runs/sync-request';
 import { QuotaPanel } from './space-panel';
@@ -54,15 +56,16 @@ export function AccountMissingState() {
 }
 
 interface ServerErrorStateProps {
+  account: Account;
   error: unknown;
   onRetry: () => void;
-  onEditAccount: () => void;
 }
 
-export function ServerErrorState({ error, onRetry, onEditAccount }: ServerErrorStateProps) {
+export function ServerErrorState({ account, error, onRetry }: ServerErrorStateProps) {
   const code = getErrorCode(error);
   const { title, explanation } = getErrorText(code);
   const isOffline = code === 'offline';
+  const fixLabel = getCredentialFixLabel(account, code);
   useAnnouncement(title);
   return (
     <EmptyState
@@ -71,8 +74,10 @@ export function ServerErrorState({ error, onRetry, onEditAccount }: ServerErrorS
       title={title}
       explanation={isOffline ? 'Connect to see what’s still on the server.' : explanation}
     >
+      {fixLabel !== null && (
+        <Button label={fixLabel} onPress={() => router.push(`/account/${account.id}`)} />
+      )}
       <Button label="Try again" variant="tonal" onPress={onRetry} />
-      {!isOffline && <Button label="Edit account" variant="text" onPress={onEditAccount} />}
     </EmptyState>
   );
 }

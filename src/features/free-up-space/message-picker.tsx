@@ -17,6 +17,7 @@ import { formatShortMonth } from '../../ui/format-date';
 import { GroupItem } from '../../ui/group';
 import { ScreenList } from '../../ui/screen/screen-scroll';
 import { Footnote, SectionHeader } from '../../ui/section';
+import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { FilterChips } from './filter-chips';
 import { filterMessages, NO_FILTERS, sumBytes } from './filters';
@@ -116,6 +117,7 @@ export function MessagePicker({ account, mail, banner }: MessagePickerProps) {
               subtitle={describeMessage(message)}
               value={formatBytes(message.sizeBytes)}
               numberOfLines={1}
+              isEmphasized
               isChecked={selectedIds.has(message.id)}
               onChange={(isChecked) => toggleMessage(message.id, isChecked)}
             />
@@ -137,14 +139,17 @@ interface RemovalFooterProps {
 }
 
 function RemovalFooter({ messages, onPress }: RemovalFooterProps) {
+  const { isLargeText } = useTheme();
   const isEmpty = messages.length === 0;
-  const effect = isEmpty ? 'Choose what to remove.' : `Frees ${formatBytes(sumBytes(messages))}.`;
+  const effect = isEmpty ? '' : `Frees ${formatBytes(sumBytes(messages))}. `;
   return (
     <>
-      <Footnote
-        isCentered
-        icon={ShieldCheck}
-      >{`${effect} Your archive keeps every copy.`}</Footnote>
+      {!isLargeText && (
+        <Footnote
+          isCentered
+          icon={ShieldCheck}
+        >{`${effect}Your archive keeps every copy.`}</Footnote>
+      )}
       <Button
         label={
           isEmpty ? 'Remove from server…' : `Remove ${formatCount(messages.length)} from server…`

@@ -17,7 +17,7 @@ import { ExportSheet } from '../export/export-sheet';
 import { useStartRun } from '../runs/start-run';
 import { sumBytes } from './filters';
 
-const MAX_MAILBOX_ROW_COUNT = 4;
+const MAX_MAILBOX_ROW_COUNT = 3;
 
 interface RemovalSheetProps {
   account: Account;
@@ -73,7 +73,7 @@ export function RemovalSheet({ account, messages, onClose }: RemovalSheetProps) 
         isDestructive
         icon={Trash}
         title={`Remove ${formatPlural(messageIds.length, 'message')} from the server?`}
-        explanation={`${pronoun} will be deleted from ${account.username} for good, not moved to Trash. This phone may then hold the only copy. Each copy is checked again first.`}
+        explanation={`${pronoun} will be deleted from ${account.username} for good, not moved to Trash. This phone may then hold the only copy.`}
         confirmLabel="Remove"
         onConfirm={removeMessages}
         isBusy={start.isPending}
@@ -85,7 +85,8 @@ export function RemovalSheet({ account, messages, onClose }: RemovalSheetProps) 
               key={name}
               title={name}
               numberOfLines={1}
-              value={`${formatPlural(group.length, 'message')} · ${formatBytes(sumBytes(group))}`}
+              subtitle={formatPlural(group.length, 'message')}
+              value={formatBytes(sumBytes(group))}
             />
           ))}
         </Group>

@@ -10,6 +10,8 @@ import { Strong, Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { sumBytes } from './filters';
 
+const QUOTA_UNIT_BYTES = 1024;
+
 export function SpacePanel({ messages, quota }: RemovableMail) {
   const removableBytes = sumBytes(messages);
   const verb = messages.length === 1 ? 'has' : 'have';
@@ -37,7 +39,7 @@ export function QuotaPanel({ quota }: { quota: Quota }) {
 
 function QuotaBar({ quota, removableBytes }: { quota: Quota; removableBytes: number }) {
   const { usedBytes, limitBytes } = quota;
-  // Servers round the usage, and some count compressed sizes.
+  // Servers round the usage to kilobytes, and some count compressed sizes.
   const verifiedBytes = Math.min(removableBytes, usedBytes);
   const otherBytes = usedBytes - verifiedBytes;
   const segments =
@@ -48,7 +50,10 @@ function QuotaBar({ quota, removableBytes }: { quota: Quota; removableBytes: num
           {
             value: otherBytes,
             color: 'accentMuted' as const,
-            legend: `Everything else ${formatBytes(otherBytes)}`,
+            legend:
+              otherBytes < QUOTA_UNIT_BYTES
+                ? undefined
+                : `Everything else ${formatBytes(otherBytes)}`,
           },
         ];
   const limitText = `of ${formatBytes(limitBytes)} used`;

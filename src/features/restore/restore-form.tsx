@@ -2,6 +2,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { View } from 'react-native';
 
+import type { RunIssue } from '../../core/archive/runs/run';
 import { formatMailboxName } from '../../core/archive/server/server-mailbox';
 import { getErrorText, type ErrorCode } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
@@ -14,8 +15,6 @@ import { Strong, Text } from '../../ui/text';
 import { INBOX, type Destination } from './destination';
 import { explainFailure } from './restore-text';
 import type { RestoreResult } from './use-restore';
-
-const MAX_LISTED_ISSUE_COUNT = 3;
 
 interface RestoreFormProps {
   accounts: Account[];
@@ -55,6 +54,12 @@ export function RestoreForm(props: RestoreFormProps) {
   );
 }
 
+function describeIssues([firstIssue, ...otherIssues]: RunIssue[]): string {
+  const subject = firstIssue?.subject ? `“${firstIssue.subject}”` : 'a message with no subject';
+  if (otherIssues.length === 0) return subject;
+  return `${subject} and ${formatCount(otherIssues.length)} more, listed in Run history`;
+}
+
 interface FailureBannerProps {
   result: RestoreResult;
   errorCode: ErrorCode;
@@ -64,12 +69,12 @@ interface FailureBannerProps {
 export function FailureBanner({ result, errorCode, totalCount }: FailureBannerProps) {
   const { counts, issues } = result;
   const restoredCount = counts.succeededCount + counts.duplicateCount;
-  const hasReachedEnd = restoredCount + issues.length === totalCount;
+  const hasReachedEnd = issues.length > 0 && restoredCount + issues.length === totalCount;
   if (totalCount === 1 || !hasReachedEnd) {
     const explanation = explainFailure(errorCode, restoredCount, totalCount);
     return <ErrorBanner code={errorCode} explanation={explanation} />;
   }
-  const unlistedCount = issues.length - MAX_LISTED_ISSUE_COUNT;
+  const issueCodes = [...new Set(issues.map((issue) => issue.errorCode))];
   return (
     <Banner
       isAnnounced
@@ -77,14 +82,12 @@ export function FailureBanner({ result, errorCode, totalCount }: FailureBannerPr
       title={`${formatPlural(issues.length, 'message')} couldn’t be restored`}
       explanation={`Restored ${formatCount(restoredCount)} of ${formatCount(totalCount)}. Retry sends only the rest.`}
     >
-      {issues.slice(0, MAX_LISTED_ISSUE_COUNT).map((issue) => (
-        <Text key={issue.messageId} variant="footnote" numberOfLines={3}>
-          <Strong>{issue.subject || '(No subject)'}</Strong> · {getErrorText(issue.errorCode).title}
+      {issueCodes.map((code) => (
+        <Text key={code} variant="footnote" numberOfLines={3}>
+          <Strong>{getErrorText(code).title}:</Strong>{' '}
+          {describeIssues(issues.filter((issue) => issue.errorCode === code))}
         </Text>
       ))}
-      {unlistedCount > 0 && (
-        <Text variant="footnote">Run history lists {formatCount(unlistedCount)} more.</Text>
-      )}
     </Banner>
   );
 }
