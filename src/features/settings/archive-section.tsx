@@ -11,17 +11,13 @@ import { formatCount } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { useMailboxTree } from '../import/queries';
-
-const LINKS = [
-  { icon: History, title: 'Run history', href: '/run-history' },
-  { icon: BadgeCheck, title: 'Verify archive', href: '/settings/verify' },
-  { icon: HardDriveDownload, title: 'Back up', href: '/backup' },
-  { icon: ArchiveRestore, title: 'Restore a backup', href: '/restore-backup' },
-];
+import { formatBackupStatus } from '../backup/backup-text';
+import { useBackupStatus } from '../backup/queries';
+import { useMailboxTree } from '../mailboxes/queries';
 
 export function ArchiveSection({ onExport }: { onExport: () => void }) {
   const mailboxTree = useMailboxTree().data;
+  const backupStatus = useBackupStatus().data;
   return (
     <Section title="Archive">
       <Group>
@@ -32,9 +28,31 @@ export function ArchiveSection({ onExport }: { onExport: () => void }) {
           value={mailboxTree && formatCount(flattenMailboxTree(mailboxTree).length)}
           onPress={() => router.push('/mailboxes')}
         />
-        {LINKS.map(({ href, ...row }) => (
-          <ListRow key={href} hasChevron {...row} onPress={() => router.push(href)} />
-        ))}
+        <ListRow
+          hasChevron
+          icon={History}
+          title="Run history"
+          onPress={() => router.push('/run-history')}
+        />
+        <ListRow
+          hasChevron
+          icon={BadgeCheck}
+          title="Verify archive"
+          onPress={() => router.push('/settings/verify')}
+        />
+        <ListRow
+          hasChevron
+          icon={HardDriveDownload}
+          title="Back up"
+          subtitle={backupStatus && formatBackupStatus(backupStatus)}
+          onPress={() => router.push('/backup')}
+        />
+        <ListRow
+          hasChevron
+          icon={ArchiveRestore}
+          title="Restore a backup"
+          onPress={() => router.push('/restore-backup')}
+        />
         <ListRow icon={Share} title="Export all mail…" onPress={onExport} />
       </Group>
     </Section>

@@ -9,11 +9,13 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
 import { useAccounts } from '../runs/queries';
+import { StorageUsedCard } from '../storage/storage-used-card';
 
 export function StorageSection() {
   return (
     <Section title="Storage">
       <Group>
+        <StorageUsedCard />
         <ListRow
           hasChevron
           icon={ChartColumn}
