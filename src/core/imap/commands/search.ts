@@ -1,5 +1,5 @@
 import type { ImapConnection } from '../connection';
-import { encodeText, isPrintableAscii, type CommandArgument } from '../wire/command-arguments';
+import type { CommandArgument } from '../wire/command-arguments';
 import { formatDate } from '../wire/dates';
 import { createUidSets } from '../wire/uid-set';
 import { readNumber } from '../wire/values';
@@ -38,18 +38,6 @@ export async function searchExistingUids(
     foundUids.push(...result.filter((uid) => requestedUids.has(uid)));
   }
   return foundUids;
-}
-
-/** The server matches `value` as a case-insensitive substring of the header. */
-export function searchUidsByHeader(
-  connection: ImapConnection,
-  headerName: string,
-  value: string,
-): Promise<number[]> {
-  const { encoding } = connection;
-  const charset = isPrintableAscii(value) ? [] : ['CHARSET', 'UTF-8'];
-  const keys = ['HEADER', encodeText(encoding, headerName), encodeText(encoding, value)];
-  return searchUids(connection, [...charset, ...keys]);
 }
 
 /** Returns the UIDs that have any of `gmailMessageIds`. */
