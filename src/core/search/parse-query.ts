@@ -25,6 +25,8 @@ const MAX_GROUP_DEPTH = 10;
 const COLUMN_OPERATORS = new Map<string, SearchColumn>([
   ['from', 'sender'],
   ['to', 'recipients'],
+  ['cc', 'cc'],
+  ['bcc', 'bcc'],
   ['subject', 'subject'],
   ['filename', 'filenames'],
 ]);

@@ -4,10 +4,18 @@ import type { QueryNode, Term } from './parse-query';
 
 type Condition = Required<SqlStatement>;
 
+/** As in Gmail, `to:` also matches Cc and Bcc. */
+function formatColumnFilter(column: Term['column']): string {
+  if (column === null) {
+    return '';
+  }
+  return column === 'recipients' ? '{recipients cc bcc}:' : `${column}:`;
+}
+
 /** Inside an FTS5 string, only the double quote has a meaning. */
 function formatTerm({ text, column, isPrefix }: Term): string {
   const phrase = `"${convertToIndexText(text).indexText.replaceAll('"', '""')}"`;
-  return `${column === null ? '' : `${column}:`}${phrase}${isPrefix ? '*' : ''}`;
+  return `${formatColumnFilter(column)}${phrase}${isPrefix ? '*' : ''}`;
 }
 
 export function createMatchExpression(terms: readonly Term[], operator: 'AND' | 'OR'): string {

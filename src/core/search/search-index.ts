@@ -9,12 +9,13 @@ const MAX_SNIPPET_SOURCE_LENGTH = 50_000;
 /** Past this many messages, rewriting a full index is faster than erasing word by word. */
 const MAX_SECURE_DELETE_COUNT = 50;
 
-export type SearchColumn = 'subject' | 'sender' | 'recipients' | 'body' | 'filenames';
+export type SearchColumn =
+  'subject' | 'sender' | 'recipients' | 'cc' | 'bcc' | 'body' | 'filenames';
 
 export const SEARCH_SCHEMA = [
   // Marks (M*) are token characters so that words in Indic scripts stay whole.
   `CREATE VIRTUAL TABLE message_search USING fts5(
-    subject, sender, recipients, body, filenames,
+    subject, sender, recipients, cc, bcc, body, filenames,
     original_body UNINDEXED, original_filenames UNINDEXED,
     tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* Co'"
   )`,
@@ -28,10 +29,11 @@ export const SEARCH_SCHEMA = [
 ];
 
 /** Lower is better. The weights follow the column order of `message_search`. */
-export const RELEVANCE_RANK = 'bm25(message_search, 8, 5, 2, 1, 4)';
+export const RELEVANCE_RANK = 'bm25(message_search, 8, 5, 2, 2, 2, 1, 4)';
 
-function joinAddresses(addresses: readonly Address[]): string {
-  return addresses.map(({ name, address }) => `${name} ${address}`).join(' ');
+function convertAddresses(addresses: readonly Address[]): string {
+  const text = addresses.map(({ name, address }) => `${name} ${address}`).join(' ');
+  return convertToIndexText(text).indexText;
 }
 
 export function createIndexStatements(
@@ -45,13 +47,15 @@ export function createIndexStatements(
   );
   return [
     {
-      sql: `INSERT INTO message_search (rowid, subject, sender, recipients, body, filenames,
-        original_body, original_filenames) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+      sql: `INSERT INTO message_search (rowid, subject, sender, recipients, cc, bcc, body,
+        filenames, original_body, original_filenames) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       parameters: [
         messageId,
         convertToIndexText(message.subject).indexText,
-        convertToIndexText(joinAddresses(message.from ? [message.from] : [])).indexText,
-        convertToIndexText(joinAddresses([...message.to, ...message.cc, ...message.bcc])).indexText,
+        convertAddresses(message.from ? [message.from] : []),
+        convertAddresses(message.to),
+        convertAddresses(message.cc),
+        convertAddresses(message.bcc),
         body.indexText,
         filenames.indexText,
         body.originalText && truncateText(body.originalText, MAX_SNIPPET_SOURCE_LENGTH),

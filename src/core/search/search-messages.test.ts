@@ -43,6 +43,8 @@ describe('query syntax', () => {
     ['from:"Tomás Ferreira"', ['Invoice']],
     ['-from:tomas', ['Lunch', 'Cabin']],
     ['to:tomas@joinery.example.com', ['Cabin']],
+    ['cc:tomas', ['Cabin']],
+    ['bcc:tomas', []],
     ['subject:invoice', ['Invoice']],
     ['subject:(cabin OR invoice)', ['Invoice', 'Cabin']],
     ['filename:pdf', ['Invoice']],
