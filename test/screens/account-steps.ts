@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeImapServer } from '../imap-server/fake-imap-server';
 import { createInProcessTls } from '../imap-server/in-process-tls';
@@ -44,14 +44,20 @@ export function toggleMailbox(name) {
 }
 
 export async function setSwitch(label, isOn) {
-  fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange', isOn);
+  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+}
+
+/** The native switch holds its state in `value` on iOS and in `on` on Android. */
+export function isSwitchOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
 }
 
 /** Turns on deletion in Mailbox Selection and confirms it. */
 export async function confirmServerDeletion() {
   await setSwitch(DELETION_SWITCH, true);
   await pressButton('Delete after archiving');
-  await screen.findByRole('switch', { name: DELETION_SWITCH, checked: true });
+  await waitFor(() => expect(isSwitchOn(DELETION_SWITCH)).toBe(true));
 }
 
 /** Goes from Mailbox Selection to the summary of the run. */

@@ -49,20 +49,18 @@ export function AccountCard({
         {!isLargeText && <IconTile icon={PROVIDER_ICONS[account.provider]} />}
         <View style={styles.flexible}>
           <View style={styles.row}>
-            <View style={styles.flexible}>
-              <Text variant="headline" numberOfLines={2}>
-                {account.label}
-              </Text>
-              <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
-                {account.username}
-              </Text>
-            </View>
+            <Text variant="headline" numberOfLines={2} style={styles.flexible}>
+              {account.label}
+            </Text>
             <Icon icon={Ellipsis} />
           </View>
+          <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
+            {account.username}
+          </Text>
           <RunStatus account={account} />
           {account.deleteAfterArchive && (
             <StatusLine icon={Trash} color="textSecondary">
-              Deletes from the server after archiving
+              Deletes from server after archiving
             </StatusLine>
           )}
         </View>

@@ -78,7 +78,7 @@ describe('Account Form', () => {
     await pressControl('radio', 'Gmail');
 
     await pressButton('How to get an app password');
-    await pressButton('Open myaccount.google.com');
+    await pressButton('Open in browser');
 
     await waitUntilTextIsGone('Get an app password for Gmail');
     expect(device.sharing.openUrl).toHaveBeenCalledWith(

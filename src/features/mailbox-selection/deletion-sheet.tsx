@@ -13,7 +13,9 @@ import { Strong, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
-const MAX_NAMED_COUNT = 8;
+/** A longer list is cut to its first few names, so that the consequences stay in view. */
+const MAX_FULL_LIST_LENGTH = 8;
+const CUT_LIST_LENGTH = 3;
 
 const FACTS = [
   {
@@ -123,9 +125,10 @@ export function DeletionSheet(props: DeletionSheetProps) {
 }
 
 function formatNames(mailboxes: readonly ServerMailbox[]): string {
-  const names = mailboxes.slice(0, MAX_NAMED_COUNT).map(formatMailboxName).join(', ');
-  const unnamedCount = mailboxes.length - MAX_NAMED_COUNT;
-  return unnamedCount > 0 ? `${names} and ${formatCount(unnamedCount)} more` : names;
+  const names = mailboxes.map(formatMailboxName);
+  if (names.length <= MAX_FULL_LIST_LENGTH) return names.join(', ');
+  const firstNames = names.slice(0, CUT_LIST_LENGTH).join(', ');
+  return `${firstNames} and ${formatCount(names.length - CUT_LIST_LENGTH)} more`;
 }
 
 const styles = StyleSheet.create({

@@ -84,10 +84,7 @@ export function FitEstimate({
           title={describeFit(newCount)}
           detail={<Detail>{`About ${formatCount(roomCount - newCount)} to spare`}</Detail>}
         />
-        {renderBar([
-          archivedSegment,
-          { value: newCount, legend: `${formatCount(newCount)} from this account` },
-        ])}
+        {renderBar([archivedSegment, { value: newCount, legend: `${formatCount(newCount)} new` }])}
       </View>
     );
   }

@@ -1,6 +1,6 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
-import type { MailboxSelection } from '../../core/archive/accounts/edit-account';
 import type { ServerMailbox } from '../../core/archive/server/server-mailbox';
 import { CheckboxRow } from '../../ui/choice-rows';
 import { formatCount } from '../../ui/format';
@@ -9,7 +9,8 @@ import { Footnote, SectionHeader } from '../../ui/section';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { SPACING } from '../../ui/tokens';
 import { isRowChecked, type MailboxRow } from './mailbox-rows';
-import { hasGmailLabels, setPathsChecked, switchMode } from './selection-rules';
+import { hasGmailLabels, switchMode } from './selection-rules';
+import type { SelectionDraft } from './use-selection-draft';
 
 const MODE_OPTIONS = [
   { value: 'include', label: 'Archive selected' },
@@ -32,8 +33,7 @@ const MODE_TEXTS = {
 /** Returns the list items of the mode toggle and the checkboxes. */
 export function createMailboxItems(
   rows: readonly MailboxRow[],
-  selection: MailboxSelection,
-  onChange: (changes: Partial<MailboxSelection>) => void,
+  { selection, changeSelection, checkPaths }: SelectionDraft,
 ): ListItem[] {
   const mailboxes = rows.map(({ mailbox }) => mailbox);
   const allPaths = mailboxes.filter(({ isSelectable }) => isSelectable).map(({ path }) => path);
@@ -47,27 +47,19 @@ export function createMailboxItems(
         label="Which mailboxes to archive"
         options={MODE_OPTIONS}
         value={selection.selectionMode}
-        onChange={(mode) => onChange(switchMode(mailboxes, selection, mode))}
+        onChange={(mode) => changeSelection(switchMode(mailboxes, selection, mode))}
       />
       <SectionHeader
         title={heading}
         action={{
           label: isAnySelected ? 'Select none' : 'Select all',
-          onPress: () => onChange(setPathsChecked(selection, allPaths, !isAnySelected)),
+          onPress: () => checkPaths(allPaths, !isAnySelected),
         }}
       />
     </>
   );
   const renderRow = (row: MailboxRow) => (
-    <CheckboxRow
-      title={row.title}
-      subtitle={describeMailbox(row.mailbox)}
-      value={row.mailbox.messageCount === null ? undefined : formatCount(row.mailbox.messageCount)}
-      depth={row.depth}
-      numberOfLines={2}
-      isChecked={isRowChecked(row, selectedPaths)}
-      onChange={(isChecked) => onChange(setPathsChecked(selection, row.subtreePaths, isChecked))}
-    />
+    <MailboxCheckbox row={row} isChecked={isRowChecked(row, selectedPaths)} onChange={checkPaths} />
   );
   const footer = (
     <View style={{ paddingTop: SPACING.sm, paddingBottom: SPACING.lg }}>
@@ -80,6 +72,31 @@ export function createMailboxItems(
     createItem('mode-note', footer),
   ];
 }
+
+interface MailboxCheckboxProps {
+  row: MailboxRow;
+  isChecked: boolean;
+  onChange: SelectionDraft['checkPaths'];
+}
+
+const MailboxCheckbox = memo(function MailboxCheckbox({
+  row,
+  isChecked,
+  onChange,
+}: MailboxCheckboxProps) {
+  const { messageCount } = row.mailbox;
+  return (
+    <CheckboxRow
+      title={row.title}
+      subtitle={describeMailbox(row.mailbox)}
+      value={messageCount === null ? undefined : formatCount(messageCount)}
+      depth={row.depth}
+      numberOfLines={2}
+      isChecked={isChecked}
+      onChange={(isNowChecked) => onChange(row.subtreePaths, isNowChecked)}
+    />
+  );
+});
 
 function describeMailbox({ isShared, isNonMail }: ServerMailbox): string | undefined {
   if (isShared) return 'Shared with you';

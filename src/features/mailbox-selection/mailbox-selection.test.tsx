@@ -5,12 +5,18 @@ import {
   chooseAccountAction,
   confirmServerDeletion,
   DELETION_SWITCH,
+  isSwitchOn,
   renderWithServer,
   saveAndArchive,
   setSwitch,
   toggleMailbox,
 } from '../../../test/screens/account-steps';
-import { pickDay, pressButton, pressControl } from '../../../test/screens/user-actions';
+import {
+  pickDay,
+  pressButton,
+  pressControl,
+  waitUntilTextIsGone,
+} from '../../../test/screens/user-actions';
 import { addServerMessages, addTestAccount, listSubjects } from '../../../test/test-account';
 import { getAccount } from '../../core/storage/accounts';
 
@@ -100,6 +106,18 @@ it('warns when the selection exceeds the limit, and archives in the chosen order
   expect(await listSubjects(await app.getArchive())).toEqual(['Manual']);
 });
 
+it('says that the selection is saved when the run cannot start offline', async () => {
+  const app = await renderSelection();
+  await toggleMailbox('Clients');
+  await screen.findByText('All 3 messages fit');
+  jest.spyOn(app.ports.network, 'isOnline').mockResolvedValue(false);
+
+  await pressButton('Save and archive');
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(screen.getByText('Your choices are saved, but nothing was archived.')).toBeOnTheScreen();
+});
+
 it('lists the mailboxes on retry after a failure', async () => {
   await renderSelection({
     prepareServer: ({ server }) =>
@@ -121,7 +139,8 @@ describe('deletion from the server', () => {
     await screen.findByText(/in 1 mailbox: Inbox\. The next run deletes up to 1 message\./);
     await pressButton('Keep mail on the server');
 
-    expect(await screen.findByRole('switch', { name: DELETION_SWITCH })).not.toBeChecked();
+    await waitUntilTextIsGone('Keep mail on the server');
+    expect(isSwitchOn(DELETION_SWITCH)).toBe(false);
   });
 
   it.each([

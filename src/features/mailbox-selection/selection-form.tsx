@@ -8,6 +8,7 @@ import { Button, ButtonRow } from '../../ui/button';
 import { createItem, ItemList } from '../../ui/screen/item-list';
 import { StackScreen } from '../../ui/screen/screen';
 import type { StackHeaderProps } from '../../ui/screen/stack-header';
+import { Footnote } from '../../ui/section';
 import { DiscardSheet } from '../../ui/sheet/discard-sheet';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
@@ -38,8 +39,8 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
   const { messageLimit } = useArchive().settings;
   const { isLargeText } = useTheme();
   const rows = useMemo(() => createMailboxRows(mailboxes), [mailboxes]);
-  const { selection, changeSelection, saveSelection, hasChanges, isBusy, saveError, startError } =
-    useSelectionDraft(account, source.savedSelection, onFinish);
+  const draft = useSelectionDraft(account, source.savedSelection, onFinish);
+  const { selection, changeSelection, saveSelection, isBusy, saveError, startError } = draft;
   const rangeErrorText = accountOptionsSchema.validate(selection).error?.message;
   const { estimate, maxNewCount, countNewMessages } = useEstimate(
     account.id,
@@ -83,7 +84,7 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
       onChangeOrder={(archiveOrder) => changeSelection({ archiveOrder })}
     />
   );
-  const mailboxItems = createMailboxItems(rows, selection, changeSelection);
+  const mailboxItems = createMailboxItems(rows, draft);
   const optionsItem = createItem(
     'options',
     <SelectionOptions
@@ -98,6 +99,7 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
     rows.length > MAX_ROW_COUNT_ABOVE_OPTIONS
       ? [optionsItem, ...mailboxItems]
       : [...mailboxItems, optionsItem];
+  // At large text sizes the estimate would fill the footer.
   if (isLargeText) {
     items.unshift(
       createItem('estimate', <View style={{ paddingBottom: SPACING.lg }}>{estimateView}</View>),
@@ -107,11 +109,16 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
   const isValid = estimate.state !== 'noMailboxes' && estimate.state !== 'invalidRange';
   // The run must not start before the user could have seen the limit's warning.
   const mayExceedLimit = archivedCount + maxNewCount > messageLimit;
+  const isOverLimit =
+    estimate.state === 'counted' && archivedCount + estimate.newCount > messageLimit;
+  const footerEstimate = isLargeText
+    ? isOverLimit && <Footnote color="warning">Not all messages fit</Footnote>
+    : estimateView;
   const error = saveError ?? startError;
   const footer = (
     <>
       {error === null ? (
-        !isLargeText && estimateView
+        footerEstimate
       ) : (
         <ErrorBanner
           error={error}
@@ -147,7 +154,7 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
         onClose={() => setIsSheetOpen(false)}
         onAnswer={applyAnswer}
       />
-      <DiscardSheet hasChanges={hasChanges} />
+      <DiscardSheet hasChanges={draft.hasChanges} />
     </StackScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import {
   saveMailboxSelection,
@@ -10,8 +10,9 @@ import { useToast } from '../../ui/toast';
 import { useStartRun } from '../runs/start-run';
 import { createSyncRequest } from '../runs/sync-request';
 import { useArchive } from '../session/archive-context';
-import { isSameSelection } from './selection-rules';
+import { isSameSelection, setPathsChecked } from './selection-rules';
 
+export type SelectionDraft = ReturnType<typeof useSelectionDraft>;
 export type SaveAction = 'saveOnly' | 'saveAndArchive';
 
 /** Holds the unsaved selection. `onFinish` leaves the screen after "Save only". */
@@ -30,7 +31,6 @@ export function useSelectionDraft(
     mutationFn: (request: { selection: MailboxSelection; action: SaveAction }) =>
       saveMailboxSelection(archive, account.id, request.selection),
     onSuccess(_result, request) {
-      setSelection(request.selection);
       setSavedSelection(request.selection);
       if (request.action === 'saveOnly') showToast('Mailboxes saved');
       else start.mutate({ ...createSyncRequest([account]), replacesScreen: true });
@@ -43,23 +43,24 @@ export function useSelectionDraft(
     if (isFinished) onFinish();
   }, [isFinished, onFinish]);
 
-  function clearErrors(): void {
-    if (save.isError) save.reset();
-    if (start.isError) start.reset();
-  }
+  // Keeps its identity, so that a checkbox re-renders only when its own state changes.
+  const checkPaths = useCallback((paths: readonly string[], isChecked: boolean) => {
+    setSelection((current) => ({ ...current, ...setPathsChecked(current, paths, isChecked) }));
+  }, []);
 
+  const isUneditedSinceSave = selection === save.variables?.selection;
   return {
     selection,
     hasChanges: !isFinished && !isSameSelection(selection, savedSelection),
     isBusy: save.isPending || start.isPending || start.isSuccess,
-    saveError: save.error,
-    startError: start.error,
-    changeSelection: (changes: Partial<MailboxSelection>) => {
-      clearErrors();
-      setSelection((current) => ({ ...current, ...changes }));
-    },
+    saveError: isUneditedSinceSave ? save.error : null,
+    startError: isUneditedSinceSave ? start.error : null,
+    checkPaths,
+    changeSelection: (changes: Partial<MailboxSelection>) =>
+      setSelection((current) => ({ ...current, ...changes })),
     saveSelection: (finalSelection: MailboxSelection, action: SaveAction) => {
-      clearErrors();
+      start.reset();
+      setSelection(finalSelection);
       save.mutate({ selection: finalSelection, action });
     },
   };

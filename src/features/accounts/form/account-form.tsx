@@ -70,8 +70,11 @@ export function AccountForm({ initialAccount, accounts }: AccountFormProps) {
   const isOnlyRenamed = usesStoredSecret && isDirty;
   const canSave = test.result !== null || isOnlyRenamed;
   const error = canSave ? save.error : test.error;
-  const errorCode = error && getErrorCode(error);
-  const scrollView = useScrollToOutcome(error ?? test.result);
+  const lastErrorCode = account?.lastErrorCode ?? null;
+  const storedErrorCode =
+    usesStoredSecret && isCredentialError(lastErrorCode) ? lastErrorCode : null;
+  const errorCode = error === null ? storedErrorCode : getErrorCode(error);
+  const scrollView = useScrollToOutcome(error ?? test.result ?? storedErrorCode);
 
   // Leaving waits for a render in which DiscardSheet has no changes to guard.
   useEffect(() => {
@@ -147,9 +150,6 @@ export function AccountForm({ initialAccount, accounts }: AccountFormProps) {
     />
   );
 
-  const storedErrorCode = usesStoredSecret ? (account?.lastErrorCode ?? null) : null;
-  const shownErrorCode = errorCode ?? (isCredentialError(storedErrorCode) ? storedErrorCode : null);
-
   return (
     <StackScreen
       background="surface"
@@ -164,8 +164,8 @@ export function AccountForm({ initialAccount, accounts }: AccountFormProps) {
           values={values}
           serverChoice={serverChoice}
           suggestedLabel={suggestLabel(values, otherAccounts)}
-          hasStoredPassword={hasSavedLogin && storedErrorCode !== 'credentialsMissing'}
-          invalidFields={getInvalidFields(test.result ? null : shownErrorCode)}
+          hasStoredPassword={hasSavedLogin && lastErrorCode !== 'credentialsMissing'}
+          invalidFields={getInvalidFields(test.result ? null : errorCode)}
           onSubmit={submitTest}
         />
         {account?.deleteAfterArchive && !hasSavedLogin && (
@@ -180,7 +180,7 @@ export function AccountForm({ initialAccount, accounts }: AccountFormProps) {
         ) : (
           <FormNotice
             values={values}
-            errorCode={shownErrorCode}
+            errorCode={errorCode}
             onChooseMicrosoft={() => serverChoice.chooseExchangeMethod('oauth')}
           />
         )}

@@ -9,11 +9,12 @@ import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 
-const MAX_LISTED_COUNT = 12;
+const MAX_LINE_COUNT = 6;
 
 export function ConnectedBanner({ mailboxes }: { mailboxes: ServerMailbox[] }) {
   const { isLargeText } = useTheme();
-  const unlistedCount = mailboxes.length - MAX_LISTED_COUNT;
+  const maxListedCount = MAX_LINE_COUNT * (isLargeText ? 1 : 2);
+  const unlistedCount = mailboxes.length - maxListedCount;
   return (
     <Banner
       isAnnounced
@@ -21,7 +22,7 @@ export function ConnectedBanner({ mailboxes }: { mailboxes: ServerMailbox[] }) {
       title={`Connected. ${formatPlural(mailboxes.length, 'mailbox', 'mailboxes')} found.`}
     >
       <View style={styles.grid}>
-        {mailboxes.slice(0, MAX_LISTED_COUNT).map((mailbox) => (
+        {mailboxes.slice(0, maxListedCount).map((mailbox) => (
           <View key={mailbox.path} style={[styles.cell, { width: isLargeText ? '100%' : '50%' }]}>
             <Icon icon={getMailboxIcon(mailbox.role)} size={15} />
             <Text variant="footnote" numberOfLines={1} style={styles.name}>

@@ -33,7 +33,7 @@ export function PasswordHelpSheet({ preset, isOpen, onClose }: PasswordHelpSheet
         <>
           {passwordUrl !== null && (
             <Button
-              label={`Open ${new URL(passwordUrl).hostname}`}
+              label="Open in browser"
               icon={ExternalLink}
               onPress={() => openUrl.mutate(passwordUrl)}
             />

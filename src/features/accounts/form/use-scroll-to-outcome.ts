@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 /** Returns a ref for a FormScroll that scrolls to its end whenever a new `outcome` is shown there. */
-export function useScrollToOutcome(outcome: object | null) {
+export function useScrollToOutcome(outcome: object | string | null) {
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
     if (outcome === null) return;

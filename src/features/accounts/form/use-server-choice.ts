@@ -26,7 +26,7 @@ export function useServerChoice(form: AccountForm) {
   }
 
   return {
-    chooseProvider(provider: Provider): void {
+    chooseProvider: (provider: Provider) => {
       const values = form.getValues();
       if (provider === values.provider) return;
       const isHostTyped = !getPreset(values).hosts.includes(values.host);
@@ -38,7 +38,7 @@ export function useServerChoice(form: AccountForm) {
     },
 
     /** Only Microsoft's own host may receive its access tokens, and that host takes no password. */
-    chooseExchangeMethod(authMethod: ServerValues['authMethod']): void {
+    chooseExchangeMethod: (authMethod: ServerValues['authMethod']) => {
       if (authMethod === form.getValues('authMethod')) return;
       const microsoftValues = getServerValues(PROVIDER_PRESETS.exchange);
       setServerValues(
@@ -47,7 +47,7 @@ export function useServerChoice(form: AccountForm) {
     },
 
     /** Also withdraws its host, because "@me.com" is typed on the way to "@me.com.example". */
-    deriveFromAddress(address: string): void {
+    deriveFromAddress: (address: string) => {
       const { provider, host } = form.getValues();
       const isDerived = host === derivedHost.current;
       if (!isDerived && (host !== '' || provider !== 'imap')) return;
