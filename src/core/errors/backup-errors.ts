@@ -36,6 +36,10 @@ export const BACKUP_ERROR_TEXTS = {
     title: 'A saved image is damaged. Open the message to download it again',
     explanation: 'The message itself is not affected.',
   },
+  serverCopyGone: {
+    title: 'Some damaged mail is no longer on the server',
+    explanation: 'A backup or an mbox file that has it can still repair it.',
+  },
   databaseDamaged: {
     title: 'The archive’s database is damaged',
     explanation:

@@ -16,7 +16,7 @@ export function BackupReminder() {
       tone="warning"
       icon={ShieldAlert}
       title={`${formatPlural(count, 'message has', 'messages have')} no backup`}
-      explanation={`This phone may hold the only ${count === 1 ? 'copy' : 'copies'}.`}
+      explanation={`${count === 1 ? 'It' : 'They'} may exist only here.`}
       action={{ label: 'Back up', onPress: () => router.push('/backup') }}
     />
   );

@@ -4,6 +4,7 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { StyleSheet, View } from 'react-native';
 
+import { getBackupTitle } from '../../core/archive/backup/backup-file';
 import type { PreparedBackup } from '../../core/archive/backup/start-backup';
 import { sumCounts } from '../../core/archive/runs/run';
 import { getErrorText } from '../../core/errors/archive-error';
@@ -64,7 +65,7 @@ export function BackupResult(props: BackupResultProps) {
         </View>
         <FileCard
           icon={hasPassword ? FileLock : FileArchive}
-          title={backup.name}
+          title={getBackupTitle(backup)}
           subtitle={describeBackupFile(backup.sizeBytes, hasPassword)}
         />
         <Footnote>Keep it off this phone: in cloud storage, on a computer or on a drive.</Footnote>

@@ -3,6 +3,7 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 
+import { getBackupTitle } from '../../core/archive/backup/backup-file';
 import type { BackupRestorePlan } from '../../core/archive/backup/plan-backup-restore';
 import { startBackupRestore } from '../../core/archive/backup/start-backup-restore';
 import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
@@ -99,7 +100,7 @@ export function RestoreBackupScreen() {
       {pickError}
       <FileCard
         {...fileAppearance}
-        title={file.name}
+        title={getBackupTitle(file)}
         onChange={isChecking ? undefined : pickFile}
       />
       {rejectionCode !== null && (

@@ -85,7 +85,8 @@ export function describeSourceCounts(kind: RunKind, source: RunSource): string {
     return parts.join(' · ');
   }
   if (kind === 'verify' || kind === 'backup') {
-    return CHECK_TEXTS[source.state];
+    const isRefetch = source.accountId !== null;
+    return isRefetch ? 'Nothing repaired' : CHECK_TEXTS[source.state];
   }
   return source.state === 'completed' ? 'Nothing new' : 'Not reached';
 }

@@ -11,6 +11,7 @@ const PHASE_TEXTS: Record<RunPhase, string> = {
   connecting: 'Connecting…',
   deletingFromServer: 'Removing verified mail from the server…',
   fetchingExternalContent: 'Downloading external images…',
+  checkingBackup: 'Checking the backup…',
   saving: 'Finishing…',
 };
 

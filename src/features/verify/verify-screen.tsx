@@ -63,7 +63,7 @@ export function VerifyScreen() {
         <View style={styles.heading}>
           <StatusHeading
             icon={BadgeCheck}
-            title="Make sure nothing has changed"
+            title="Check every message"
             explanation="It works offline and deletes no mail."
           />
         </View>

@@ -8,11 +8,11 @@ import { createTimeSlicer } from '../../time-slicer';
 import type { Archive } from '../archive';
 import { DuplicateIndex } from '../ingest/duplicate-index';
 import { computeDedupKey } from '../ingest/message-identity';
-import { toByteSource, type BackupFile } from './backup-file';
+import { getBackupTitle, toByteSource, type BackupFile } from './backup-file';
 
 /** A backup that was validated to its last byte, and what restoring it would do. */
 export interface BackupRestorePlan {
-  name: string;
+  title: string;
   chunkedFile: ChunkedFile;
   manifest: Manifest;
   /** Messages that the archive lacks. Includes `overLimitCount`. */
@@ -76,5 +76,6 @@ export async function planBackupRestore(
 
   const roomCount = Math.max(0, settings.messageLimit - rawHashes.length);
   const overLimitCount = Math.max(0, counts.newCount - roomCount);
-  return { name: file.name, chunkedFile, manifest: reader.manifest, ...counts, overLimitCount };
+  const title = getBackupTitle(file);
+  return { title, chunkedFile, manifest: reader.manifest, ...counts, overLimitCount };
 }

@@ -122,8 +122,8 @@ class BackupRestore {
 
 /** Merges the backup into the archive. Safe to repeat. Throws `archiveBusy` during another run. */
 export function startBackupRestore(archive: Archive, plan: BackupRestorePlan): RunHandle {
-  const { name, chunkedFile, manifest, overLimitCount } = plan;
-  return archive.runs.startRun({ kind: 'backupRestore', title: name }, (run) => {
+  const { title, chunkedFile, manifest, overLimitCount } = plan;
+  return archive.runs.startRun({ kind: 'backupRestore', title }, (run) => {
     const source = run.addSource({ name: 'Messages', totalAmount: manifest.messageCount });
     return run.processSource(source, async () => {
       const reader = await BackupReader.open(chunkedFile, () => run.checkpoint());

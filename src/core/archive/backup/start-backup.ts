@@ -9,7 +9,7 @@ import type { ActiveRun } from '../runs/active-run';
 import type { RunSource } from '../runs/run';
 import type { RunHandle } from '../runs/run-manager';
 import { createTemporaryPath } from '../temporary-files';
-import { toByteSource, type BackupFile } from './backup-file';
+import { BACKUP_EXTENSION, toByteSource, type BackupFile } from './backup-file';
 import { createBackedUpUpdate } from './backup-status';
 import { createManifest } from './create-manifest';
 import { RecordProducer } from './record-producer';
@@ -29,11 +29,11 @@ export interface BackupRun extends RunHandle {
 /** A null `password` leaves the backup unencrypted. Throws `archiveBusy` during another run. */
 export function startBackup(archive: Archive, password: string | null): BackupRun {
   const { ports } = archive;
-  const name = `Email Archive ${toDay(ports.clock.getTime())}.emailarchive`;
+  const name = `Mail backup ${toDay(ports.clock.getTime())}${BACKUP_EXTENSION}`;
   let path: string | null = null;
   let backup: PreparedBackup | null = null;
 
-  const handle = archive.runs.startRun({ kind: 'backup', title: 'your archive' }, async (run) => {
+  const handle = archive.runs.startRun({ kind: 'backup', title: 'Archive' }, async (run) => {
     const totalAmount = await measureContent(archive);
     const writeSource = run.addSource({ name: 'Messages', unit: 'bytes', totalAmount });
     const checkSource = run.addSource({ name: 'Final check', unit: 'bytes', totalAmount });
@@ -108,6 +108,7 @@ async function writeBackupFile({ archive, run, password, file }: BackupJob, sour
 /** Reads the whole file with the password, as restoring it would. */
 async function checkBackupFile({ archive, run, password, file }: BackupJob, source: RunSource) {
   const { ports } = archive;
+  run.phase = 'checkingBackup';
   try {
     const chunkedFile = await unlockBackup(ports, toByteSource(ports, file), password);
     const reader = await BackupReader.open(chunkedFile, (fileOffset) => {

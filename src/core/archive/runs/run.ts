@@ -14,7 +14,8 @@ export type RunKind =
 export type RunState = 'running' | 'completed' | 'cancelled' | 'failed' | 'limitReached';
 
 /** A step that has no source of its own. */
-export type RunPhase = 'connecting' | 'deletingFromServer' | 'fetchingExternalContent' | 'saving';
+export type RunPhase =
+  'connecting' | 'deletingFromServer' | 'fetchingExternalContent' | 'checkingBackup' | 'saving';
 
 export const ZERO_COUNTS = {
   addedCount: 0,

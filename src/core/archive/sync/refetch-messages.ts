@@ -1,9 +1,11 @@
 import { OPEN_DATE_RANGE } from '../../date-range';
+import { searchExistingUids } from '../../imap/commands/search';
 import { listAccounts } from '../../storage/accounts';
 import { listLiveLocations, type ServerLocation } from '../../storage/server-locations';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import { isRunEndingError } from '../runs/run';
+import { ensureMailboxOpen } from '../server/scan-mailbox';
 import {
   addMailboxSource,
   processMailbox,
@@ -22,9 +24,15 @@ async function refetchLocations(sync: AccountSync, locations: readonly ServerLoc
       .map(({ uid }) => uid);
     if (uids.length === 0 || uidValidity === null) continue;
     const plan = { ...mailbox, uidValidity, source: addMailboxSource(sync, mailbox) };
-    plan.source.totalAmount = uids.length;
     await processMailbox(sync, plan.source, async () => {
-      await storeMessages(sync, plan, await readMetadata(sync, plan, uids));
+      // Fetching a UID that is gone would report its message as failed a second time.
+      const existingUids = await sync.session.execute(async (connection) => {
+        await ensureMailboxOpen(connection, plan);
+        return searchExistingUids(connection, uids);
+      });
+      plan.source.totalAmount = existingUids.length;
+      if (existingUids.length < uids.length) plan.source.errorCode = 'serverCopyGone';
+      await storeMessages(sync, plan, await readMetadata(sync, plan, existingUids));
     });
   }
 }

@@ -21,7 +21,7 @@ function noteRepair(source: RunSource, { isRepaired }: { isRepaired: boolean }):
  * end. Only repairing a message needs a connection. Throws `archiveBusy` during another run.
  */
 export function startVerify(archive: Archive): RunHandle {
-  return archive.runs.startRun({ kind: 'verify', title: 'your archive' }, async (run) => {
+  return archive.runs.startRun({ kind: 'verify', title: 'Archive' }, async (run) => {
     // The search index follows the messages, so that it includes those that were just repaired.
     const checks: Check[] = [
       {
