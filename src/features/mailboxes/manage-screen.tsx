@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
 });

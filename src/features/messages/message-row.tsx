@@ -16,7 +16,7 @@ import { SPACING } from '../../ui/tokens';
 import { NO_SUBJECT_TEXT, type RowContent } from './row-content';
 
 export const ROW_TEXT_INSET = SPACING.lg + AVATAR_SIZE + SPACING.md;
-const LARGE_TEXT_SUBJECT_LINE_COUNT = 3;
+const LARGE_TEXT_LINE_COUNT = 3;
 
 interface MessageRowProps {
   content: RowContent;
@@ -50,7 +50,7 @@ export function MessageRow({ content, isSelected }: MessageRowProps) {
           color={subject.length > 0 ? 'textPrimary' : 'textSecondary'}
           segments={subject}
           fallbackText={NO_SUBJECT_TEXT}
-          numberOfLines={isLargeText ? LARGE_TEXT_SUBJECT_LINE_COUNT : 1}
+          numberOfLines={isLargeText ? LARGE_TEXT_LINE_COUNT : 1}
         />
         {isDamaged ? (
           <View style={styles.line}>
@@ -65,6 +65,9 @@ export function MessageRow({ content, isSelected }: MessageRowProps) {
             color="textSecondary"
             segments={snippet}
             fallbackText="No text"
+            numberOfLines={
+              isLargeText && snippet.some(({ isMatch }) => isMatch) ? LARGE_TEXT_LINE_COUNT : 1
+            }
           />
         )}
         {isLargeText && <DateAndMarks content={content} />}

@@ -3,6 +3,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState } from 'react';
 
 import { createMailbox } from '../../core/archive/mailboxes/create-mailbox';
+import type { MailboxNode } from '../../core/archive/mailboxes/mailbox-tree';
 import { moveMessages } from '../../core/archive/messages/edit-messages';
 import { formatPlural } from '../../ui/format';
 import { useToast } from '../../ui/toast';
@@ -39,6 +40,14 @@ export function MoveSheet({ messageIds, onClose, onMoved }: MoveSheetProps) {
     onClose();
   }
 
+  function selectMailbox(mailbox: MailboxNode) {
+    if (mailbox.id === currentId) {
+      closePicker();
+    } else if (!move.isPending) {
+      move.mutate(mailbox);
+    }
+  }
+
   return (
     <>
       <MailboxPickerSheet
@@ -47,7 +56,7 @@ export function MoveSheet({ messageIds, onClose, onMoved }: MoveSheetProps) {
         currentId={currentId}
         firstRow={{ title: 'New mailbox…', icon: FolderPlus, onPress: () => setIsNaming(true) }}
         error={move.error}
-        onSelect={(mailbox) => (mailbox.id === currentId ? closePicker() : move.mutate(mailbox))}
+        onSelect={selectMailbox}
         onClose={closePicker}
       />
       <MailboxNameSheet

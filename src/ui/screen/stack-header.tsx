@@ -59,16 +59,15 @@ function NavigationBar({
 }: StackHeaderProps) {
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [trailingWidth, setTrailingWidth] = useState(0);
-  // Equal sides keep the title centred on the screen.
-  const side = { minWidth: Math.max(leadingWidth, trailingWidth) };
+  // The spacers centre the title on the screen, and give way to a title that needs their room.
+  const imbalance = leadingWidth - trailingWidth;
   return (
     <View style={styles.navigationBar}>
-      <View style={[side, styles.leading]}>
-        <View onLayout={(event) => setLeadingWidth(getWidth(event))}>
-          {leadingAction === undefined && <BackButton label={backLabel} />}
-          {leadingAction && <HeaderButton action={leadingAction} />}
-        </View>
+      <View onLayout={(event) => setLeadingWidth(getWidth(event))}>
+        {leadingAction === undefined && <BackButton label={backLabel} />}
+        {leadingAction && <HeaderButton action={leadingAction} />}
       </View>
+      <View style={[styles.spacer, { width: Math.max(0, -imbalance) }]} />
       <View style={styles.navigationBarTitle}>
         {title !== undefined && (
           <Text role="heading" variant="headline" align="center" maxScale={1} numberOfLines={1}>
@@ -87,10 +86,9 @@ function NavigationBar({
           </Text>
         )}
       </View>
-      <View style={[side, styles.trailing]}>
-        <View onLayout={(event) => setTrailingWidth(getWidth(event))}>
-          <HeaderButtons actions={actions} />
-        </View>
+      <View style={[styles.spacer, { width: Math.max(0, imbalance) }]} />
+      <View onLayout={(event) => setTrailingWidth(getWidth(event))}>
+        <HeaderButtons actions={actions} />
       </View>
     </View>
   );
@@ -124,9 +122,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  navigationBarTitle: { flex: 1 },
-  leading: { alignItems: 'flex-start' },
-  trailing: { alignItems: 'flex-end' },
+  navigationBarTitle: { flexGrow: 1, flexShrink: 1 },
+  spacer: { flexShrink: 1000 },
   backButton: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

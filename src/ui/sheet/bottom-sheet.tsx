@@ -101,6 +101,7 @@ function SheetContent({ header, footer, hasList, children, ...heading }: SheetCo
 }
 
 function SheetHeading({ title, explanation, icon, tone, action }: SheetContentProps) {
+  const { isLargeText } = useTheme();
   const actionButton = action && <InlineButton {...action} />;
   return (
     <View style={styles.heading}>
@@ -110,7 +111,7 @@ function SheetHeading({ title, explanation, icon, tone, action }: SheetContentPr
           {actionButton}
         </View>
       )}
-      <View style={styles.headingRow}>
+      <View style={[styles.headingRow, isLargeText && styles.wrapping]}>
         <Text role="heading" variant="title" style={styles.shrinking}>
           {title}
         </Text>
@@ -148,5 +149,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.lg,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: SPACING.xs },
   iconRow: { marginBottom: 6 },
 });
