@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { useTheme } from './theme';
@@ -7,13 +7,14 @@ import { RADIUS, SPACING } from './tokens';
 /** Faster loads show nothing, which avoids a flash. */
 const SKELETON_DELAY_MS = 150;
 const FIRST_LINE_PERCENTAGES = [40, 32, 50, 36, 44, 42, 48, 34];
+const PARAGRAPH_LINE_PERCENTAGES = [96, 100, 92, 98, 58];
 
 interface SkeletonRowsProps {
   /** `message` rows have an avatar and three lines, `list` rows an icon and one line. */
   variant?: 'list' | 'message';
 }
 
-export function SkeletonRows({ variant = 'list' }: SkeletonRowsProps) {
+function Skeleton({ children }: PropsWithChildren) {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
@@ -25,10 +26,35 @@ export function SkeletonRows({ variant = 'list' }: SkeletonRowsProps) {
 
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.rows}>
+      {children}
+    </View>
+  );
+}
+
+export function SkeletonRows({ variant = 'list' }: SkeletonRowsProps) {
+  return (
+    <Skeleton>
       {FIRST_LINE_PERCENTAGES.map((percentage) => (
         <SkeletonRow key={percentage} variant={variant} percentage={percentage} />
       ))}
-    </View>
+    </Skeleton>
+  );
+}
+
+/** A subject, a sender and a paragraph. */
+export function SkeletonMessage() {
+  return (
+    <Skeleton>
+      <View style={styles.row}>
+        <Shape width="72%" height={20} />
+      </View>
+      <SkeletonRow variant="message" />
+      <View style={[styles.row, styles.paragraph]}>
+        {PARAGRAPH_LINE_PERCENTAGES.map((percentage) => (
+          <Shape key={percentage} width={`${percentage}%`} height={12} />
+        ))}
+      </View>
+    </Skeleton>
   );
 }
 
@@ -69,5 +95,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 13,
   },
+  paragraph: { flexDirection: 'column', marginTop: SPACING.lg },
   lines: { flex: 1, gap: 9, paddingTop: SPACING.xs },
 });

@@ -1,13 +1,7 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useRef, useState } from 'react';
-import {
-  ActivityIndicator,
-  Animated,
-  FlatList,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { Attachment } from '../../core/archive/viewer/attachments';
 import type { MessageReference } from '../../core/archive/viewer/read-message';
@@ -18,7 +12,7 @@ import { Icon } from '../../ui/icon';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { HAIRLINE_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
+import { DURATION_MS, HAIRLINE_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { type AttachmentCommand, AttachmentRow } from './attachment-row';
 import { openAttachedMessage, openImage, toAttachmentReference } from './navigation';
@@ -31,11 +25,11 @@ const MIN_WINDOW_HEIGHT_FOR_ROWS = 700;
 interface AttachmentPanelProps {
   reference: MessageReference;
   attachments: Attachment[];
-  scrollOffset: Animated.Value;
+  isCollapsed: boolean;
 }
 
-/** Its rows slide away as the body scrolls. Its heading stays, and opens the whole list. */
-export function AttachmentPanel({ reference, attachments, scrollOffset }: AttachmentPanelProps) {
+/** Its rows slide away when it is collapsed. Its heading stays, and opens the whole list. */
+export function AttachmentPanel({ reference, attachments, isCollapsed }: AttachmentPanelProps) {
   const { colors, isLargeText } = useTheme();
   const hasRows = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ROWS && !isLargeText;
   const [rowsHeight, setRowsHeight] = useState(0);
@@ -56,14 +50,13 @@ export function AttachmentPanel({ reference, attachments, scrollOffset }: Attach
 
   const title = formatPlural(attachments.length, 'attachment');
   const totalSize = formatBytes(attachments.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
-  const translateY = scrollOffset.interpolate({
-    inputRange: [0, rowsHeight],
-    outputRange: [0, rowsHeight],
-    extrapolate: 'clamp',
+  const slideStyle = useAnimatedStyle(() => {
+    const offset = isCollapsed ? rowsHeight : 0;
+    return { transform: [{ translateY: withTiming(offset, { duration: DURATION_MS.bar }) }] };
   });
   const surface = { backgroundColor: colors.surface, borderColor: colors.separator };
   return (
-    <Animated.View style={[styles.panel, surface, { transform: [{ translateY }] }]}>
+    <Animated.View style={[styles.panel, surface, slideStyle]}>
       {transfer.isError && (
         <View style={styles.error}>
           <ErrorBanner
@@ -81,9 +74,11 @@ export function AttachmentPanel({ reference, attachments, scrollOffset }: Attach
           {title}
         </Text>
         {transfer.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
-        <Text variant="footnote" color="textSecondary">
-          {totalSize}
-        </Text>
+        {!isLargeText && (
+          <Text variant="footnote" color="textSecondary">
+            {totalSize}
+          </Text>
+        )}
         <Icon icon={ChevronUp} size={18} color="textSecondary" />
       </Touchable>
       <View onLayout={(event) => setRowsHeight(event.nativeEvent.layout.height)}>

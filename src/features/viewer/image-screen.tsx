@@ -1,10 +1,11 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useMemo } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { buildImageDocument } from '../../core/html/build-document';
 import { useServices } from '../../services/services';
 import { EmptyState } from '../../ui/empty-state';
-import { QueryView } from '../../ui/query-view';
+import { ErrorState } from '../../ui/error-screen';
 import { StackScreen } from '../../ui/screen/screen';
 import { useTheme } from '../../ui/theme';
 import { SHARE_ICON } from './attachment-row';
@@ -31,20 +32,19 @@ export function ImageScreen() {
       ]}
     >
       {transfer.isError && <ErrorNotice error={transfer.error} />}
-      <QueryView query={imageQuery} skeleton="message">
-        {(dataUri) =>
-          dataUri === null ? (
-            <EmptyState
-              icon={ImageOff}
-              tone="neutral"
-              title="No preview"
-              explanation="Share the file to try it in another app."
-            />
-          ) : (
-            <ZoomableImage dataUri={dataUri} label={filename} />
-          )
-        }
-      </QueryView>
+      {imageQuery.isPending && <ActivityIndicator aria-label="Loading" style={{ flex: 1 }} />}
+      {imageQuery.isError && (
+        <ErrorState error={imageQuery.error} onRetry={() => void imageQuery.refetch()} />
+      )}
+      {imageQuery.data === null && (
+        <EmptyState
+          icon={ImageOff}
+          tone="neutral"
+          title="No preview"
+          explanation="Share the file to try it in another app."
+        />
+      )}
+      {imageQuery.data && <ZoomableImage dataUri={imageQuery.data} label={filename} />}
     </StackScreen>
   );
 }

@@ -12,8 +12,11 @@ import { LinkSheet } from './link-sheet';
 interface MessageBodyProps {
   body: RenderedBody;
   header: ReactNode;
-  renderFooter: (scrollOffset: Animated.Value) => ReactNode;
+  renderFooter: (isScrolled: boolean) => ReactNode;
 }
+
+/** The scroll offset past which the user is reading, and the footer should make room. */
+const SCROLLED_OFFSET = 120;
 
 const getHeight = (event: LayoutChangeEvent) => Math.round(event.nativeEvent.layout.height);
 
@@ -29,6 +32,7 @@ export function MessageBody({ body, header, renderFooter }: MessageBodyProps) {
   const [topInset, setTopInset] = useState(0);
   const [bottomInset, setBottomInset] = useState(0);
   const [linkUrl, setLinkUrl] = useState<URL | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const [scrollOffset] = useState(() => new Animated.Value(0));
 
   const html = useMemo(() => {
@@ -42,6 +46,12 @@ export function MessageBody({ body, header, renderFooter }: MessageBodyProps) {
     return buildDocument(body, { themeColors, fontScale: textScale, topInset, bottomInset });
   }, [body, colors, textScale, topInset, bottomInset]);
 
+  useEffect(() => {
+    const listenerId = scrollOffset.addListener(({ value }) =>
+      setIsScrolled(value > SCROLLED_OFFSET),
+    );
+    return () => scrollOffset.removeListener(listenerId);
+  }, [scrollOffset]);
   // A new document starts at the top without reporting a scroll.
   useEffect(() => scrollOffset.setValue(0), [html, scrollOffset]);
   const trackScroll = useCallback(
@@ -71,7 +81,7 @@ export function MessageBody({ body, header, renderFooter }: MessageBodyProps) {
         onLayout={(event) => setBottomInset(getHeight(event))}
         style={[styles.overlay, styles.footer]}
       >
-        {renderFooter(scrollOffset)}
+        {renderFooter(isScrolled)}
       </View>
       <LinkSheet url={linkUrl} onClose={() => setLinkUrl(null)} />
     </View>

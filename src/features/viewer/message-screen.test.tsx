@@ -171,15 +171,25 @@ describe('a message that cannot be shown', () => {
     expect(await screen.findByText(/too complex to show/)).toBeOnTheScreen();
   });
 
+  async function seedDamagedMessage(archive) {
+    await addMessages(archive, [buildMessage({ subject: 'Lease' })]);
+    await archive.files.removeFile((await listMessages(archive))[0].fileId);
+  }
+
   it('keeps its subject on screen when its file is damaged', async () => {
-    async function seed(archive) {
-      await addMessages(archive, [buildMessage({ subject: 'Lease' })]);
-      await archive.files.removeFile((await listMessages(archive))[0].fileId);
-    }
-    await renderApp({ url: '/message/1', seed });
+    await renderApp({ url: '/message/1', seed: seedDamagedMessage });
 
     await screen.findByText('This message is damaged');
     expect(screen.getByRole('heading', { name: 'Lease' })).toBeOnTheScreen();
+  });
+
+  it('leads to Verify archive when its file is damaged', async () => {
+    const app = await renderApp({ seed: seedDamagedMessage });
+    act(() => openMessage(1));
+
+    await pressButton('Verify archive');
+
+    expect(app.getPathname()).toBe('/settings/verify');
   });
 
   it('says that it is no longer in the archive', async () => {

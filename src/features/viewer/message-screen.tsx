@@ -7,7 +7,7 @@ import { getErrorCode } from '../../core/errors/archive-error';
 import { goBack } from '../../ui/navigation';
 import type { HeaderAction } from '../../ui/screen/header-button';
 import { StackScreen } from '../../ui/screen/screen';
-import { SkeletonRows } from '../../ui/skeleton';
+import { SkeletonMessage } from '../../ui/skeleton';
 import {
   MessageActionBar,
   type MessageActionName,
@@ -86,6 +86,6 @@ function MessageLoader({ reference }: { reference: MessageReference }) {
       />
     );
   }
-  if (!status || !contentQuery.data) return <SkeletonRows variant="message" />;
+  if (!status || !contentQuery.data) return <SkeletonMessage />;
   return <MessageView {...{ reference, status, charsetChoice }} content={contentQuery.data} />;
 }

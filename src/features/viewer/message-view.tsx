@@ -60,9 +60,13 @@ export function MessageView({ reference, status, content, charsetChoice }: Messa
       <MessageBody
         body={body}
         header={header}
-        renderFooter={(scrollOffset) =>
+        renderFooter={(isScrolled) =>
           attachments.length > 0 && (
-            <AttachmentPanel {...{ reference, attachments, scrollOffset }} />
+            <AttachmentPanel
+              reference={reference}
+              attachments={attachments}
+              isCollapsed={isScrolled}
+            />
           )
         }
       />

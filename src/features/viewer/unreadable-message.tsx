@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import MailQuestion from 'lucide-react-native/icons/mail-question-mark';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,11 @@ import { ErrorState } from '../../ui/error-screen';
 import { goBack } from '../../ui/navigation';
 import { SPACING } from '../../ui/tokens';
 import { MessageHeader } from './message-header';
+
+const VERIFY_ACTION = {
+  label: 'Verify archive',
+  onPress: () => router.dismissTo('/settings/verify', { withAnchor: true }),
+};
 
 interface UnreadableMessageProps {
   error: unknown;
@@ -30,12 +36,16 @@ export function UnreadableMessage({ error, status, onRetry }: UnreadableMessageP
   if (!status) return <ErrorState error={error} onRetry={onRetry} />;
 
   const { subject, fromName, fromAddress, date } = status.message;
+  const isDamaged = getErrorCode(error) === 'messageDamaged';
   const from = { name: fromName, address: fromAddress };
   return (
     <ScrollView>
       <MessageHeader fields={{ subject, from, date, to: [], cc: [], bcc: [] }} status={status} />
       <View style={styles.banner}>
-        <ErrorBanner error={error} action={{ label: 'Try again', onPress: onRetry }} />
+        <ErrorBanner
+          error={error}
+          action={isDamaged ? VERIFY_ACTION : { label: 'Try again', onPress: onRetry }}
+        />
       </View>
     </ScrollView>
   );
