@@ -13,6 +13,7 @@ const STARTS_MARKUP = Array.from({ length: 128 }, (_value, code) =>
   /[a-z/!?]/i.test(String.fromCharCode(code)),
 );
 const TAG_NAME = /^<\/?([a-z][\w:-]*)/i;
+const ALT_ATTRIBUTE = /\salt\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]*))/i;
 const MAX_TAG_NAME_LENGTH = 12;
 const MIN_OPEN_VALUE_LENGTH = '<a alt="'.length;
 const SPACE = 0x20;
@@ -33,11 +34,19 @@ function findMarkup(html: string, offset: number): number {
   return index === -1 ? html.length : index;
 }
 
-/** Rules out all but "<sc", "<st" and "<ti" cheaply, since this runs for every tag. */
-function mayBeUnrendered(html: string, index: number): boolean {
+/** Rules out all but "<im", "<sc", "<st" and "<ti" cheaply, since this runs for every tag. */
+function mayBeImageOrUnrendered(html: string, index: number): boolean {
   const first = html.charCodeAt(index + 1) | LOWER_CASE_BIT;
   const second = html.charCodeAt(index + 2) | LOWER_CASE_BIT;
-  return first === 0x73 ? second === 0x63 || second === 0x74 : first === 0x74 && second === 0x69;
+  if (first === 0x73) {
+    return second === 0x63 || second === 0x74;
+  }
+  return first === 0x74 ? second === 0x69 : first === 0x69 && second === 0x6d;
+}
+
+function readAltText(tag: string): string {
+  const [, doubleQuoted, singleQuoted, unquoted] = ALT_ATTRIBUTE.exec(tag) ?? [];
+  return doubleQuoted ?? singleQuoted ?? unquoted ?? '';
 }
 
 /** Returns the index of the ">" that ends the tag, skipping one inside a quoted attribute value. */
@@ -86,9 +95,13 @@ function separatesWords(html: string, startIndex: number, endIndex: number): boo
 /**
  * Returns the rendered text of `html` with its entities undecoded, and a space wherever markup
  * separates words. Only ASCII is inspected, so `html` may hold one character per byte.
+ *
+ * The viewer shows the alt text of an image that it has not fetched. That text comes last, so that
+ * a preview does not start with "Logo".
  */
 export function stripTags(html: string): string {
   let text = '';
+  const altTexts = new Set<string>();
   let endsWithSpace = true;
   let offset = 0;
   while (offset < html.length) {
@@ -106,7 +119,10 @@ export function stripTags(html: string): string {
     }
 
     offset = skipMarkup(html, markupIndex);
-    const name = mayBeUnrendered(html, markupIndex) ? readTagName(html, markupIndex) : '';
+    const name = mayBeImageOrUnrendered(html, markupIndex) ? readTagName(html, markupIndex) : '';
+    if (name === 'img') {
+      altTexts.add(readAltText(html.slice(markupIndex, offset)));
+    }
     if (name !== '' && UNRENDERED_ELEMENTS.includes(name) && html[offset - 2] !== '/') {
       offset = findEndTag(html, name, offset);
     } else if (!endsWithSpace && separatesWords(html, markupIndex, offset)) {
@@ -114,5 +130,6 @@ export function stripTags(html: string): string {
       endsWithSpace = true;
     }
   }
-  return text;
+  altTexts.delete('');
+  return [text, ...altTexts].join(' ');
 }
