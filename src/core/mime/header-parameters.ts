@@ -18,6 +18,7 @@ const PARAMETER = new RegExp(
   String.raw`[;\s]([\w*.-]{1,100})[ \t]*=[ \t]*(?:${QUOTED_VALUE}|${UNQUOTED_VALUE})`,
   'gi',
 );
+const COMMENTED_TOKEN = /^([^ (]+) +\([^()]*\)$/;
 const EXTENDED_VALUE_PREFIX = /^([^']*)'[^']*'/;
 
 export function parseParameterizedValue(value: string): ParameterizedValue {
@@ -26,7 +27,8 @@ export function parseParameterizedValue(value: string): ParameterizedValue {
     const [, name = '', quotedValue, unquotedValue = ''] = match;
     // Other backslashes stay, because senders write Windows paths without escaping them.
     const parameterValue =
-      quotedValue?.replace(/\\(["\\])/g, '$1') ?? trimAsciiWhitespace(unquotedValue);
+      quotedValue?.replace(/\\(["()\\])/g, '$1') ??
+      trimAsciiWhitespace(unquotedValue).replace(COMMENTED_TOKEN, '$1');
     if (!parameters.has(name.toLowerCase())) {
       parameters.set(name.toLowerCase(), parameterValue);
     }

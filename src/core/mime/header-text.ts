@@ -8,12 +8,16 @@ import type { Address } from './types';
 /** ESC starts an ISO-2022-JP sequence. */
 const NON_ASCII_BYTE = /[\x1b\x80-\xff]/;
 const ENCODED_WORD = /=\?([^?\s]+)\?([bq])\?([^?]*)\?=/gi;
+const UTF7_LABEL = /utf-7/i;
 const PLAIN_NAME = String.raw`[\w.'-]+(?: [\w.'-]+){0,9}`;
 const PLAIN_ADDRESS = String.raw`[\w+-]+(?:\.[\w+-]+){0,9}@[\w-]+(?:\.[\w-]+){0,9}`;
 /** Most values are one plain ASCII mailbox, and addressParser is a quarter of the parsing time. */
 const PLAIN_MAILBOX = new RegExp(
   `^(?:(?:"(${PLAIN_NAME})" |(${PLAIN_NAME}) )?<(${PLAIN_ADDRESS})>|(${PLAIN_ADDRESS}))$`,
 );
+
+const BRACKETED_ADDRESS = /<([^<>\s:;]+)>/;
+const LOCAL_ADDRESS = /^([\w.+-]+)(?: *\((.*)\))?$/;
 
 /** Decodes the bytes of a header value (one character per byte) and leaves encoded words. */
 function decodeRawBytes(value: string, encoding: Encoding, charset: string | null): string {
@@ -23,14 +27,18 @@ function decodeRawBytes(value: string, encoding: Encoding, charset: string | nul
 /**
  * decodeWords joins a character that is split across two words only if they spell the charset
  * alike and the first has no base64 padding. Q words with a lower-case charset always qualify.
+ * It also lacks UTF-7, in which Exchange writes the subjects of bounces.
  */
 function convertToQWords(value: string, encoding: Encoding): string {
-  return value.replace(ENCODED_WORD, (_word, charset: string, scheme: string, content: string) => {
-    const escapeByte = (byte: number) => `=${byte.toString(16).padStart(2, '0')}`;
+  const escapeBytes = (bytes: Uint8Array) =>
+    Array.from(bytes, (byte) => `=${byte.toString(16).padStart(2, '0')}`).join('');
+  return value.replace(ENCODED_WORD, (word, charset: string, scheme: string, content: string) => {
+    if (UTF7_LABEL.test(charset)) {
+      const text = decodeCharset(decodeWords(word), 'utf-7', encoding);
+      return `=?utf-8?q?${escapeBytes(encoding.encodeUtf8(text))}?=`;
+    }
     const qContent =
-      scheme.toLowerCase() === 'q'
-        ? content
-        : Array.from(decodeBase64(content, encoding), escapeByte).join('');
+      scheme.toLowerCase() === 'q' ? content : escapeBytes(decodeBase64(content, encoding));
     return `=?${charset.toLowerCase()}?q?${qContent}?=`;
   });
 }
@@ -40,7 +48,8 @@ function decodeEncodedWords(value: string, encoding: Encoding): string {
     return value;
   }
   const text = decodeWords(value);
-  return text.includes('\ufffd') ? decodeWords(convertToQWords(value, encoding)) : text;
+  const needsConversion = text.includes('\ufffd') || UTF7_LABEL.test(value);
+  return needsConversion ? decodeWords(convertToQWords(value, encoding)) : text;
 }
 
 /**
@@ -53,6 +62,20 @@ export function decodeHeaderValue(
   charset: string | null = null,
 ): string {
   return decodeEncodedWords(decodeRawBytes(value, encoding, charset), encoding);
+}
+
+/**
+ * addressParser returns no address for a mailbox that mail could not safely be sent to: one with no
+ * domain, as from cron and in bounces, or with a second address or other text beside the brackets.
+ */
+function parseIrregularMailbox(text: string, encoding: Encoding): Address | null {
+  const [, localAddress, comment] = LOCAL_ADDRESS.exec(text) ?? [];
+  const address = localAddress ?? BRACKETED_ADDRESS.exec(text)?.[1];
+  if (address === undefined) {
+    return null;
+  }
+  const name = comment ?? text.replace(BRACKETED_ADDRESS, '').replaceAll('"', '');
+  return { name: decodeEncodedWords(name.trim(), encoding), address };
 }
 
 /** Returns the mailboxes of an address header, with the members of each group in its place. */
@@ -74,7 +97,9 @@ export function parseAddresses(
   if (mailboxes.some(({ name }) => name.includes('\ufffd'))) {
     mailboxes = addressParser(convertToQWords(text, encoding), { flatten: true });
   }
-  return mailboxes
+  const irregularMailbox =
+    mailboxes.length === 1 && !mailboxes[0]?.address ? parseIrregularMailbox(text, encoding) : null;
+  return (irregularMailbox ? [irregularMailbox] : mailboxes)
     .map(({ name, address }) => ({ name, address: address ?? '' }))
     .filter(({ name, address }) => name !== '' || address !== '');
 }

@@ -35,7 +35,8 @@ function expandYear(year: number): number {
 }
 
 function parseCalendarDate(text: string): CalendarDate | null {
-  const monthIndex = (text.match(/[a-z]{3,}/g) ?? [])
+  // "Mar," is Tuesday in French, Spanish and Italian.
+  const monthIndex = (text.replace(/^mar\.?,/, '').match(/[a-z]{3,}/g) ?? [])
     .map((word) => MONTH_NAMES.indexOf(word.slice(0, 3)))
     .find((index) => index !== -1);
   if (monthIndex !== undefined) {

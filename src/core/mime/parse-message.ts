@@ -70,8 +70,8 @@ function findHeaderCharset(root: PartNode, leafNodes: PartNode[]): string | null
 }
 
 /** Each relay prepends its Received field, so the first readable one is the newest. */
-function findDate(headers: HeaderMap): number | null {
-  let date = parseMailDate(getHeader(headers, 'date'));
+function findDate(headers: HeaderMap, encoding: Encoding): number | null {
+  let date = parseMailDate(decodeHeaderValue(getHeader(headers, 'date'), encoding));
   for (const value of headers.get('received') ?? []) {
     date ??= parseMailDate(value.slice(value.lastIndexOf(';') + 1));
   }
@@ -115,7 +115,7 @@ export function parseMessage(
     to: readAddresses('to'),
     cc: readAddresses('cc'),
     bcc: readAddresses('bcc'),
-    date: findDate(headers),
+    date: findDate(headers, encoding),
     isBodyParsed: root !== null,
     leafParts: root
       ? [...leafParts.values()]
