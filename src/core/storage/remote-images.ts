@@ -27,10 +27,21 @@ export function listPendingMessageIds(database: Database): Promise<number[]> {
   );
 }
 
+const SELECT_IMAGES =
+  'SELECT raw_hash AS rawHash, file_id AS fileId, size_bytes AS sizeBytes FROM remote_images';
+
 export function listRemoteImages(database: Database): Promise<RemoteImage[]> {
-  return database.query<RemoteImage>(
-    'SELECT raw_hash AS rawHash, file_id AS fileId, size_bytes AS sizeBytes FROM remote_images',
-  );
+  return database.query<RemoteImage>(SELECT_IMAGES);
+}
+
+export async function findRemoteImage(
+  database: Database,
+  rawHash: string,
+): Promise<RemoteImage | null> {
+  const [image] = await database.query<RemoteImage>(`${SELECT_IMAGES} WHERE raw_hash = ?`, [
+    rawHash,
+  ]);
+  return image ?? null;
 }
 
 export function listMessageImages(database: Database, messageId: number): Promise<MessageImage[]> {

@@ -1,18 +1,12 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileX from 'lucide-react-native/icons/file-x';
 import Files from 'lucide-react-native/icons/files';
-import { StyleSheet, View } from 'react-native';
 
 import { type ErrorCode, getErrorText } from '../../core/errors/archive-error';
 import type { PickedFile } from '../../services/device';
 import { Banner, ErrorBanner } from '../../ui/banner';
-import { InlineButton } from '../../ui/button';
 import { formatBytes, formatCount, formatPlural } from '../../ui/format';
-import { Group } from '../../ui/group';
-import { IconTile } from '../../ui/icon-tile';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
+import { FileCard } from '../file-picker/file-card';
 import { listImportableFiles } from './import-form-values';
 import type { PickedFiles } from './use-picked-files';
 
@@ -25,7 +19,6 @@ interface FileSummaryProps {
 
 /** The files to import or, if there are none, the rejected ones; then why any was rejected. */
 export function FileSummary({ pickedFiles, onChange }: FileSummaryProps) {
-  const { isLargeText } = useTheme();
   const importableFiles = listImportableFiles(pickedFiles);
   const isRejected = importableFiles.length === 0;
   const files = isRejected ? pickedFiles.files.map(({ file }) => file) : importableFiles;
@@ -34,22 +27,13 @@ export function FileSummary({ pickedFiles, onChange }: FileSummaryProps) {
   const icon = isSingle ? FileArchive : Files;
   return (
     <>
-      <Group>
-        <View style={[styles.card, isLargeText && styles.stacked]}>
-          {!isLargeText && (
-            <IconTile icon={isRejected ? FileX : icon} tone={isRejected ? 'danger' : 'accent'} />
-          )}
-          <View accessible style={!isLargeText && styles.texts}>
-            <Text variant="headline" numberOfLines={2}>
-              {isSingle ? formatNames(files) : formatPlural(files.length, 'file')}
-            </Text>
-            <Text variant="footnote" color="textSecondary" numberOfLines={3}>
-              {isSingle ? size : `${size} · ${formatNames(files)}`}
-            </Text>
-          </View>
-          <InlineButton label="Change" onPress={onChange} />
-        </View>
-      </Group>
+      <FileCard
+        icon={isRejected ? FileX : icon}
+        tone={isRejected ? 'danger' : 'accent'}
+        title={isSingle ? formatNames(files) : formatPlural(files.length, 'file')}
+        subtitle={isSingle ? size : `${size} · ${formatNames(files)}`}
+        onChange={onChange}
+      />
       <RejectionBanners pickedFiles={pickedFiles} />
     </>
   );
@@ -83,9 +67,3 @@ function formatNames(files: readonly PickedFile[]): string {
     ? `${names.join(', ')} and ${formatCount(otherCount)} more`
     : names.join(', ');
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
-  texts: { flex: 1 },
-});

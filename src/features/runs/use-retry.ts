@@ -37,5 +37,11 @@ export function useRetry(run: Run, accounts: Account[]): { action?: Action; erro
       error: null,
     };
   }
+  if (run.kind === 'backupRestore') {
+    return {
+      action: { label: 'Restore again', onPress: () => router.replace('/restore-backup') },
+      error: null,
+    };
+  }
   return { error: null };
 }

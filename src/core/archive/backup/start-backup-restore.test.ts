@@ -184,6 +184,18 @@ describe('into an archive that has mail', () => {
     expect(await archive.files.isIntact((await listMessages(archive))[0])).toBe(true);
   });
 
+  it('repairs a damaged image', async () => {
+    const archive = await openArchiveWith([FIRST]);
+    await storeImages(archive, 1, [IMAGE]);
+    const backup = await createBackup(archive);
+    damageFile(archive, (await listMessageImages(archive.database, 1))[0]);
+
+    await restoreBackup(archive, backup);
+
+    const [image] = await listMessageImages(archive.database, 1);
+    expect(await archive.files.isIntact(image)).toBe(true);
+  });
+
   it('changes nothing if only the end of the file is damaged', async () => {
     const largeMessage = buildMessage({ text: 'word '.repeat(300_000) });
     const bytes = fs.readFileSync((await backUpMessages([FIRST, largeMessage])).path);

@@ -3,10 +3,8 @@ import type { BackupRecord, MessageMetadata } from '../../backup-format/records'
 import { OPEN_DATE_RANGE } from '../../date-range';
 import { parseMessage } from '../../mime/parse-message';
 import type { SqlStatement } from '../../ports/database';
-import { createImageLink } from '../../storage/remote-images';
 import { createUpdateStatement } from '../../storage/sql';
 import type { Archive } from '../archive';
-import { storeImages } from '../external-content/store-images';
 import { ingestMessages } from '../ingest/ingest-messages';
 import { createTextUpdateStatements } from '../ingest/message-statements';
 import type { IncomingMessage, IngestOutcome } from '../ingest/types';
@@ -16,6 +14,7 @@ import type { RunHandle } from '../runs/run-manager';
 import { createBackedUpUpdate } from './backup-status';
 import { mergeManifest, type MergedIds } from './merge-manifest';
 import type { BackupRestorePlan } from './plan-backup-restore';
+import { restoreImage } from './restore-image';
 
 const BATCH_BYTES = 1024 * 1024;
 const BATCH_COUNT = 100;
@@ -49,10 +48,10 @@ class BackupRestore {
 
   /** Skips the messages that the limit left unread. */
   async restoreImages(): Promise<void> {
-    if (this.firstImageRecord) await this.restoreImage(this.firstImageRecord);
+    if (this.firstImageRecord) await this.restoreImageRecord(this.firstImageRecord);
     for await (const record of this.reader.readRecords()) {
       await this.run.checkpoint();
-      await this.restoreImage(record);
+      await this.restoreImageRecord(record);
     }
   }
 
@@ -104,19 +103,13 @@ class BackupRestore {
     return [stateUpdate, ...createTextUpdateStatements(encoding, messageId, parsed)];
   }
 
-  private async restoreImage({ metadata, body }: BackupRecord): Promise<void> {
+  private async restoreImageRecord({ metadata, body }: BackupRecord): Promise<void> {
     if (metadata.type !== 'image') return;
-    const [firstLink, ...otherLinks] = metadata.links.flatMap((link) => {
+    const links = metadata.links.flatMap((link) => {
       const messageId = this.messageIds.get(link.messageId);
       return messageId === undefined ? [] : { messageId, url: link.url };
     });
-    if (firstLink === undefined) return;
-    await storeImages(this.archive, firstLink.messageId, [{ url: firstLink.url, bytes: body }]);
-    if (otherLinks.length === 0) return;
-    const rawHash = this.archive.ports.crypto.hashSha256(body);
-    await this.run.commit(
-      otherLinks.map(({ messageId, url }) => createImageLink(messageId, url, rawHash)),
-    );
+    await restoreImage(this.archive, this.run, body, links);
   }
 }
 
