@@ -1,6 +1,9 @@
 import { JSON_LIST, queryColumn } from './sql';
 import type { Store } from './store';
 
+/** Each removal is an asynchronous native call, so a batch shares one wait. */
+const REMOVAL_BATCH_SIZE = 50;
+
 /** Makes every committed message durable. Server deletion and the end of a run depend on it. */
 export async function fsyncMessageFiles({ database, files }: Store): Promise<void> {
   const rows = await database.query<{ id: number; fileId: string }>(
@@ -16,15 +19,16 @@ export async function fsyncMessageFiles({ database, files }: Store): Promise<voi
   ]);
 }
 
-/** Removes the files whose rows were deleted or replaced. Awaits `onProgress` after each. */
+/** Removes the files whose rows were deleted or replaced. Awaits `onProgress` per batch. */
 export async function removeQueuedFiles(
   { database, files }: Store,
   onProgress: () => Promise<void>,
 ): Promise<void> {
   const fileIds = await queryColumn<string>(database, 'SELECT file_id FROM file_removals');
   if (fileIds.length === 0) return;
-  for (const fileId of fileIds) {
-    await files.removeFile(fileId);
+  for (let offset = 0; offset < fileIds.length; offset += REMOVAL_BATCH_SIZE) {
+    const batch = fileIds.slice(offset, offset + REMOVAL_BATCH_SIZE);
+    await Promise.all(batch.map((fileId) => files.removeFile(fileId)));
     await onProgress();
   }
   await database.executeBatch([
