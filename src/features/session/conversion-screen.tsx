@@ -1,4 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Lock from 'lucide-react-native/icons/lock-keyhole';
 import LockOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import X from 'lucide-react-native/icons/x';
@@ -12,12 +14,16 @@ import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatPercent, formatPlural } from '../../ui/format';
+import { Group } from '../../ui/group';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
 import { Figure, Panel } from '../../ui/panel';
 import { ProgressBar } from '../../ui/progress-bar';
 import { StackScreen } from '../../ui/screen/screen';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { Footnote } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { Spinner } from '../runs/source-rows';
 import type { ConversionKind } from './session-context';
 import type { Conversion } from './use-conversion';
 
@@ -45,6 +51,8 @@ const STEP_TEXTS: Record<ConversionStep, string> = {
   copyingDatabase: 'Copying mailboxes and search',
   verifyingDatabase: 'Finishing',
 };
+
+const STEPS = Object.keys(STEP_TEXTS) as ConversionStep[];
 
 interface ConversionScreenProps {
   conversion: Conversion;
@@ -92,7 +100,7 @@ function ProgressScreen({ kind, progress: { step, fraction }, cancel }: Conversi
       <ScreenScroll>
         <Panel>
           <Text variant="subhead" color="textSecondary">
-            {STEP_TEXTS[step]}
+            Step {STEPS.indexOf(step) + 1} of {STEPS.length}
           </Text>
           <Figure value={percent} caption="done" />
           <ProgressBar
@@ -101,12 +109,38 @@ function ProgressScreen({ kind, progress: { step, fraction }, cancel }: Conversi
             total={100}
           />
         </Panel>
+        <StepList currentStep={step} />
         <Footnote isCentered>
           Keep Email Archive open until this finishes. Your archive stays as it is until the new
           copy has been checked, so you can cancel at any time.
         </Footnote>
       </ScreenScroll>
     </StackScreen>
+  );
+}
+
+function StepList({ currentStep }: { currentStep: ConversionStep }) {
+  return (
+    <Group>
+      {STEPS.map((step, index) => {
+        const isDone = index < STEPS.indexOf(currentStep);
+        const icon = isDone ? (
+          <Icon icon={CircleCheck} />
+        ) : (
+          <Icon icon={CircleDashed} color="outline" />
+        );
+        const isCurrent = step === currentStep;
+        return (
+          <ListRow
+            key={step}
+            title={STEP_TEXTS[step]}
+            leading={isCurrent ? <Spinner /> : icon}
+            isEmphasized={isCurrent}
+            color={isDone || isCurrent ? undefined : 'textSecondary'}
+          />
+        );
+      })}
+    </Group>
   );
 }
 
@@ -118,9 +152,7 @@ function Success({ kind, result }: { kind: ConversionKind; result: ConversionRes
       {result.damagedCount > 0 && (
         <Banner
           tone="warning"
-          title={
-            formatPlural(result.damagedCount, 'message was', 'messages were') + ' already damaged'
-          }
+          title={`${formatPlural(result.damagedCount, 'message was', 'messages were')} already damaged`}
           explanation="What was left is kept. Verify archive in Settings can try to repair the damage."
         />
       )}

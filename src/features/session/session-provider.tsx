@@ -29,7 +29,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const { session, state } = useStartedSession();
   const { conversion, convertArchive, dismissConversion } = useConversion(session);
-  const { erasure, eraseArchive, dismissErasure } = useErasure(session);
+  const { erasure, executeErasure, dismissErasure } = useErasure(session);
   const [{ device, isDialogOpen }] = useState(() => trackSystemDialogs(services.device));
   const trackedServices = useMemo(() => ({ ...services, device }), [services, device]);
   useAutoLock(session, isDialogOpen);
@@ -49,6 +49,12 @@ export function SessionProvider({ children }: PropsWithChildren) {
   function returnToSettings() {
     dismissConversion();
     router.navigate('/settings');
+  }
+
+  function eraseArchive() {
+    // The archive may have locked before a conversion's outcome was dismissed.
+    dismissConversion();
+    void executeErasure();
   }
 
   function renderContent() {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ArchiveError } from '../../core/errors/archive-error';
 import type { Session } from '../../core/vault/session';
 import { useServices } from '../../services/services';
 
@@ -10,16 +11,20 @@ export function useErasure(session: Session) {
   const { biometrics } = useServices().device;
   const [erasure, setErasure] = useState<Erasure | null>(null);
 
-  function eraseArchive(): void {
+  async function executeErasure(): Promise<void> {
     setErasure({ status: 'pending' });
-    biometrics
-      .deleteSecret()
-      .then(() => session.erase())
-      .then(
-        () => setErasure(null),
-        (error: unknown) => setErasure({ status: 'failed', error }),
-      );
+    try {
+      await biometrics.deleteSecret().catch((cause: unknown) => {
+        throw new ArchiveError('keychainUnavailable', 'Cannot delete the biometric secret', {
+          cause,
+        });
+      });
+      await session.erase();
+      setErasure(null);
+    } catch (error) {
+      setErasure({ status: 'failed', error });
+    }
   }
 
-  return { erasure, eraseArchive, dismissErasure: () => setErasure(null) };
+  return { erasure, executeErasure, dismissErasure: () => setErasure(null) };
 }

@@ -22,6 +22,7 @@ export function UnlockForm({ lockReason }: { lockReason: LockReason }) {
   const lockoutSeconds = useLockoutSeconds();
   const biometricUnlock = useBiometricUnlock(lockReason);
   const [password, setPassword] = useState('');
+  const [isPasswordMissing, setIsPasswordMissing] = useState(false);
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: () => session.unlock(password),
     onError() {
@@ -40,7 +41,14 @@ export function UnlockForm({ lockReason }: { lockReason: LockReason }) {
   }, [isLockedOut, reset]);
 
   function submitPassword() {
+    setIsPasswordMissing(password === '');
     if (password !== '' && !isPending) mutate();
+  }
+
+  function getFieldError(): string | undefined {
+    if (password !== '') return undefined;
+    if (isPasswordMissing) return 'Enter your password.';
+    return error ? getErrorText(getErrorCode(error)).title : undefined;
   }
 
   return (
@@ -53,7 +61,7 @@ export function UnlockForm({ lockReason }: { lockReason: LockReason }) {
         leadingIcon={Lock}
         value={password}
         editable={!isLockedOut}
-        errorText={error && password === '' ? getErrorText(getErrorCode(error)).title : undefined}
+        errorText={getFieldError()}
         autoFocus={!isBiometricUnlockEnabled && !isLockedOut}
         autoComplete="current-password"
         returnKeyType="go"
@@ -65,12 +73,7 @@ export function UnlockForm({ lockReason }: { lockReason: LockReason }) {
         <LockoutCountdown remainingSeconds={lockoutSeconds} />
       ) : (
         <>
-          <Button
-            label="Unlock"
-            isDisabled={password === ''}
-            isBusy={isPending}
-            onPress={submitPassword}
-          />
+          <Button label="Unlock" isBusy={isPending} onPress={submitPassword} />
           {biometricUnlock && (
             <Button
               label={`Use ${biometricUnlock.methodName}`}
