@@ -1,7 +1,9 @@
+import { concatenateBytes } from '../bytes';
 import type { Encoding } from '../ports/encoding';
 import { escapeFromLines } from './from-escaping';
 import { formatSeparator } from './separator';
 
+const LF = 0x0a;
 /** The separator's year has four digits. */
 const MAX_SEPARATOR_TIME = Date.UTC(9999, 11, 31);
 
@@ -15,7 +17,10 @@ export function formatMboxEntry(
   time: number,
 ): Uint8Array {
   const separator = formatSeparator(Math.min(Math.max(time, 0), MAX_SEPARATOR_TIME));
-  const text = escapeFromLines(encoding.decodeLatin1(rawMessage));
-  const finalNewline = text.endsWith('\n') ? '' : '\n';
-  return encoding.encodeLatin1(`${separator}${text}${finalNewline}\n`);
+  const finalNewline = rawMessage[rawMessage.length - 1] === LF ? '' : '\n';
+  return concatenateBytes([
+    encoding.encodeLatin1(separator),
+    escapeFromLines(rawMessage, encoding),
+    encoding.encodeLatin1(`${finalNewline}\n`),
+  ]);
 }

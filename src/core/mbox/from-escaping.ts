@@ -1,30 +1,47 @@
-const FROM = 'From ';
+import type { Encoding } from '../ports/encoding';
 
-/** Returns the index of each line that matches /^>*From /, without a search by expression. */
-function findFromLines(text: string): number[] {
-  const lineIndexes: number[] = [];
+const FROM = 'From ';
+const ESCAPE_BYTE = '>'.charCodeAt(0);
+
+/** Returns the offset of each line that matches /^>*From /, without a search by expression. */
+function findFromLines(bytes: Uint8Array, encoding: Encoding): number[] {
+  const text = encoding.decodeLatin1(bytes);
+  const lineOffsets: number[] = [];
   for (let index = text.indexOf(FROM); index !== -1; index = text.indexOf(FROM, index + 1)) {
-    let lineIndex = index;
-    while (text[lineIndex - 1] === '>') {
-      lineIndex--;
+    let lineOffset = index;
+    while (text[lineOffset - 1] === '>') {
+      lineOffset--;
     }
-    if (lineIndex === 0 || text[lineIndex - 1] === '\n') {
-      lineIndexes.push(lineIndex);
+    if (lineOffset === 0 || text[lineOffset - 1] === '\n') {
+      lineOffsets.push(lineOffset);
     }
   }
-  return lineIndexes;
+  return lineOffsets;
 }
 
-/** Adds one ">" to each line that matches /^>*From /. */
-export function escapeFromLines(text: string): string {
-  const pieceIndexes = [0, ...findFromLines(text)];
-  return pieceIndexes.map((start, index) => text.slice(start, pieceIndexes[index + 1])).join('>');
+/** Adds one ">" to each line that matches /^>*From /. The result may be `bytes` itself. */
+export function escapeFromLines(bytes: Uint8Array, encoding: Encoding): Uint8Array {
+  const lineOffsets = findFromLines(bytes, encoding);
+  if (lineOffsets.length === 0) {
+    return bytes;
+  }
+  const result = new Uint8Array(bytes.length + lineOffsets.length);
+  result.set(bytes.subarray(0, lineOffsets[0]));
+  lineOffsets.forEach((offset, addedCount) => {
+    result[offset + addedCount] = ESCAPE_BYTE;
+    result.set(bytes.subarray(offset, lineOffsets[addedCount + 1]), offset + addedCount + 1);
+  });
+  return result;
 }
 
 /** Removes one ">" from each line that matches /^>+From /. */
-export function unescapeFromLines(text: string): string {
-  const removedIndexes = [-1, ...findFromLines(text).filter((index) => text[index] === '>')];
-  return removedIndexes
-    .map((removedIndex, index) => text.slice(removedIndex + 1, removedIndexes[index + 1]))
-    .join('');
+export function unescapeFromLines(bytes: Uint8Array, encoding: Encoding): Uint8Array {
+  const lineOffsets = findFromLines(bytes, encoding).filter(
+    (offset) => bytes[offset] === ESCAPE_BYTE,
+  );
+  const result = new Uint8Array(bytes);
+  lineOffsets.forEach((offset, removedCount) => {
+    result.copyWithin(offset - removedCount, offset + 1, lineOffsets[removedCount + 1]);
+  });
+  return result.subarray(0, bytes.length - lineOffsets.length);
 }

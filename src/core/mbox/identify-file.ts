@@ -1,5 +1,5 @@
 import type { ErrorCode } from '../errors/archive-error';
-import { isSeparatorAt } from './separator';
+import { getFirstParagraph, isSeparatorAt } from './separator';
 
 export type FileFormat =
   { type: 'mbox' | 'eml' | 'gzip' | 'zip' | 'empty' } | { type: 'foreign'; errorCode: ErrorCode };
@@ -34,7 +34,8 @@ const COMPOUND_FILE_SIGNATURE = '\xd0\xcf\x11\xe0';
 const OUTLOOK_STREAM_PREFIX = '__substg1.0_'.replace(/./g, '$&\x00');
 
 const MAIL_HEADER_LINE =
-  /^(?:From|To|Date|Subject|Message-ID|Received|Return-Path|MIME-Version)[ \t]*:/im;
+  /^(?:From|To|Date|Subject|Message-ID|Received|Return-Path|MIME-Version|Content-Type)[ \t]*:/im;
+const FIELD = /^[\w-]+:/;
 const MBOX_EXTENSION = /(?:^|[./])(?:mbox|mbx)(?:\.gz)?$/i;
 
 /**
@@ -69,7 +70,7 @@ function identifyText(head: string, filePath: string): FileFormat {
   if (mayContainSeparator && MBOX_EXTENSION.test(filePath)) {
     return { type: 'mbox' };
   }
-  if (hasMailHeader(head.split(/\n\r?\n/, 1)[0] ?? '')) {
+  if (hasMailHeader(getFirstParagraph(head)) || (/\.eml$/i.test(filePath) && FIELD.test(head))) {
     return { type: 'eml' };
   }
   return containsSeparator ? { type: 'mbox' } : { type: 'foreign', errorCode: 'unknownFile' };

@@ -35,7 +35,7 @@ const CR = 0x0d;
 
 /** ImportExportTools NG can write an escaped second separator as the first line. */
 const SECOND_SEPARATOR = /^>From [^\n]*\n/;
-const LEADING_FIELDS = /^[!-9;-~]+:[^\n]*\n(?:[ \t\r\n]|[!-9;-~]+:|$)/;
+const LEADING_FIELDS = /^[!-9;-~]+:[^\n]*(?:$|\n(?:[ \t\r\n]|[!-9;-~]+:|$))/;
 
 export function parsePart(
   { startOffset, endOffset, hasSeparator, mayHaveEscapedLines }: Segment,
@@ -92,7 +92,7 @@ function extractRawMessage(part: MboxPart, encoding: Encoding): Uint8Array {
   // A writer that delimits with Content-Length (mboxcl2) has no need to escape.
   const isLengthDelimited = declaredEndOffset !== null && isEndOfPart(part, declaredEndOffset);
   return part.mayHaveEscapedLines && !isLengthDelimited
-    ? encoding.encodeLatin1(unescapeFromLines(encoding.decodeLatin1(message)))
+    ? unescapeFromLines(message, encoding)
     : message;
 }
 

@@ -54,6 +54,21 @@ describe('separators', () => {
   });
 
   it.each([
+    'From nobody',
+    'From Mara Quill <mara@example.com>',
+    'From mara@example.com 2023-03-14T08:30:00Z',
+    'From mara@example.com\tTue Mar 14 08:30:00 2023',
+  ])('splits at %j before a header with a transport field', async (separator) => {
+    const messages = [FIRST, SECOND].map((text, index) => `Message-ID: <${index}@a>\n${text}`);
+    const content = messages.map((message) => `${separator}\n${message}\n`).join('');
+
+    expect(await readTexts(content)).toEqual(messages);
+  });
+
+  it.each([
+    'From now until Tue Mar 14 08:30 2023\nwe are closed.\n',
+    'From the log:\nReceived: by mail.example.com\nSubject: Quoted\n',
+    'From Ines\nTo: owen@example.com\nSubject: Quoted\n',
     'From the last message:\nFrom: ines@example.com\nSubject: Quoted\n',
     'From ines@example.com\nNote: she replied\nand agreed.\n',
     `It began with the line\n${SEPARATOR}and went on.\n`,
@@ -174,6 +189,13 @@ describe('.eml', () => {
     const bytes = readDialectFixture('single.eml');
 
     expect(await readTexts(bytes, 'single.eml')).toEqual([toText(bytes)]);
+  });
+
+  it.each([
+    ['no common field', 'X-Note: draft\n\nHello.\n'],
+    ['its first common field past 64 KB', `X-Note: ${'a'.repeat(70_000)}\n${FIRST}`],
+  ])('reads a message with %s', async (_description, message) => {
+    expect(await readTexts(message, 'note.eml')).toEqual([message]);
   });
 
   it('does not split at a separator in the body', async () => {

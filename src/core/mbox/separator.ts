@@ -19,9 +19,14 @@ const ASCTIME_SUFFIX = new RegExp(
 const OTHER_DATE_LINE = /^From \S+ (?=.*\b\d{4}\b).*\b\d\d?:\d\d:\d\d\b/;
 const UNDATED_LINE = /^From(?: -| [^\s@]*@\S*| MAILER-DAEMON)?$/i;
 
+/** The sender is one word, unlike in "From now until Tue Mar 14 08:30 2023". */
+const ONE_SENDER_LINE = /^From \S* +(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) /;
+
 const HEADER_FIELD_START = /^(?:>From |[!-9;-~]+:)/;
 /** Two header lines, or one that continues past the lookahead. */
 const HEADER_BLOCK_START = /^(?:>From |[!-9;-~]+:)[^\n]*(?:$|\n(?:[ \t]|[!-9;-~]+:))/;
+/** Fields that a header has, and that a mail app's quotation of a header lacks. */
+const TRANSPORT_FIELD = /^(?:Message-ID|Received|Return-Path|Delivered-To|MIME-Version):/im;
 
 /**
  * Many writers leave body lines that start with "From " unescaped, so such a line separates
@@ -36,13 +41,29 @@ export function isSeparatorAt(text: string, index: number): boolean {
   const lineLength = lookahead.indexOf('\n') + 1 || lookahead.length;
   const line = lookahead.slice(0, lineLength).trimEnd();
   const followingText = lookahead.slice(lineLength);
+  const followsBlankLine =
+    index < 2 || text[index - 2] === '\n' || text.startsWith('\n\r', index - 3);
   if (ASCTIME_SUFFIX.test(line)) {
-    const followsBlankLine =
-      index < 2 || text[index - 2] === '\n' || text.startsWith('\n\r', index - 3);
-    return followsBlankLine || HEADER_FIELD_START.test(followingText);
+    return (
+      HEADER_FIELD_START.test(followingText) || (followsBlankLine && ONE_SENDER_LINE.test(line))
+    );
   }
-  const hasSeparatorForm = UNDATED_LINE.test(line) || OTHER_DATE_LINE.test(line);
-  return hasSeparatorForm && HEADER_BLOCK_START.test(followingText);
+  if (!HEADER_BLOCK_START.test(followingText)) {
+    return false;
+  }
+  if (UNDATED_LINE.test(line) || OTHER_DATE_LINE.test(line)) {
+    return true;
+  }
+  // Scripts write separators in any form. A line that ends with a colon introduces a quotation.
+  return (
+    followsBlankLine &&
+    !line.endsWith(':') &&
+    TRANSPORT_FIELD.test(getFirstParagraph(followingText))
+  );
+}
+
+export function getFirstParagraph(text: string): string {
+  return text.split(/\n\r?\n/, 1)[0] ?? '';
 }
 
 /** Returns the part of a separator line from its weekday on, or an empty string. */
