@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
 
-import type { Run, RunIssue } from '../../core/archive/runs/run';
+import { sumCounts, type Run, type RunIssue } from '../../core/archive/runs/run';
 import { getErrorText, type ErrorCode } from '../../core/errors/archive-error';
 import { SERVER_ERROR_TEXTS } from '../../core/errors/server-errors';
 import type { Account } from '../../core/storage/accounts';
@@ -69,7 +69,9 @@ function createIssueItems(run: Run, details: RunDetails, section: IssueSection):
   if (issues.length === 0) {
     return [];
   }
-  const title = `${formatCount(issues.length)} ${phrase}`;
+  const issueCount = sumCounts(run.sources)[`${type}Count`];
+  const listedText = issueCount > issues.length ? `, ${formatCount(issues.length)} listed` : '';
+  const title = `${formatCount(issueCount)} ${phrase}${listedText}`;
   return [
     createItem(`${type}-header`, <SectionHeader title={title} action={action} />),
     ...createGroupItems(type, issues, (issue) => (

@@ -121,6 +121,16 @@ it('records a malformed part with its position and continues', async () => {
   ]);
 });
 
+it('lists the first 10,000 failed parts of a file and counts them all', async () => {
+  const archive = await openTestArchive();
+  const file = writeImportFile('a.mbox', buildMbox(Array(10_001).fill('No headers.\n')));
+
+  const run = await importFiles(archive, [file]);
+
+  expect(run.failedCount).toBe(10_001);
+  expect(await listRunIssues(archive.database, run.id)).toHaveLength(10_000);
+});
+
 it('fails a message with oversized headers and imports the next', async () => {
   const archive = await openTestArchive();
   const oversizedMessage = `Subject: Long\n${'X-Filler: 0123456789\n'.repeat(60_000)}\nHello.\n`;

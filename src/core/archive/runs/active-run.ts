@@ -13,6 +13,9 @@ import {
   type RunSource,
 } from './run';
 
+/** A damaged file can have millions of failed parts. Past this many, a source only counts them. */
+const MAX_ISSUE_COUNT = 10_000;
+
 export type CancelReason = 'cancelled' | 'backgrounded';
 
 type SourceOptions = Pick<RunSource, 'name'> &
@@ -103,6 +106,7 @@ export class ActiveRun {
   /** Records the issue and increments the source's `failedCount` or `retainedCount`. */
   addIssue(source: RunSource, type: RunIssue['type'], details: IssueDetails): void {
     source.counts[`${type}Count`] += 1;
+    if (source.counts[`${type}Count`] > MAX_ISSUE_COUNT) return;
     this.issues.push({
       type,
       sourceIndex: this.sources.indexOf(source),
