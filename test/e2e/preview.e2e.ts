@@ -34,6 +34,24 @@ it('starts on an empty archive without a warning', async () => {
   expect(command.getErrorOutput()).toBe('');
 });
 
+it('lets a new user add the sample account, archive it and read a message', async () => {
+  const { app, pressPanelButton, consoleProblems } = await openPreview();
+  const pressAppButton = (name) => app.getByRole('button', { name }).first().click();
+  await pressAppButton('Add account');
+  await app.getByLabel('Host').waitFor();
+  await pressPanelButton('Fill in sample account');
+  await pressAppButton('Test connection');
+  await pressAppButton('Save and choose mailboxes');
+  await pressAppButton('Save and archive');
+  await pressAppButton('Done');
+
+  await pressAppButton(/^Inbox/);
+  await pressAppButton(/Kitchen shelves: final invoice/);
+
+  await app.frameLocator('iframe').getByText('The last coat of oil').waitFor();
+  expect(consoleProblems).toEqual([]);
+});
+
 it('empties a seeded archive on reset', async () => {
   const { app, pressPanelButton } = await openPreview();
   await pressPanelButton('A few hundred messages');

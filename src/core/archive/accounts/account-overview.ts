@@ -7,7 +7,7 @@ import { queryNumber } from '../../storage/sql';
 export interface AccountOverview extends Account {
   /** False until a mailbox selection has been saved. */
   hasSelection: boolean;
-  /** The size of the archived messages that are still on the server. */
+  /** The size of the archived messages that Free up space could remove from the server. */
   removableBytes: number;
   /** The messages on the server that syncs skip because the user deleted the archived copy. */
   deletedByUserCount: number;
@@ -16,7 +16,7 @@ export interface AccountOverview extends Account {
 function sumRemovableBytes(database: Database, accountId: string): Promise<number> {
   return queryNumber(
     database,
-    `SELECT total(size_bytes) FROM messages WHERE id IN
+    `SELECT total(size_bytes) FROM messages WHERE NOT is_restored AND NOT is_damaged AND id IN
       (SELECT message_id FROM server_locations WHERE is_on_server AND ${IS_ACCOUNT_LOCATION})`,
     [accountId],
   );
