@@ -61,14 +61,22 @@ it('leaves out a selected message that a filter hides', async () => {
   expect(listServerSubjects(user)).toEqual(['Lease', 'Note']);
 });
 
-it('warns about starred mail and offers an export before anything is removed', async () => {
-  const { user } = await renderScreen();
+it('warns about starred mail', async () => {
+  await renderScreen();
   await pressControl('checkbox', /^Lease/);
   await pressButton('Remove 1 from server…');
-  await screen.findByText('Includes 1 starred message');
+  expect(await screen.findByText('Includes 1 starred message')).toBeOnTheScreen();
+});
+
+it('exports the selection first, then returns to the confirmation', async () => {
+  const { device } = await renderScreen();
+  await pressButton('Select all');
+  await pressButton('Remove 2 from server…');
   await pressButton('Export a copy first');
-  expect(await screen.findByText('Export this message')).toBeOnTheScreen();
-  expect(listServerSubjects(user)).toHaveLength(3);
+  await pressButton('Export and share');
+  await pressButton('Done');
+  expect(device.sharing.shareFile).toHaveBeenCalledTimes(1);
+  expect(await screen.findByText('Remove 2 messages from the server?')).toBeOnTheScreen();
 });
 
 it('omits the quota of a server that reports none', async () => {

@@ -6,7 +6,6 @@ import { Banner } from '../../ui/banner';
 import { formatBytes } from '../../ui/format';
 import { QueryView } from '../../ui/query-view';
 import { useAccounts } from '../runs/queries';
-import { useActiveRunId, useArchive } from '../session/archive-context';
 import { FreeUpSpaceFrame } from './free-up-space-frame';
 import {
   AccountMissingState,
@@ -16,23 +15,15 @@ import {
   ServerErrorState,
 } from './free-up-space-states';
 import { MessagePicker } from './message-picker';
-import { useRemovableMail } from './queries';
-
-/** A run changes what can be removed, so the list starts afresh after each, however short. */
-function useRunChangeCount(): number {
-  const { runs } = useArchive();
-  const [changeCount, setChangeCount] = useState(0);
-  useEffect(() => runs.subscribe(() => setChangeCount((count) => count + 1)), [runs]);
-  return changeCount;
-}
+import { useLatestServerRun, useRemovableMail } from './queries';
 
 export function FreeUpSpaceScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const accountsQuery = useAccounts();
-  const activeRunId = useActiveRunId();
+  const latestRunQuery = useLatestServerRun();
   const [firstUsedBytes, setFirstUsedBytes] = useState<number | null>(null);
-  const runChangeCount = useRunChangeCount();
   const account = accountsQuery.data?.find((candidate) => candidate.id === id);
+  const latestRun = latestRunQuery.data;
 
   if (!account) {
     return (
@@ -41,16 +32,19 @@ export function FreeUpSpaceScreen() {
       </FreeUpSpaceFrame>
     );
   }
-  if (activeRunId !== null) {
+  if (latestRun === undefined || latestRun?.isActive) {
     return (
       <FreeUpSpaceFrame account={account}>
-        <RunActiveState runId={activeRunId} />
+        <QueryView query={latestRunQuery}>
+          {(run) => run && <RunActiveState runId={run.id} />}
+        </QueryView>
       </FreeUpSpaceFrame>
     );
   }
   return (
+    // The key clears the selection and asks the server again after each run.
     <ServerMailView
-      key={runChangeCount}
+      key={latestRun?.id}
       account={account}
       firstUsedBytes={firstUsedBytes}
       onFirstQuota={setFirstUsedBytes}

@@ -17,3 +17,16 @@ export function useRemovableMail(accountId: string) {
     ...WITHOUT_REFRESH,
   });
 }
+
+/** The latest run of a kind that changes what can be removed. An export, for one, does not. */
+export function useLatestServerRun() {
+  const { runs } = useArchive();
+  return useQuery({
+    queryKey: ['latest-server-run'],
+    async queryFn() {
+      const [run] = await runs.listRuns({ kinds: ['sync', 'serverDeletion', 'restore'], limit: 1 });
+      return run ? { id: run.id, isActive: run.state === 'running' } : null;
+    },
+    gcTime: 0,
+  });
+}

@@ -14,7 +14,7 @@ import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { ConfirmationSheet } from '../../ui/sheet/confirmation-sheet';
 import { ExportSheet } from '../export/export-sheet';
-import { useStartRun } from '../runs/start-run';
+import { useStartRun, type RunRequest } from '../runs/start-run';
 import { sumBytes } from './filters';
 
 const MAX_MAILBOX_ROW_COUNT = 3;
@@ -53,13 +53,14 @@ export function RemovalSheet({ account, messages, onClose }: RemovalSheetProps) 
   const pronoun = messageIds.length === 1 ? 'It' : 'They';
 
   function removeMessages(): void {
-    start.mutate({
+    const request: RunRequest = {
       isRetryable: true,
       async startRun(archive) {
         await assertOnline(archive.ports.network);
         return startServerDeletion(archive, account, messageIds);
       },
-    });
+    };
+    start.mutate(request, { onSuccess: onClose });
   }
 
   return (

@@ -59,7 +59,7 @@ export const RUN_KIND_TEXTS: Record<RunKind, RunKindText> = {
   },
   restore: {
     name: 'Restore',
-    activity: 'Restoring',
+    activity: 'Restoring to',
     resultCount: 'succeededCount',
     resultVerb: 'restored',
     emptyTitle: 'Nothing new to restore',
@@ -70,7 +70,7 @@ export const RUN_KIND_TEXTS: Record<RunKind, RunKindText> = {
   },
   serverDeletion: {
     name: 'Free up space',
-    activity: 'Clearing',
+    activity: 'Removing from',
     resultCount: 'removedCount',
     resultVerb: 'removed',
     emptyTitle: 'Nothing was removed',
