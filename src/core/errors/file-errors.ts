@@ -31,7 +31,7 @@ export const FILE_ERROR_TEXTS = {
   unsupportedContainer: {
     title: 'This kind of compressed file can’t be opened',
     explanation:
-      'It is a 7z, RAR, tar or similar file, or one compressed file inside another. Extract it, then import the mail files inside it.',
+      'It is a 7z, RAR or similar file, a tar file with mail other than mbox files, or one compressed file inside another. Extract it, then import the mail files inside it.',
   },
   outlookDataFile: {
     title: 'This is an Outlook data file (PST or OST)',

@@ -26,6 +26,15 @@ function createZip(contentsByPath, options?) {
   return zipSync(Object.fromEntries(entries), options);
 }
 
+function createTar(contentsByPath) {
+  const members = Object.entries<string>(contentsByPath).map(([path, text]) => {
+    const fields = `${path.padEnd(124, '\0')}${text.length.toString(8).padStart(11, '0')}`;
+    const header = `${fields.padEnd(257, '\0')}ustar`.padEnd(512, '\0');
+    return header + text.padEnd(Math.ceil(text.length / 512) * 512, '\0');
+  });
+  return members.join('') + '\0'.repeat(1024);
+}
+
 /** Returns a copy of `zip` whose first central directory header `edit` has changed. */
 function editDirectoryHeader(zip, edit) {
   const copy = zip.slice();
@@ -180,5 +189,36 @@ describe('zip', () => {
       const [result] = [await readTexts(corruptedZip)].flat();
       expect([FIRST, 'containerDamaged', 'zipEncrypted', 'unsupportedContainer']).toContain(result);
     }
+  });
+});
+
+describe('tar', () => {
+  const LONG = `${FIRST}${'Hello.\n'.repeat(20_000)}`;
+  const TAR = createTar({
+    'Takeout/archive_browser.html': '<html></html>',
+    'Takeout/Mail/._Inbox.mbox': '\x00\x05\x16\x07',
+    'Takeout/Mail/Inbox.mbox': buildMbox([LONG]).trimEnd(),
+    'Takeout/Mail/Empty.mbox': '',
+    'Takeout/Mail/Sent.mbox': MBOX,
+  });
+
+  it.each([
+    ['plain', TAR],
+    ['gzip', createGzip(TAR)],
+  ])('reads the mbox files among the other files of a %s tar', async (_description, content) => {
+    expect(await readTexts(content)).toEqual([LONG, FIRST, SECOND]);
+  });
+
+  it.each([
+    ['a.eml', FIRST],
+    ['old.pst', '!BDN'],
+  ])('is refused if it holds %s, which would be left out', async (path, text) => {
+    expect(await readTexts(createTar({ 'a.mbox': MBOX, [path]: text }))).toBe(
+      'unsupportedContainer',
+    );
+  });
+
+  it('rejects a truncated file', async () => {
+    expect(await readTexts(TAR.slice(0, -1024))).toBe('containerDamaged');
   });
 });

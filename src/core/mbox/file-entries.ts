@@ -1,9 +1,16 @@
 import { concatenateBytes } from '../bytes';
-import { ArchiveError, type ErrorCode } from '../errors/archive-error';
+import { ArchiveError } from '../errors/archive-error';
 import type { Encoding } from '../ports/encoding';
 import { type ByteSource, type ContentChunk, readStoredChunks } from './byte-source';
 import { readGzipChunks } from './gzip';
-import { type FileFormat, HEAD_BYTES, identifyFile, identifyZipLayout } from './identify-file';
+import {
+  type FileFormat,
+  HEAD_BYTES,
+  identifyFile,
+  identifyZipLayout,
+  mayHoldMail,
+} from './identify-file';
+import { readTarMboxChunks } from './tar';
 import { listZipEntries, readZipEntryChunks } from './zip';
 
 export interface MailFile extends ByteSource {
@@ -11,11 +18,11 @@ export interface MailFile extends ByteSource {
   name: string;
 }
 
-/** The content of a plain or gzip file, or one file in a zip. */
+/** The content of a plain or gzip file, the mbox files of a tar file, or one file in a zip. */
 export interface FileEntry {
-  container: 'none' | 'gzip' | 'zip';
+  container: 'none' | 'gzip' | 'tar' | 'zip';
   path: string;
-  /** Null for gzip, which records the size only modulo 4 GB. */
+  /** Null for tar, and for gzip, which records the size only modulo 4 GB. */
   sizeBytes: number | null;
   storedSizeBytes: number;
   /** Starts again from the first byte on each call. */
@@ -37,17 +44,6 @@ export interface MailEntry extends FileEntry, Omit<EntryHead, 'format'> {
 }
 
 const PREFIX = /^(?:\xef\xbb\xbf)?(?:[ \t\r\n]*[\r\n])?/;
-
-/** Files in a zip that hold mail in a form that cannot be imported. Others are just not mail. */
-const UNREADABLE_MAIL_CODES: readonly ErrorCode[] = [
-  'outlookDataFile',
-  'outlookMessageFile',
-  'outlookExpressFile',
-  'appleMailMessageFile',
-  'backupFile',
-];
-const CONTAINER_EXTENSION = /\.(?:zip|gz|tgz|tar|7z|rar|bz2|xz|zst)$/i;
-const MAIL_EXTENSION = /\.(?:mbox|mbx|eml)$/i;
 
 async function readHead(entry: FileEntry, encoding: Encoding): Promise<EntryHead> {
   let bytes: Uint8Array = new Uint8Array(0);
@@ -75,11 +71,19 @@ export async function listFileEntries(file: MailFile, encoding: Encoding): Promi
     readChunks: () => readStoredChunks(file, 0, file.sizeBytes),
   };
   const { format } = await readHead(plainEntry, encoding);
-  if (format.type === 'gzip') {
-    const readChunks = () => readGzipChunks(file);
-    return [{ ...plainEntry, container: 'gzip', sizeBytes: null, readChunks }];
+  if (format.type === 'zip') {
+    return listZipFileEntries(file);
   }
-  return format.type === 'zip' ? listZipFileEntries(file) : [plainEntry];
+  const isGzip = format.type === 'gzip';
+  const entry: FileEntry = isGzip
+    ? { ...plainEntry, container: 'gzip', sizeBytes: null, readChunks: () => readGzipChunks(file) }
+    : plainEntry;
+  const contentFormat = isGzip ? (await readHead(entry, encoding)).format : format;
+  if (contentFormat.type === 'tar') {
+    const readChunks = () => readTarMboxChunks(entry.readChunks(), encoding);
+    return [{ ...entry, container: 'tar', sizeBytes: null, readChunks }];
+  }
+  return [entry];
 }
 
 async function listZipFileEntries(file: MailFile): Promise<FileEntry[]> {
@@ -112,14 +116,9 @@ export async function openMailEntry(
   if (format.type === 'mbox' || format.type === 'eml') {
     return { ...entry, ...head, format: format.type };
   }
-  const errorCode = format.type === 'foreign' ? format.errorCode : 'unsupportedContainer';
-  const mayHoldMail =
-    entry.container !== 'zip' ||
-    UNREADABLE_MAIL_CODES.includes(errorCode) ||
-    CONTAINER_EXTENSION.test(entry.path) ||
-    MAIL_EXTENSION.test(entry.path);
-  if (format.type === 'empty' || !mayHoldMail) {
+  if (format.type === 'empty' || (entry.container === 'zip' && !mayHoldMail(format, entry.path))) {
     return null;
   }
+  const errorCode = format.type === 'foreign' ? format.errorCode : 'unsupportedContainer';
   throw new ArchiveError(errorCode, `Entry in container ${entry.container} is not mail`);
 }

@@ -2,14 +2,16 @@ import type { ErrorCode } from '../errors/archive-error';
 import { getFirstParagraph, isSeparatorAt } from './separator';
 
 export type FileFormat =
-  { type: 'mbox' | 'eml' | 'gzip' | 'zip' | 'empty' } | { type: 'foreign'; errorCode: ErrorCode };
+  | { type: 'mbox' | 'eml' | 'gzip' | 'zip' | 'tar' | 'empty' }
+  | { type: 'foreign'; errorCode: ErrorCode };
 
 /** `identifyFile` needs this many leading bytes, or the whole file. */
 export const HEAD_BYTES = 64 * 1024;
 
-const CONTAINER_SIGNATURES: [pattern: RegExp, type: 'gzip' | 'zip'][] = [
+const CONTAINER_SIGNATURES: [pattern: RegExp, type: 'gzip' | 'zip' | 'tar'][] = [
   [/^\x1f\x8b/, 'gzip'],
   [/^PK(?:\x03\x04|\x05\x06)/, 'zip'],
+  [/^[^]{257}ustar(?:\x00| {2}\x00)/, 'tar'],
 ];
 
 const FOREIGN_SIGNATURES: [pattern: RegExp, errorCode: ErrorCode][] = [
@@ -22,7 +24,6 @@ const FOREIGN_SIGNATURES: [pattern: RegExp, errorCode: ErrorCode][] = [
   [/^\{\\rtf/, 'officeFile'],
   [/^(?:\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF|II\*\x00|MM\x00\*|ID3|\x00[^]{3}ftyp)/, 'mediaFile'],
   [/^(?:7z\xbc\xaf|Rar!\x1a|BZh\d|\xfd7zXZ|\x28\xb5\x2f\xfd)/, 'unsupportedContainer'],
-  [/^[^]{257}ustar(?:\x00| {2}\x00)/, 'unsupportedContainer'],
   [/^(?:\xff\xfe|\xfe\xff|(?:[ -~]\x00){4}|(?:\x00[ -~]){4})/, 'utf16File'],
   [/^\s*<(?:!doctype html|html)/i, 'webPageFile'],
   [/^BEGIN:V(?:CARD|CALENDAR)/i, 'contactsOrCalendarFile'],
@@ -37,6 +38,17 @@ const MAIL_HEADER_LINE =
   /^(?:From|To|Date|Subject|Message-ID|Received|Return-Path|MIME-Version|Content-Type)[ \t]*:/im;
 const FIELD = /^[\w-]+:/;
 const MBOX_EXTENSION = /(?:^|[./])(?:mbox|mbx)(?:\.gz)?$/i;
+
+/** Files in a container that hold mail in a form that cannot be imported. Others are just not mail. */
+const UNREADABLE_MAIL_CODES: readonly ErrorCode[] = [
+  'outlookDataFile',
+  'outlookMessageFile',
+  'outlookExpressFile',
+  'appleMailMessageFile',
+  'backupFile',
+];
+const CONTAINER_EXTENSION = /\.(?:zip|gz|tgz|tar|7z|rar|bz2|xz|zst)$/i;
+const MAIL_EXTENSION = /\.(?:mbox|mbx|eml)$/i;
 
 /**
  * Identifies a file by `head`, its first bytes as one character each, after any UTF-8 byte order
@@ -78,6 +90,18 @@ function identifyText(head: string, filePath: string): FileFormat {
 
 export function hasMailHeader(headerText: string): boolean {
   return MAIL_HEADER_LINE.test(headerText);
+}
+
+/** False for a file in a container that is empty or has nothing to do with mail. */
+export function mayHoldMail(format: FileFormat, filePath: string): boolean {
+  if (format.type === 'empty') {
+    return false;
+  }
+  const isMailFormat =
+    format.type === 'foreign'
+      ? UNREADABLE_MAIL_CODES.includes(format.errorCode)
+      : format.type === 'mbox' || format.type === 'eml';
+  return isMailFormat || CONTAINER_EXTENSION.test(filePath) || MAIL_EXTENSION.test(filePath);
 }
 
 /** Identifies the formats that are zip files with a known layout. */

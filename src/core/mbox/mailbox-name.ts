@@ -1,5 +1,5 @@
 const DEFAULT_NAME = 'Imported mail';
-const EXTENSIONS = /(?:\.(?:mbox|mbx|mbs|eml|txt|sbd|gz|zip))+$/i;
+const EXTENSIONS = /(?:\.(?:mbox|mbx|mbs|eml|txt|sbd|gz|tar|tgz|zip))+$/i;
 
 /** Names that tell nothing about the mail, with the name to use in their place. */
 const GENERIC_NAMES: [pattern: RegExp, name: string][] = [
