@@ -79,7 +79,11 @@ class Ingestion<Incoming extends IncomingMessage> {
 
   private async ingestMessage(message: PreparedMessage<Incoming>): Promise<void> {
     const { incoming, date } = message;
-    let result: WriteResult = { outcome: { type: 'outOfRange', date }, statements: [] };
+    let result: WriteResult = {
+      outcome: { type: 'outOfRange', date },
+      inserts: null,
+      statements: [],
+    };
     try {
       if (isInInterval(date, this.interval)) result = await this.writer.writeMessage(message);
     } catch (error) {
@@ -87,7 +91,7 @@ class Ingestion<Incoming extends IncomingMessage> {
       return;
     }
     const sourceStatements = this.options.createStatements?.(incoming, result.outcome) ?? [];
-    this.pendingCommit.add(result.outcome.type, incoming.rawMessage.length, [
+    this.pendingCommit.add(result.outcome.type, incoming.rawMessage.length, result.inserts, [
       ...result.statements,
       ...sourceStatements,
     ]);

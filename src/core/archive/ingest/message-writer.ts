@@ -5,7 +5,7 @@ import { createUpdateStatement } from '../../storage/sql';
 import type { Archive } from '../archive';
 import { assertFreeSpace } from '../free-space';
 import { DuplicateIndex, type IndexEntry, type MessageIdentity } from './duplicate-index';
-import { createMessageStatements } from './message-statements';
+import { createMessageInserts, type MessageInserts } from './message-statements';
 import type { IncomingMessage, IngestOptions, IngestOutcome } from './types';
 
 export interface PreparedMessage<Incoming> extends MessageIdentity {
@@ -13,9 +13,11 @@ export interface PreparedMessage<Incoming> extends MessageIdentity {
   date: number;
 }
 
-/** The message's file is written. `statements` record it and are not yet committed. */
+/** The message's file is written. `inserts` and `statements` are not yet committed. */
 export interface WriteResult {
   outcome: IngestOutcome;
+  /** Null unless the message is added. */
+  inserts: MessageInserts | null;
   statements: SqlStatement[];
 }
 
@@ -54,7 +56,8 @@ export class MessageWriter<Incoming extends IncomingMessage> {
     const result = duplicate
       ? await this.confirmDuplicate(message, duplicate)
       : await this.addMessage(message, contentHash);
-    return { outcome: result.outcome, statements: [...statements, ...result.statements] };
+    result.statements.unshift(...statements);
+    return result;
   }
 
   private async addMessage(
@@ -69,8 +72,7 @@ export class MessageWriter<Incoming extends IncomingMessage> {
     const entry = { id: this.lastMessageId + 1, fileId, rawHash, dedupKey, contentHash };
     const hasHtmlBody = parsed.bodyParts.some((part) => part.mimeType === 'text/html');
     const externalContentIfEnabled = hasHtmlBody ? 'pending' : 'complete';
-    const statements = createMessageStatements(ports.encoding, parsed, {
-      ...entry,
+    const inserts = createMessageInserts(ports.encoding, parsed, {
       mailboxId: await this.options.resolveMailboxId(incoming),
       accountId: this.options.accountId,
       runId: this.options.run.id,
@@ -80,11 +82,12 @@ export class MessageWriter<Incoming extends IncomingMessage> {
       labels: incoming.labels,
       externalContent: this.options.fetchExternal ? externalContentIfEnabled : 'disabled',
       archivedAt: ports.clock.getTime(),
+      ...entry,
     });
     this.lastMessageId += 1;
     this.messageCount += 1;
     this.duplicateIndex.add(entry);
-    return { outcome: { type: 'added', messageId: entry.id, date }, statements };
+    return { outcome: { type: 'added', messageId: entry.id, date }, inserts, statements: [] };
   }
 
   /** A message is a duplicate only of an intact copy, so a damaged file is replaced. */
@@ -96,6 +99,7 @@ export class MessageWriter<Incoming extends IncomingMessage> {
     if (await this.archive.files.isIntact(entry)) {
       return {
         outcome,
+        inserts: null,
         statements: entry.isDamaged ? [createDamagedUpdate([entry.id], false)] : [],
       };
     }
@@ -109,7 +113,7 @@ export class MessageWriter<Incoming extends IncomingMessage> {
       is_fsynced: 1,
       is_damaged: 0,
     });
-    return { outcome, statements: [repair] };
+    return { outcome, inserts: null, statements: [repair] };
   }
 
   private async writeFile(rawMessage: Uint8Array): Promise<string> {
