@@ -19,6 +19,11 @@ export interface MboxStream {
   readRange: ((offset: number, length: number) => Promise<Uint8Array>) | null;
 }
 
+/** Most messages are within one chunk, and need no copy. */
+function joinPieces(pieces: readonly Uint8Array[]): Uint8Array {
+  return pieces.length === 1 && pieces[0] ? pieces[0] : concatenateBytes(pieces);
+}
+
 /** Yields the items of an mbox in file order, in one batch for each chunk. */
 export async function* readMbox(
   { chunks, startOffset, readRange }: MboxStream,
@@ -39,7 +44,7 @@ export async function* readMbox(
   async function convertSegments(segments: Segment[], isFinal: boolean): Promise<MailItem[]> {
     const parts: MboxPart[] = [];
     for (const segment of segments.filter(({ endOffset }) => endOffset > startOffset)) {
-      const bytes = segment.pieces ? concatenateBytes(segment.pieces) : await readAgain(segment);
+      const bytes = segment.pieces ? joinPieces(segment.pieces) : await readAgain(segment);
       parts.push(parsePart(segment, bytes, encoding));
     }
     return joiner.push(parts, isFinal).flatMap((part) => {

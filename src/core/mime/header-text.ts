@@ -11,9 +11,9 @@ const ENCODED_WORD = /=\?([^?\s]+)\?([bq])\?([^?]*)\?=/gi;
 const UTF7_LABEL = /utf-7/i;
 const PLAIN_NAME = String.raw`[\w.'-]+(?: [\w.'-]+){0,9}`;
 const PLAIN_ADDRESS = String.raw`[\w+-]+(?:\.[\w+-]+){0,9}@[\w-]+(?:\.[\w-]+){0,9}`;
-/** Most values are one plain ASCII mailbox, and addressParser is a quarter of the parsing time. */
+/** Most values hold only plain ASCII mailboxes, and addressParser is a quarter of the parsing time. */
 const PLAIN_MAILBOX = new RegExp(
-  `^(?:(?:"(${PLAIN_NAME})" |(${PLAIN_NAME}) )?<(${PLAIN_ADDRESS})>|(${PLAIN_ADDRESS}))$`,
+  `^[ \\t]*(?:(?:"(${PLAIN_NAME})" |(${PLAIN_NAME}) )?<(${PLAIN_ADDRESS})>|(${PLAIN_ADDRESS}))$`,
 );
 
 const BRACKETED_ADDRESS = /<([^<>\s:;]+)>/;
@@ -78,6 +78,11 @@ function parseIrregularMailbox(text: string, encoding: Encoding): Address | null
   return { name: decodeEncodedWords(name.trim(), encoding), address };
 }
 
+function parsePlainMailbox(text: string): Address | null {
+  const match = PLAIN_MAILBOX.exec(text);
+  return match && { name: match[1] ?? match[2] ?? '', address: match[3] ?? match[4] ?? '' };
+}
+
 /** Returns the mailboxes of an address header, with the members of each group in its place. */
 export function parseAddresses(
   value: string,
@@ -87,10 +92,9 @@ export function parseAddresses(
   if (value === '') {
     return [];
   }
-  const [, quotedName, plainName, bracketedAddress, bareAddress] = PLAIN_MAILBOX.exec(value) ?? [];
-  const plainAddress = bracketedAddress ?? bareAddress;
-  if (plainAddress !== undefined) {
-    return [{ name: quotedName ?? plainName ?? '', address: plainAddress }];
+  const plainMailboxes = value.split(',').map(parsePlainMailbox);
+  if (plainMailboxes.every((mailbox) => mailbox !== null)) {
+    return plainMailboxes;
   }
   const text = decodeRawBytes(value, encoding, charset);
   let mailboxes = addressParser(text, { flatten: true });

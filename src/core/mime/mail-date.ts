@@ -14,6 +14,9 @@ const ZONE_OFFSET_HOURS = new Map(
   }),
 );
 
+/** Such as "Tue, 14 Mar 2023 08:30:00 +0100 (CET)". */
+const STANDARD_DATE =
+  /^(?:(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun), )? ?(\d\d?) (\w{3}) (19\d\d|2\d{3}) ([01]\d|2[0-3]):([0-5]\d):([0-5]\d) ([+-][01]\d[0-5]\d)(?: \(\w+\))?$/;
 const TIME = /(\d{1,2}) ?: ?(\d{1,2})(?: ?: ?(\d{1,2})(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?/;
 const DOTTED_TIME = /(?:^| )(\d{1,2})\.(\d{2})\.(\d{2})(?= |$)/;
 const NUMERIC_ZONE = /([+-])(\d{1,2}):?(\d{2})?(?!\d)/;
@@ -74,12 +77,28 @@ function parseZoneOffsetMinutes(text: string): number {
   return (ZONE_OFFSET_HOURS.get(/[a-z]+/.exec(text)?.[0] ?? '') ?? 0) * 60;
 }
 
-/**
- * Parses an RFC 5322 date with its obsolete and commonly broken forms, an mbox separator's asctime
- * date (without the sender), an IMAP INTERNALDATE or an ISO 8601 date. Returns milliseconds since
- * the Unix epoch, or null if `value` names no valid day from 1900 to 9999.
- */
-export function parseMailDate(value: string): number | null {
+/** Nearly every date has this form, and the tolerant parser takes five times as long. */
+function parseStandardDate(value: string): number | null {
+  const match = STANDARD_DATE.exec(value);
+  if (!match) {
+    return null;
+  }
+  const [, day, month = '', year, hours, minutes, seconds, zone] = match;
+  const monthIndex = MONTH_NAMES.indexOf(month.toLowerCase());
+  const time = Date.UTC(
+    Number(year),
+    monthIndex,
+    Number(day),
+    Number(hours),
+    Number(minutes),
+    Number(seconds),
+  );
+  const offsetMinutes = Math.trunc(Number(zone) / 100) * 60 + (Number(zone) % 100);
+  const isValidDay = new Date(time).getUTCMonth() === monthIndex;
+  return isValidDay ? time - offsetMinutes * MINUTE_MILLISECONDS : null;
+}
+
+function parseIrregularDate(value: string): number | null {
   const text = removeComments(value.slice(0, MAX_DATE_LENGTH)).toLowerCase().replace(/\s+/g, ' ');
   const time = TIME.exec(text) ?? DOTTED_TIME.exec(text);
   const textBeforeTime = time ? text.slice(0, time.index) : text;
@@ -99,4 +118,13 @@ export function parseMailDate(value: string): number | null {
   }
   const utcMinutes = hours * 60 + Number(minutes) - parseZoneOffsetMinutes(textAfterTime);
   return midnight + utcMinutes * MINUTE_MILLISECONDS + Number(seconds) * 1000;
+}
+
+/**
+ * Parses an RFC 5322 date with its obsolete and commonly broken forms, an mbox separator's asctime
+ * date (without the sender), an IMAP INTERNALDATE or an ISO 8601 date. Returns milliseconds since
+ * the Unix epoch, or null if `value` names no valid day from 1900 to 9999.
+ */
+export function parseMailDate(value: string): number | null {
+  return parseStandardDate(value) ?? parseIrregularDate(value);
 }

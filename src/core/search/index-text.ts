@@ -1,3 +1,4 @@
+import { truncateText } from '../mime/body-text';
 import { isAscii } from '../mime/charset';
 import { foldCharacter, isUnsegmented } from './fold-character';
 
@@ -11,13 +12,14 @@ const HALFWIDTH_KATAKANA = /[\uff66-\uff9f]+/g;
 const LAST_TOKENIZER_CODE_POINT = 0x17f;
 const COMMON_PUNCTUATION = /[\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/;
 
-const BLOCK_LENGTH = 64;
+const NON_ASCII_CHARACTER = /[^\0-\x7f]/gu;
+const BLOCK_LENGTH = 128;
 
-const indexForms = new Map<number, string | null>();
+const indexForms = new Map<string, string>();
 
-/** Returns the replacement for a non-ASCII code point, or null if the tokenizer handles it. */
-function computeIndexForm(codePoint: number): string | null {
-  const character = String.fromCodePoint(codePoint);
+/** Returns the replacement for a non-ASCII character, or null if the tokenizer handles it. */
+function computeIndexForm(character: string): string | null {
+  const codePoint = character.codePointAt(0) ?? 0;
   const folded = foldCharacter(character);
   if (folded === null) {
     // The tokenizer knows Unicode 6.1 and takes any later symbol, such as an emoji, for a letter.
@@ -32,11 +34,11 @@ function computeIndexForm(codePoint: number): string | null {
   return isAccentedLatin || (folded === character && codePoint <= 0xffff) ? null : folded;
 }
 
-function getIndexForm(codePoint: number): string | null {
-  let form = indexForms.get(codePoint);
+function getIndexForm(character: string): string {
+  let form = indexForms.get(character);
   if (form === undefined) {
-    form = computeIndexForm(codePoint);
-    indexForms.set(codePoint, form);
+    form = computeIndexForm(character) ?? character;
+    indexForms.set(character, form);
   }
   return form;
 }
@@ -55,22 +57,13 @@ export function normalizeText(text: string): string {
 
 /** Skips blocks of ASCII natively, since most mail has only a few other characters. */
 function replaceWithIndexForms(text: string): string {
-  let result = '';
-  let copiedLength = 0;
-  for (let blockIndex = 0; blockIndex < text.length; blockIndex += BLOCK_LENGTH) {
-    const block = text.slice(blockIndex, blockIndex + BLOCK_LENGTH);
-    const endIndex = isAscii(block) ? blockIndex : blockIndex + block.length;
-    for (let index = blockIndex; index < endIndex; index++) {
-      const codePoint = text.codePointAt(index) ?? 0;
-      // Below copiedLength is the second half of a surrogate pair that was replaced.
-      const form = codePoint < 0x80 || index < copiedLength ? null : getIndexForm(codePoint);
-      if (form !== null) {
-        result += text.slice(copiedLength, index) + form;
-        copiedLength = index + (codePoint > 0xffff ? 2 : 1);
-      }
-    }
+  const blocks: string[] = [];
+  for (let offset = 0; offset < text.length;) {
+    const block = truncateText(text.slice(offset, offset + BLOCK_LENGTH + 1), BLOCK_LENGTH);
+    blocks.push(isAscii(block) ? block : block.replace(NON_ASCII_CHARACTER, getIndexForm));
+    offset += block.length;
   }
-  return (result + text.slice(copiedLength)).replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
+  return blocks.join('').replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
 }
 
 export function removeTokenSeparators(indexText: string): string {

@@ -108,7 +108,7 @@ async function* readMessages(
     const messages: ImportedMessage[] = [];
     for (const item of items) {
       if (item.type === 'message') {
-        messages.push({ ...item, fileMailboxPath });
+        messages.push({ fileMailboxPath, ...item });
       } else {
         run.addIssue(source, 'failed', item);
         errorCode = item.errorCode === 'malformedPart' ? errorCode : item.errorCode;

@@ -26,7 +26,7 @@ export async function readMetadata(
     }
     for (const uid of pageUids) {
       const metadata = result.itemsByUid.get(uid);
-      if (metadata) messages.push({ ...metadata, mailbox });
+      if (metadata) messages.push({ mailbox, ...metadata });
     }
   }
   return messages;

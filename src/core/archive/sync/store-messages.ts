@@ -21,12 +21,12 @@ export function storeMessages(
         ? ({ state: 'outOfRange', messageId: null } as const)
         : ({ state: 'archived', messageId: outcome.messageId } as const);
     const location = {
-      ...content,
       serverMailboxId: selection.id,
       uidValidity,
       uid,
       messageDate: outcome.date,
       gmailMessageId,
+      ...content,
     };
     return [createLocationUpsert(location, deletesAddedMessages && outcome.type === 'added')];
   }
