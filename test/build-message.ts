@@ -28,6 +28,8 @@ export interface MessageOptions {
   messageId?: string | null;
   text?: string;
   html?: string;
+  /** Encodes `text` and `html`. Default: 8bit, or base64 if a line is too long for it. */
+  isQuotedPrintable?: boolean;
   attachments?: AttachmentOptions[];
   inlineImages?: InlineImageOptions[];
   /** Written unchanged after the standard headers. */
@@ -79,9 +81,21 @@ function buildBase64Part(headers: Record<string, string>, content: Uint8Array | 
   return buildPart({ ...headers, 'Content-Transfer-Encoding': 'base64' }, body.trimEnd() + CRLF);
 }
 
-function buildTextPart(subtype: string, text: string): string {
+function encodeQuotedPrintableLine(line: string): string {
+  const escapeCharacter = (character: string) =>
+    Buffer.from(character).toString('hex').toUpperCase().replace(/../g, '=$&');
+  // A soft line break follows at most 75 characters and never splits an escape.
+  const segments = line.replace(/[^ -<>-~]| $/gu, escapeCharacter).match(/.{1,75}(?<!=|=.)/g);
+  return segments?.join(`=${CRLF}`) ?? '';
+}
+
+function buildTextPart(subtype: string, text: string, isQuotedPrintable: boolean): string {
   const headers = { 'Content-Type': `text/${subtype}; charset=utf-8` };
   const lines = text.replace(/\r?\n$/, '').split(/\r?\n/);
+  if (isQuotedPrintable) {
+    const encodedBody = lines.map(encodeQuotedPrintableLine).join(CRLF) + CRLF;
+    return buildPart({ ...headers, 'Content-Transfer-Encoding': 'quoted-printable' }, encodedBody);
+  }
   const body = lines.join(CRLF) + CRLF;
   return lines.some((line) => Buffer.byteLength(line) > MAX_LINE_BYTES)
     ? buildBase64Part(headers, body)
@@ -122,11 +136,11 @@ function combineParts(subtype: string, parts: string[]): string {
 }
 
 function buildBody(options: MessageOptions, defaultText: string): string {
-  const { html, inlineImages = [], attachments = [] } = options;
+  const { html, inlineImages = [], attachments = [], isQuotedPrintable = false } = options;
   const text = options.text ?? (html === undefined ? defaultText : undefined);
   const alternative = combineParts('alternative', [
-    ...(text === undefined ? [] : [buildTextPart('plain', text)]),
-    ...(html === undefined ? [] : [buildTextPart('html', html)]),
+    ...(text === undefined ? [] : [buildTextPart('plain', text, isQuotedPrintable)]),
+    ...(html === undefined ? [] : [buildTextPart('html', html, isQuotedPrintable)]),
   ]);
   const related = combineParts('related', [alternative, ...inlineImages.map(buildInlineImagePart)]);
   return combineParts('mixed', [related, ...attachments.map(buildAttachmentPart)]);
