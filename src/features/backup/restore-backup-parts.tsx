@@ -81,7 +81,7 @@ export function PlanSummary({ plan }: { plan: BackupRestorePlan }) {
   const { messageLimit } = useArchive().settings;
   const { manifest, newCount, duplicateCount, damagedCount, overLimitCount } = plan;
   const { createdAt, mailboxes, accounts } = manifest;
-  const passwordNote = accounts.length > 0 ? 'You’ll enter account passwords again. ' : '';
+  const passwordNote = accounts.length > 0 ? 'A restored account asks for its password. ' : '';
   return (
     <>
       <Banner
