@@ -44,7 +44,9 @@ export function toggleMailbox(name) {
 }
 
 export async function setSwitch(label, isOn) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
+  await screen.findByLabelText(label);
+  // A virtualized list may have remounted the switch since it was found.
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
 }
 
 /** The native switch holds its state in `value` on iOS and in `on` on Android. */
