@@ -51,7 +51,7 @@ export async function* readTarMboxChunks(
   chunks: AsyncIterable<ContentChunk>,
   encoding: Encoding,
 ): AsyncGenerator<ContentChunk> {
-  let member: TarMember | null = null;
+  let member = null as TarMember | null;
 
   function readBlock(block: Uint8Array): Uint8Array[] {
     if (!member?.remainingByteCount) {
