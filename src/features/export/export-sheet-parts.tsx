@@ -1,18 +1,12 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { StyleSheet, View } from 'react-native';
 
 import type { ExportFormat } from '../../core/archive/export/start-export';
 import type { RunIssue } from '../../core/archive/runs/run';
-import { useAnnouncement } from '../../ui/announce';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { RadioRow } from '../../ui/choice-rows';
-import { formatCount, formatPercent, formatPlural } from '../../ui/format';
+import { formatCount, formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
-import { ProgressBar } from '../../ui/progress-bar';
-import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
-import { useRunSnapshot } from '../runs/queries';
 
 const MAX_LISTED_ISSUE_COUNT = 5;
 
@@ -52,46 +46,6 @@ export function PlaintextNote() {
   );
 }
 
-/** `runId` is null until the run has started. */
-export function ExportProgress({
-  runId,
-  totalCount,
-}: {
-  runId: string | null;
-  totalCount: number;
-}) {
-  return runId === null ? (
-    <CountBar completedCount={0} totalCount={totalCount} />
-  ) : (
-    <RunCountBar runId={runId} totalCount={totalCount} />
-  );
-}
-
-function RunCountBar({ runId, totalCount }: { runId: string; totalCount: number }) {
-  const completedCount = useRunSnapshot(runId).data?.run.sources[0]?.completedAmount ?? 0;
-  return <CountBar completedCount={completedCount} totalCount={totalCount} />;
-}
-
-function CountBar({ completedCount, totalCount }: { completedCount: number; totalCount: number }) {
-  const ratio = completedCount / Math.max(totalCount, 1);
-  const label = `${formatCount(completedCount)} of ${formatPlural(totalCount, 'message')}`;
-  const tenthCount = Math.floor(ratio * 10);
-  useAnnouncement(tenthCount > 0 ? formatPercent(tenthCount / 10) : null);
-  return (
-    <View style={styles.progress}>
-      <ProgressBar label={label} segments={[{ value: completedCount }]} total={totalCount} />
-      <SplitRow>
-        <Text variant="subhead" isTabular>
-          {label}
-        </Text>
-        <Text variant="subhead" color="textSecondary" isTabular>
-          {formatPercent(ratio)}
-        </Text>
-      </SplitRow>
-    </View>
-  );
-}
-
 export function LeftOutBanner({ issues }: { issues: RunIssue[] }) {
   const unlistedCount = issues.length - MAX_LISTED_ISSUE_COUNT;
   return (
@@ -123,7 +77,3 @@ export function HandOverStatus({ isSaved, hasFailed }: { isSaved?: boolean; hasF
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: SPACING.sm, paddingVertical: SPACING.sm },
-});

@@ -11,13 +11,8 @@ import { ErrorBanner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { formatBytes, formatPlural } from '../../ui/format';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
-import {
-  ExportProgress,
-  FormatChoice,
-  HandOverStatus,
-  LeftOutBanner,
-  PlaintextNote,
-} from './export-sheet-parts';
+import { RunCountBar } from '../runs/run-count-bar';
+import { FormatChoice, HandOverStatus, LeftOutBanner, PlaintextNote } from './export-sheet-parts';
 import { useExportPlan } from './queries';
 import { type ExportResult, useExport } from './use-export';
 
@@ -86,7 +81,7 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
       icon: Share,
       title: 'Exporting…',
       explanation: 'Keep Email Archive open until this finishes.',
-      children: <ExportProgress runId={runId} totalCount={plan?.messageIds.length ?? 0} />,
+      children: <RunCountBar runId={runId} totalCount={plan?.messageIds.length ?? 0} />,
       footer: <Button label="Cancel" variant="neutral" onPress={onClose} />,
     };
   }

@@ -84,7 +84,7 @@ export function FailureBanner({ result, errorCode, totalCount }: FailureBannerPr
     >
       {issueCodes.map((code) => (
         <Text key={code} variant="footnote" numberOfLines={3}>
-          <Strong>{getErrorText(code).title}:</Strong>{' '}
+          <Strong>{`${getErrorText(code).title}:`}</Strong>{' '}
           {describeIssues(issues.filter((issue) => issue.errorCode === code))}
         </Text>
       ))}

@@ -10,8 +10,8 @@ import { ErrorBanner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
 import { useToast } from '../../ui/toast';
-import { ExportProgress } from '../export/export-sheet-parts';
 import { useAccounts } from '../runs/queries';
+import { RunCountBar } from '../runs/run-count-bar';
 import { INBOX } from './destination';
 import { DestinationList } from './destination-list';
 import { useSourceAccountId } from './queries';
@@ -121,7 +121,7 @@ export function RestoreSheet({ messageIds, onClose, onRestored }: RestoreSheetPr
       icon: ArchiveRestore,
       title: `Restoring to ${account.label}…`,
       explanation: 'Keep Email Archive open until this finishes.',
-      children: <ExportProgress runId={runId} totalCount={totalCount} />,
+      children: <RunCountBar runId={runId} totalCount={totalCount} />,
       footer: <Button label="Cancel" variant="neutral" onPress={cancelRestore} />,
     };
   }
