@@ -20,6 +20,7 @@ import {
 import { listSubjects } from '../../../test/test-account';
 import { createMailbox } from '../../core/archive/mailboxes/create-mailbox';
 import { getMailboxTree } from '../../core/archive/mailboxes/mailbox-tree';
+import { createDamagedUpdate } from '../../core/storage/messages';
 
 const MAIL = {
   Inbox: [
@@ -58,6 +59,15 @@ describe('listing', () => {
     await renderApp({ url: `/messages?${parameters}`, seed: (archive) => addMail(archive, MAIL) });
 
     await expectListedSubjects(expectedSubjects);
+  });
+
+  it('marks a damaged message', async () => {
+    await renderInbox(async (archive) => {
+      await addMail(archive, MAIL);
+      await archive.database.executeBatch([createDamagedUpdate([1], true)]);
+    });
+
+    expect(await findRow('Lease')).toHaveTextContent(/This message is damaged/);
   });
 
   it('says that a mailbox is empty', async () => {
@@ -200,6 +210,16 @@ describe('Select all on more messages than are loaded', () => {
 });
 
 describe('actions', () => {
+  it('reveals the accessibility actions as buttons on a swipe', async () => {
+    await renderMail();
+    const row = await findRow('Lease');
+
+    fireEvent(row, 'swipeableOpenStartDrag');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Delete this message?')).toBeOnTheScreen();
+  });
+
   it('moves a message into a new mailbox', async () => {
     const app = await renderMail();
 

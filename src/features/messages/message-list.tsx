@@ -40,6 +40,10 @@ export function MessageList(props: MessageListProps) {
   }
 
   const [swipedId, setSwipedId] = useState<number | null>(null);
+  // A row that leaves the list is recycled closed, and must not return as the open one.
+  if (swipedId !== null && !listing.messageIds.includes(swipedId)) {
+    setSwipedId(null);
+  }
   const changeSwipe = useCallback((messageId: number, isOpen: boolean) => {
     setSwipedId((openId) => (isOpen ? messageId : openId === messageId ? null : openId));
   }, []);
@@ -82,10 +86,12 @@ export function MessageList(props: MessageListProps) {
         keyExtractor={getItemKey}
         getItemType={(item) => item.type}
         renderItem={renderItem}
-        onScroll={updatePinnedHeader}
+        onScroll={() => {
+          setSwipedId(null);
+          updatePinnedHeader();
+        }}
         onCommitLayoutEffect={updatePinnedHeader}
         keyboardDismissMode="on-drag"
-        onScrollBeginDrag={() => setSwipedId(null)}
       />
       <PinnedMonthHeader ref={pinnedHeaderRef} months={listing.months} onPress={onMonthPress} />
     </View>

@@ -31,9 +31,7 @@ export function SearchScreen() {
   const listingQuery = useListing(query !== '' || isFiltered ? request : null);
   const listing = listingQuery.data;
 
-  const { mutate: saveSearch } = useRecentSearchAddition();
-  const listedQuery = listing?.request.query ?? '';
-  const saveListedSearch = useCallback(() => saveSearch(listedQuery), [saveSearch, listedQuery]);
+  const saveSearch = useSearchSaving(query);
 
   function renderEmpty(emptyListing: Listing | null) {
     if (emptyListing !== null) {
@@ -76,7 +74,7 @@ export function SearchScreen() {
             label="Search all mail"
             value={text}
             onChangeText={setText}
-            onSubmitEditing={() => saveSearch(query)}
+            onSubmitEditing={saveSearch}
           />
         </View>
       }
@@ -85,15 +83,25 @@ export function SearchScreen() {
         listing.messageIds.length > 0 && (
           <ResultSummary
             matchCount={listing.messageIds.length}
-            order={listedQuery === '' ? null : order}
+            order={listing.request.query === '' ? null : order}
             onOrderChange={setOrder}
           />
         )
       }
       renderEmpty={renderEmpty}
-      onOpenMessage={saveListedSearch}
+      onOpenMessage={saveSearch}
     />
   );
+}
+
+/** Returns a function that saves the latest `query`. It is stable, so a keystroke renders no row. */
+function useSearchSaving(query: string): () => void {
+  const { mutate: addSearch } = useRecentSearchAddition();
+  const queryRef = useRef(query);
+  useEffect(() => {
+    queryRef.current = query;
+  }, [query]);
+  return useCallback(() => addSearch(queryRef.current), [addSearch]);
 }
 
 /** Returns the ref of a field that takes the focus whenever the `focus` parameter changes. */
