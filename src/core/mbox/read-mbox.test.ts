@@ -76,6 +76,22 @@ describe('separators', () => {
     expect(await readTexts(buildMbox([`${FIRST}\n${text}`]))).toEqual([`${FIRST}\n${text}`]);
   });
 
+  it.each(['message/rfc822', 'text/x-patch'])(
+    'keeps an attached %s that starts with a separator',
+    async (type) => {
+      const attachment = `--b\nContent-Type: ${type};\n name=a\n\n${SEPARATOR}${SECOND}--b--\n`;
+      const message = `Content-Type: multipart/mixed; boundary=b\n\n${attachment}`;
+
+      expect(await readTexts(buildMbox([message, FIRST]))).toEqual([message, FIRST]);
+    },
+  );
+
+  it('splits after a message that ends with an empty attached message', async () => {
+    const message = `${FIRST}--b\nContent-Type: message/rfc822\n\n`;
+
+    expect(await readTexts(buildMbox([message, SECOND]))).toEqual([message, SECOND]);
+  });
+
   it('reads a first message that has no separator', async () => {
     expect(await readTexts(`${FIRST}\n${buildMbox([SECOND])}`)).toEqual([FIRST, SECOND]);
   });

@@ -1,6 +1,10 @@
 import { concatenateBytes } from '../bytes';
 import type { Encoding } from '../ports/encoding';
-import { isSeparatorAt, SEPARATOR_LOOKAHEAD_LENGTH } from './separator';
+import {
+  isSeparatorAt,
+  SEPARATOR_LOOKAHEAD_LENGTH,
+  SEPARATOR_LOOKBEHIND_LENGTH,
+} from './separator';
 
 /** The bytes from one separator line to the next, or those before the first separator. */
 export interface Segment {
@@ -13,8 +17,6 @@ export interface Segment {
   mayHaveEscapedLines: boolean;
 }
 
-/** The length of "\n\r\n", which shows that the previous line is blank. */
-const LOOKBEHIND_LENGTH = 3;
 const FROM = 'From ';
 
 function createSegment(startOffset: number, hasSeparator: boolean): Segment {
@@ -42,14 +44,17 @@ export class SegmentSplitter {
     private readonly maxBufferedBytes: number,
   ) {
     this.segment = createSegment(startOffset, false);
-    this.carry = encoding.encodeLatin1('\n'.repeat(LOOKBEHIND_LENGTH));
+    this.carry = encoding.encodeLatin1('\n'.repeat(SEPARATOR_LOOKBEHIND_LENGTH));
   }
 
   /** Returns the segments that `chunk` completes. */
   push(chunk: Uint8Array): Segment[] {
     const window = concatenateBytes([this.carry, chunk]);
-    const endIndex = Math.max(LOOKBEHIND_LENGTH, window.length - SEPARATOR_LOOKAHEAD_LENGTH);
-    this.carry = window.subarray(endIndex - LOOKBEHIND_LENGTH);
+    const endIndex = Math.max(
+      SEPARATOR_LOOKBEHIND_LENGTH,
+      window.length - SEPARATOR_LOOKAHEAD_LENGTH,
+    );
+    this.carry = window.subarray(endIndex - SEPARATOR_LOOKBEHIND_LENGTH);
     return this.splitWindow(window, endIndex);
   }
 
@@ -62,8 +67,8 @@ export class SegmentSplitter {
   private splitWindow(window: Uint8Array, endIndex: number): Segment[] {
     const text = this.encoding.decodeLatin1(window);
     const completedSegments: Segment[] = [];
-    let pieceIndex = LOOKBEHIND_LENGTH;
-    let index = text.indexOf(FROM, LOOKBEHIND_LENGTH);
+    let pieceIndex = SEPARATOR_LOOKBEHIND_LENGTH;
+    let index = text.indexOf(FROM, SEPARATOR_LOOKBEHIND_LENGTH);
     while (index !== -1 && index < endIndex) {
       if (text[index - 1] === '>') {
         this.segment.mayHaveEscapedLines = true;

@@ -6,6 +6,8 @@ export const MBOXRD_SEPARATOR_PREFIX = 'From mboxrd@z ';
 
 /** The characters from the start of a line that `isSeparatorAt` reads to see. */
 export const SEPARATOR_LOOKAHEAD_LENGTH = 1024;
+/** The characters before a line that `isSeparatorAt` needs to see. */
+export const SEPARATOR_LOOKBEHIND_LENGTH = 512;
 
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 const TIME = String.raw`\d\d?:\d\d(?::\d\d)?`;
@@ -27,6 +29,19 @@ const HEADER_FIELD_START = /^(?:>From |[!-9;-~]+:)/;
 const HEADER_BLOCK_START = /^(?:>From |[!-9;-~]+:)[^\n]*(?:$|\n(?:[ \t]|[!-9;-~]+:))/;
 /** Fields that a header has, and that a mail app's quotation of a header lacks. */
 const TRANSPORT_FIELD = /^(?:Message-ID|Received|Return-Path|Delivered-To|MIME-Version):/im;
+const PART_HEADER = /^\n--.*\r?\n(?:.+\r?\n)+\r?\n$/;
+const MESSAGE_OR_PATCH_TYPE = /^Content-Type: *(?:message\/rfc822|text\/x-(?:patch|diff))/im;
+
+/** An attached message or Git patch may start with a separator of its own. */
+function startsAttachment(text: string, index: number): boolean {
+  const lookbehind = text.slice(Math.max(0, index - SEPARATOR_LOOKBEHIND_LENGTH), index);
+  const partHeader = lookbehind.slice(lookbehind.lastIndexOf('\n--'));
+  return (
+    PART_HEADER.test(partHeader) &&
+    MESSAGE_OR_PATCH_TYPE.test(partHeader) &&
+    !text.startsWith(MBOXRD_SEPARATOR_PREFIX, index)
+  );
+}
 
 /**
  * Many writers leave body lines that start with "From " unescaped, so such a line separates
@@ -34,7 +49,7 @@ const TRANSPORT_FIELD = /^(?:Message-ID|Received|Return-Path|Delivered-To|MIME-V
  * follow it. `index` is the position of "From " in `text`.
  */
 export function isSeparatorAt(text: string, index: number): boolean {
-  if (index > 0 && text[index - 1] !== '\n') {
+  if (index > 0 && (text[index - 1] !== '\n' || startsAttachment(text, index))) {
     return false;
   }
   const lookahead = text.slice(index, index + SEPARATOR_LOOKAHEAD_LENGTH);
