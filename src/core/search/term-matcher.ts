@@ -1,3 +1,4 @@
+import { isAscii } from '../mime/charset';
 import { foldCharacter, isUnsegmented } from './fold-character';
 import { normalizeText } from './index-text';
 import type { Term } from './parse-query';
@@ -32,6 +33,9 @@ function foldText(originalText: string): FoldedText {
   let shift = 0;
   // "İ" is the only character whose lower case is longer.
   const lowerCaseText = originalText.replaceAll('İ', 'i').toLowerCase();
+  if (isAscii(lowerCaseText)) {
+    return { text: lowerCaseText, shifts };
+  }
   const text = lowerCaseText.replace(FOLDABLE_CHARACTER, (character, index: number) => {
     const folded = foldCharacter(character) ?? ' ';
     if (folded.length !== character.length) {
