@@ -38,6 +38,7 @@ function describeMessage({ fromName, fromAddress, date, isStarred }: RemovableMe
 
 export function MessagePicker({ account, mail, banner }: MessagePickerProps) {
   const { device } = useServices();
+  const { isLargeText } = useTheme();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<number>>(new Set());
   const [isConfirming, setIsConfirming] = useState(false);
@@ -80,7 +81,9 @@ export function MessagePicker({ account, mail, banner }: MessagePickerProps) {
         <SectionHeader
           title="Largest first"
           detail={
-            starredCount > 0 ? `Select all skips ${formatCount(starredCount)} starred` : undefined
+            starredCount > 0 && !isLargeText
+              ? `Select all skips ${formatCount(starredCount)} starred`
+              : undefined
           }
           action={getSelectionAction()}
         />

@@ -69,7 +69,7 @@ interface FailureBannerProps {
 export function FailureBanner({ result, errorCode, totalCount }: FailureBannerProps) {
   const { counts, issues } = result;
   const restoredCount = counts.succeededCount + counts.duplicateCount;
-  const hasReachedEnd = issues.length > 0 && restoredCount + issues.length === totalCount;
+  const hasReachedEnd = counts.failedCount > 0 && restoredCount + counts.failedCount === totalCount;
   if (totalCount === 1 || !hasReachedEnd) {
     const explanation = explainFailure(errorCode, restoredCount, totalCount);
     return <ErrorBanner code={errorCode} explanation={explanation} />;
@@ -79,7 +79,7 @@ export function FailureBanner({ result, errorCode, totalCount }: FailureBannerPr
     <Banner
       isAnnounced
       tone="danger"
-      title={`${formatPlural(issues.length, 'message')} couldn’t be restored`}
+      title={`${formatPlural(counts.failedCount, 'message')} couldn’t be restored`}
       explanation={`Restored ${formatCount(restoredCount)} of ${formatCount(totalCount)}. Retry sends only the rest.`}
     >
       {issueCodes.map((code) => (
