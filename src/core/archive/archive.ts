@@ -1,4 +1,5 @@
 import { ArchiveError } from '../errors/archive-error';
+import { MIN_FREE_BYTES } from '../limits';
 import { Listeners } from '../listeners';
 import type { Ports } from '../ports';
 import type { Database } from '../ports/database';
@@ -32,18 +33,30 @@ function observeCommits(database: Database, listeners: Listeners): Database {
   };
 }
 
+/**
+ * A full disk must not keep the user from reading mail. Every run repeats the recovery before it
+ * starts, and removes the queued files when it ends.
+ */
+async function finishInterruptedWork({ clock, fileSystem }: Ports, store: Store): Promise<void> {
+  try {
+    await recoverInterruptedRuns(clock, store);
+    await removeQueuedFiles(store, createTimeSlicer(clock));
+  } catch (error) {
+    if ((await fileSystem.getFreeBytes()) >= MIN_FREE_BYTES) throw error;
+  }
+}
+
 /** An encrypted archive needs its `dataKey`, which `Session` gets from the password. */
 export async function openArchive(
   ports: Ports,
   settings: ArchiveSettings,
   dataKey: Uint8Array | null = null,
 ): Promise<Archive> {
-  const { fileSystem, clock } = ports;
   const { storeName, encryption } = await loadVault(ports);
   if (encryption !== null && dataKey === null) {
     throw new ArchiveError('passwordRequired', `${storeName} is encrypted and dataKey is null`);
   }
-  await removeTemporaryFiles(fileSystem);
+  await removeTemporaryFiles(ports.fileSystem);
 
   const directory = getStoreDirectory(ports, storeName);
   const keys = encryption && deriveStoreKeys(ports, dataKey);
@@ -51,8 +64,7 @@ export async function openArchive(
   const changeListeners = new Listeners();
   const store = { directory, database: observeCommits(database, changeListeners), files };
   try {
-    await recoverInterruptedRuns(clock, store);
-    await removeQueuedFiles(store, createTimeSlicer(clock));
+    await finishInterruptedWork(ports, store);
   } catch (error) {
     await closeStore(store);
     throw error;

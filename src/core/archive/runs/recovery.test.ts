@@ -81,3 +81,17 @@ it('recovers before the next run starts, without a restart', async () => {
 
   expect(await listMessages(archive)).toMatchObject([{ subject: 'Second' }]);
 });
+
+it('opens the archive if recovery cannot write to a full disk', async () => {
+  const { archive } = await createInterruptedArchive();
+  const { fileSystem } = archive.ports;
+  jest.spyOn(fileSystem, 'getFreeBytes').mockResolvedValue(0);
+  jest
+    .spyOn(fileSystem, 'fsyncPaths')
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValue(new Error('ENOSPC'));
+
+  const reopenedArchive = await reopenTestArchive(archive);
+
+  expect(await listMessages(reopenedArchive)).toHaveLength(2);
+});
