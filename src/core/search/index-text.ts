@@ -14,6 +14,7 @@ const COMMON_PUNCTUATION = /[\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/;
 
 const NON_ASCII_CHARACTER = /[^\0-\x7f]/gu;
 const BLOCK_LENGTH = 128;
+const MAX_COMPOSED_LENGTH = 4096;
 
 const indexForms = new Map<string, string>();
 
@@ -43,6 +44,22 @@ function getIndexForm(character: string): string {
   return form;
 }
 
+/** `normalize` takes quadratic time in a run of combining marks, so it gets a block at a time. */
+function composeCharacters(text: string): string {
+  const blocks: string[] = [];
+  for (let offset = 0; offset < text.length;) {
+    const candidate = truncateText(
+      text.slice(offset, offset + MAX_COMPOSED_LENGTH + 1),
+      MAX_COMPOSED_LENGTH,
+    );
+    const spaceIndex = offset + candidate.length < text.length ? candidate.lastIndexOf(' ') : -1;
+    const block = spaceIndex > 0 ? candidate.slice(0, spaceIndex) : candidate;
+    blocks.push(block.normalize('NFC'));
+    offset += block.length;
+  }
+  return blocks.join('');
+}
+
 /** Composes characters and removes invisible ones, which does not change what the reader sees. */
 export function normalizeText(text: string): string {
   let result = text;
@@ -52,7 +69,7 @@ export function normalizeText(text: string): string {
   if (HALFWIDTH_VOICING_MARKS.some((mark) => result.includes(mark))) {
     result = result.replace(HALFWIDTH_KATAKANA, (katakana) => katakana.normalize('NFKC'));
   }
-  return result.normalize('NFC');
+  return composeCharacters(result);
 }
 
 /** Skips blocks of ASCII natively, since most mail has only a few other characters. */

@@ -12,6 +12,12 @@ async function findSnippet(query, messageOptions) {
 }
 
 describe('word matching', () => {
+  it('composes accents throughout a long text', () => {
+    expect(convertToIndexText('re\u0301sume\u0301 '.repeat(5000)).indexText).toBe(
+      'résumé '.repeat(5000),
+    );
+  });
+
   it.each([
     ['invoice', 'Two INVOICES due', 'Two [INVOICES] due'],
     ['cafe', 'Au Café', 'Au [Café]'],
