@@ -17,6 +17,7 @@ const PLAIN_MAILBOX = new RegExp(
 );
 
 const BRACKETED_ADDRESS = /<([^<>\s:;]+)>/;
+const LEADING_ADDRESS = /^([^\s<>"@]+@[^\s<>"@]+) /;
 const LOCAL_ADDRESS = /^([\w.+-]+)(?: *\((.*)\))?$/;
 
 /** Decodes the bytes of a header value (one character per byte) and leaves encoded words. */
@@ -66,11 +67,11 @@ export function decodeHeaderValue(
 
 /**
  * addressParser returns no address for a mailbox that mail could not safely be sent to: one with no
- * domain, as from cron and in bounces, or with a second address or other text beside the brackets.
+ * domain, as from cron and in bounces, or with a second address or stray text beside its own.
  */
 function parseIrregularMailbox(text: string, encoding: Encoding): Address | null {
   const [, localAddress, comment] = LOCAL_ADDRESS.exec(text) ?? [];
-  const address = localAddress ?? BRACKETED_ADDRESS.exec(text)?.[1];
+  const address = localAddress ?? (BRACKETED_ADDRESS.exec(text) ?? LEADING_ADDRESS.exec(text))?.[1];
   if (address === undefined) {
     return null;
   }

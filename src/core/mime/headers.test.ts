@@ -87,6 +87,7 @@ describe('addresses', () => {
     ['Nora@Work <nora@example.com>', 'Nora@Work', 'nora@example.com'],
     ['<nora@example.com> =?utf-8?Q?N=C3=B3ra?=', 'Nóra', 'nora@example.com'],
     ['"Nora <nora@example.com>', 'Nora', 'nora@example.com'],
+    ['a@example.com b@example.com', 'a@example.com b@example.com', 'a@example.com'],
     ['Nora Lind', 'Nora Lind', ''],
   ])('parses the irregular mailbox %j', (value, name, address) => {
     expect(parseText(`From: ${value}\n\n`).from).toEqual({ name, address });
