@@ -18,6 +18,8 @@ const PLAIN_MAILBOX = new RegExp(
 
 const BRACKETED_ADDRESS = /<([^<>\s:;]+)>/;
 const LEADING_ADDRESS = /^([^\s<>"@]+@[^\s<>"@]+) /;
+/** Pipermail archives write "nora at example.com (Nora)". */
+const OBSCURED_MAILBOX = /^([\w.+-]+) at ([\w.-]+ \(.*\))$/;
 const LOCAL_ADDRESS = /^([\w.+-]+)(?: *\((.*)\))?$/;
 
 /** Decodes the bytes of a header value (one character per byte) and leaves encoded words. */
@@ -97,7 +99,7 @@ export function parseAddresses(
   if (plainMailboxes.every((mailbox) => mailbox !== null)) {
     return plainMailboxes;
   }
-  const text = decodeRawBytes(value, encoding, charset);
+  const text = decodeRawBytes(value, encoding, charset).replace(OBSCURED_MAILBOX, '$1@$2');
   let mailboxes = addressParser(text, { flatten: true });
   if (mailboxes.some(({ name }) => name.includes('\ufffd'))) {
     mailboxes = addressParser(convertToQWords(text, encoding), { flatten: true });

@@ -74,6 +74,7 @@ describe('addresses', () => {
   it.each([
     ['"Lind, Nora" <nora@example.com>', 'Lind, Nora'],
     ['nora@example.com (Nora)', 'Nora'],
+    ['nora at example.com (Nora Lind)', 'Nora Lind'],
     ['=?utf-8?Q?Lind=2C_N=C3=B3ra?= <nora@example.com>', 'Lind, Nóra'],
     ['=?utf-8?B?TsM=?= =?utf-8?B?s3Jh?= <nora@example.com>', 'Nóra'],
   ])('parses %j', (value, name) => {
