@@ -5,7 +5,7 @@ import { compareKey, listTables, summarizeRows, type RowSummary, type Table } fr
 
 const BATCH_LIMITS = {
   maxCount: 500,
-  maxBytes: 128 * 1024,
+  maxBytes: 256 * 1024,
   getBytes: (row: RowSummary) => row.length,
 };
 
