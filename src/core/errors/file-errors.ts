@@ -56,6 +56,10 @@ export const FILE_ERROR_TEXTS = {
     explanation:
       'It may lack its attachments. In Apple Mail, choose Mailbox, then Export Mailbox, and import the mbox file here.',
   },
+  otherMailboxFormat: {
+    title: 'This is a Babyl or MMDF mailbox',
+    explanation: 'Convert it to mbox on a computer, then import that.',
+  },
   mailIndexFile: {
     title: 'This is a mail app’s index, not the mail',
     explanation:

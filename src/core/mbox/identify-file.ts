@@ -20,6 +20,7 @@ const FOREIGN_SIGNATURES: [pattern: RegExp, errorCode: ErrorCode][] = [
   [/^\xcf\xad\x12\xfe/, 'outlookExpressFile'],
   [/^\d+ *\n[\w-]+:/, 'appleMailMessageFile'],
   [/^(?:\/\/ <!-- <mdb:mork|\x00\x0d\xbb\xa0)/, 'mailIndexFile'],
+  [/^(?:BABYL OPTIONS:|\x01{4}\r?\n(?!From ))/i, 'otherMailboxFormat'],
   [/^%PDF-/, 'pdfFile'],
   [/^\{\\rtf/, 'officeFile'],
   [/^(?:\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF|II\*\x00|MM\x00\*|ID3|\x00[^]{3}ftyp)/, 'mediaFile'],
@@ -45,6 +46,7 @@ const UNREADABLE_MAIL_CODES: readonly ErrorCode[] = [
   'outlookMessageFile',
   'outlookExpressFile',
   'appleMailMessageFile',
+  'otherMailboxFormat',
   'backupFile',
 ];
 const CONTAINER_EXTENSION = /\.(?:zip|gz|tgz|tar|7z|rar|bz2|xz|zst)$/i;

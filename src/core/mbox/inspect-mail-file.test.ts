@@ -24,6 +24,8 @@ it.each([
   ['outlookMacFile', 'mail.olm', createZip(['Local/com.microsoft.__Messages/1.xml'], '<a/>')],
   ['outlookExpressFile', 'Inbox.dbx', '\xcf\xad\x12\xfe'],
   ['appleMailMessageFile', '1.emlx', `23        \n${MESSAGE}`],
+  ['otherMailboxFormat', 'RMAIL', `BABYL OPTIONS:\nVersion: 5\n\x1f\f\n1,,\n${MESSAGE}\x1f`],
+  ['otherMailboxFormat', 'inbox', `\x01\x01\x01\x01\n${MESSAGE}\x01\x01\x01\x01\n`],
   ['mailIndexFile', 'Inbox.msf', '// <!-- <mdb:mork:z v="1.4"/> -->'],
   ['backupFile', 'phone.backup', 'EMAILARCHIVEBACKUP\x01'],
   ['pdfFile', 'invoice.pdf', '%PDF-1.7\n'],
