@@ -128,7 +128,10 @@ export function createUidValidityUpdate(
       sql: 'DELETE FROM server_locations WHERE uid_validity <> ? AND server_mailbox_id = ?',
       parameters,
     },
-    { sql: 'UPDATE server_mailboxes SET uid_validity = ? WHERE id = ?', parameters },
+    {
+      sql: "UPDATE server_mailboxes SET uid_validity = ?, suspect_uids = '[]' WHERE id = ?",
+      parameters,
+    },
   ];
 }
 

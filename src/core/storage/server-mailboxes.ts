@@ -12,11 +12,17 @@ export interface ServerMailboxSelection {
   /** The user confirmed "Delete from server after archiving" while this mailbox was listed. */
   isDeletionConfirmed: boolean;
   uidValidity: number | null;
+  /** The UIDs whose own request lost the connection in an earlier run. */
+  suspectUids: number[];
   /** The archive mailbox that mirrors it. */
   mailboxId: string | null;
 }
 
-type SelectionRow = Omit<ServerMailboxSelection, 'isSelected' | 'isDeletionConfirmed'> & {
+type SelectionRow = Omit<
+  ServerMailboxSelection,
+  'isSelected' | 'isDeletionConfirmed' | 'suspectUids'
+> & {
+  suspectUids: string;
   isSelected: number;
   isDeletionConfirmed: number;
 };
@@ -27,7 +33,7 @@ export async function listServerMailboxSelections(
 ): Promise<ServerMailboxSelection[]> {
   const rows = await database.query<SelectionRow>(
     `SELECT id, path, is_selected AS isSelected, is_deletion_confirmed AS isDeletionConfirmed,
-      uid_validity AS uidValidity, mailbox_id AS mailboxId
+      uid_validity AS uidValidity, suspect_uids AS suspectUids, mailbox_id AS mailboxId
       FROM server_mailboxes WHERE account_id = ?`,
     [accountId],
   );
@@ -35,6 +41,7 @@ export async function listServerMailboxSelections(
     ...row,
     isSelected: row.isSelected === 1,
     isDeletionConfirmed: row.isDeletionConfirmed === 1,
+    suspectUids: JSON.parse(row.suspectUids) as number[],
   }));
 }
 
@@ -47,6 +54,14 @@ export function createServerMailboxInsert(
     sql: `INSERT OR IGNORE INTO server_mailboxes (account_id, path)
       SELECT ?, value FROM json_each(?)`,
     parameters: [accountId, JSON.stringify(paths)],
+  };
+}
+
+export function createSuspectUidInsert(serverMailboxId: number, uid: number): SqlStatement {
+  return {
+    sql: `UPDATE server_mailboxes SET suspect_uids = json_insert(suspect_uids, '$[#]', ?)
+      WHERE id = ?`,
+    parameters: [uid, serverMailboxId],
   };
 }
 

@@ -6,6 +6,7 @@ export const SERVER_SCHEMA = [
     is_selected INTEGER NOT NULL DEFAULT 0,
     is_deletion_confirmed INTEGER NOT NULL DEFAULT 0,
     uid_validity INTEGER,
+    suspect_uids TEXT NOT NULL DEFAULT '[]',
     mailbox_id TEXT REFERENCES mailboxes ON DELETE SET NULL,
     UNIQUE (account_id, path)
   )`,
