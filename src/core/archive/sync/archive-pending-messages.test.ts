@@ -58,3 +58,25 @@ describe('a selection that exceeds the message limit', () => {
     expect(await sync()).toMatchObject({ state: 'completed', addedCount: 1, duplicateCount: 1 });
   });
 });
+
+describe('several mailboxes with new mail', () => {
+  it('requests the next mailbox before the previous one is committed', async () => {
+    const { archive, server, user, sync } = await openSyncFixture();
+    addServerMessages(user, 'INBOX', ['First']);
+    addServerMessages(user, 'Work', ['Second']);
+    const { executeBatch } = archive.database;
+    const examineCounts = [];
+    archive.database.executeBatch = async (statements) => {
+      if (statements.some(({ sql }) => sql.startsWith('INSERT INTO messages'))) {
+        await archive.ports.clock.yieldToEventLoop();
+        examineCounts.push(server.getCommandTexts('EXAMINE').length);
+      }
+      await executeBatch(statements);
+    };
+
+    await sync();
+
+    // Each mailbox is opened once to scan it and once to download from it.
+    expect(examineCounts).toEqual([4, 4]);
+  });
+});

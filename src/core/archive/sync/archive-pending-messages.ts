@@ -2,6 +2,7 @@ import { countMessages } from '../../storage/messages';
 import type { Archive } from '../archive';
 import { processMailbox } from './account-sync';
 import { groupCopies, sortByArchiveOrder, type MessageCopies } from './archive-order';
+import { MailboxDownload } from './download-messages';
 import { linkGmailCopies } from './link-gmail-copies';
 import { storeMessages } from './store-messages';
 import type { AccountSync, MailboxPlan, PendingMessage } from './types';
@@ -19,14 +20,32 @@ async function archiveRound(
   const messagesByMailbox = new Map(mailboxes.map((mailbox) => [mailbox, [] as PendingMessage[]]));
   for (const message of groups.flat()) messagesByMailbox.get(message.mailbox)?.push(message);
 
-  for (const [mailbox, messages] of messagesByMailbox) {
-    if (messages.length === 0 || mailbox.source.state === 'failed') continue;
-    await processMailbox(sync, mailbox.source, async () => {
-      await storeMessages(sync, mailbox, await linkGmailCopies(sync, mailbox, messages));
-    });
-    if (mailbox.source.errorCode === 'limitReached') return false;
+  const queue = [...messagesByMailbox].filter(
+    ([mailbox, messages]) => messages.length > 0 && mailbox.source.state !== 'failed',
+  );
+  const prefetches = new Map<MailboxPlan, MailboxDownload>();
+  function prefetchMailbox(index: number): void {
+    const [mailbox, messages = []] = queue[index] ?? [];
+    // Which Gmail messages need a download is known only once the previous mailbox is stored.
+    if (mailbox && messages.every(({ gmailMessageId }) => gmailMessageId === null)) {
+      prefetches.set(mailbox, new MailboxDownload(sync, mailbox, messages));
+    }
   }
-  return true;
+
+  try {
+    for (const [index, [mailbox, messages]] of queue.entries()) {
+      await processMailbox(sync, mailbox.source, async () => {
+        const download =
+          prefetches.get(mailbox) ??
+          new MailboxDownload(sync, mailbox, await linkGmailCopies(sync, mailbox, messages));
+        await storeMessages(sync, download, () => prefetchMailbox(index + 1));
+      });
+      if (mailbox.source.errorCode === 'limitReached') return false;
+    }
+    return true;
+  } finally {
+    for (const download of prefetches.values()) await download.waitUntilIdle();
+  }
 }
 
 /** A Gmail message that is over the limit counts once, in the mailbox that would have held it. */

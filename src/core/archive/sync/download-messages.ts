@@ -6,6 +6,7 @@ import { MAX_HEADER_BYTES, MAX_MESSAGE_BYTES } from '../../limits';
 import { parseMessage } from '../../mime/parse-message';
 import { splitIntoBatches } from '../../split-batches';
 import type { IncomingMessage } from '../ingest/types';
+import { isDisconnection } from '../server/classify-error';
 import { isPlaceholderMessage } from '../server/exchange';
 import { MailboxFetcher } from './mailbox-fetcher';
 import type { AccountSync, MailboxPlan, PendingMessage } from './types';
@@ -60,7 +61,7 @@ async function recordFailures(
 ): Promise<void> {
   // The header of a message that made the server disconnect would do so again.
   const uids = failures
-    .filter(({ errorCode }) => errorCode !== 'serverDisconnected')
+    .filter(({ errorCode }) => !isDisconnection(errorCode))
     .map(({ message }) => message.uid);
   const headersByUid = new Map<number, Literal>();
   // The subjects are optional. An error that matters recurs with the next command.
@@ -107,31 +108,45 @@ async function downloadBatch(
 }
 
 /**
- * Yields `messages` of `mailbox` in order, and requests each batch while the previous one is
- * stored. A message that cannot be downloaded is recorded as failed.
+ * Downloads `messages` of `mailbox`, and requests the first batch at once. A message that cannot be
+ * downloaded is recorded as failed.
  */
-export async function* downloadMessages(
-  sync: AccountSync,
-  mailbox: MailboxPlan,
-  messages: readonly PendingMessage[],
-): AsyncGenerator<DownloadedMessage[]> {
-  const fetcher = new MailboxFetcher(sync.session, mailbox);
-  const remainingBatches = splitIntoBatches(messages, BATCH_LIMITS);
-  const startNextDownload = () => {
-    const batch = remainingBatches.shift();
-    return batch && downloadBatch(sync, fetcher, batch);
-  };
+export class MailboxDownload {
+  private readonly fetcher: MailboxFetcher;
+  private readonly remainingBatches: PendingMessage[][];
+  private activeBatch: Promise<DownloadedBatch> | undefined;
 
-  let download = startNextDownload();
-  try {
-    while (download) {
-      const { messages: downloadedMessages, fatalError } = await download;
-      download = fatalError ? undefined : startNextDownload();
-      yield downloadedMessages;
+  constructor(
+    private readonly sync: AccountSync,
+    readonly mailbox: MailboxPlan,
+    messages: readonly PendingMessage[],
+  ) {
+    this.fetcher = new MailboxFetcher(sync, mailbox);
+    this.remainingBatches = splitIntoBatches(messages, BATCH_LIMITS);
+    this.activeBatch = this.requestNextBatch();
+  }
+
+  /**
+   * Yields the messages in order, and requests each batch while the previous one is stored. Calls
+   * `onReceived` when the last batch has arrived, and so the session is free.
+   */
+  async *readBatches(onReceived?: () => void): AsyncGenerator<DownloadedMessage[]> {
+    while (this.activeBatch) {
+      const { messages, fatalError } = await this.activeBatch;
+      this.activeBatch = fatalError ? undefined : this.requestNextBatch();
+      if (!fatalError && !this.activeBatch) onReceived?.();
+      yield messages;
       if (fatalError) throw fatalError.error;
     }
-  } finally {
-    // The session takes one task at a time, also after the consumer has stopped early.
-    await download;
+  }
+
+  /** The session takes one task at a time, also after the consumer has stopped early. */
+  async waitUntilIdle(): Promise<void> {
+    await this.activeBatch;
+  }
+
+  private requestNextBatch(): Promise<DownloadedBatch> | undefined {
+    const batch = this.remainingBatches.shift();
+    return batch && downloadBatch(this.sync, this.fetcher, batch);
   }
 }

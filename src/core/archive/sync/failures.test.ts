@@ -71,6 +71,41 @@ describe('a message that fails', () => {
   });
 });
 
+describe('consecutive messages that each drop the connection', () => {
+  async function openAfterFailedRun(command) {
+    const fixture = await openSyncFixture();
+    addServerMessages(fixture.user, 'INBOX', [...'ABCD']);
+    addServerMessages(fixture.user, 'Work', ['E']);
+    fixture.server.addFault({
+      command: ({ text, mailboxName }) =>
+        mailboxName === 'INBOX' && command.test(text) && /^UID FETCH [1-3]/.test(text),
+      times: Infinity,
+      before: { type: 'drop' },
+    });
+    expect(await fixture.sync()).toMatchObject({ state: 'failed', errorCode: 'connectionLost' });
+    return fixture;
+  }
+
+  it.each([BODY_FETCH, /RFC822\.SIZE/])('do not stop the next run at %s', async (command) => {
+    const { archive, sync } = await openAfterFailedRun(command);
+    expect(await sync()).toMatchObject({ state: 'completed', failedCount: 3 });
+    expect(await listSubjects(archive)).toEqual(['D', 'E']);
+  });
+
+  it('do not stop any later run', async () => {
+    const { user, sync } = await openAfterFailedRun(BODY_FETCH);
+    await sync();
+    addServerMessages(user, 'Work', ['F']);
+    expect(await sync()).toMatchObject({ state: 'completed', addedCount: 1, failedCount: 3 });
+  });
+
+  it('are archived once the server sends them', async () => {
+    const { server, sync } = await openAfterFailedRun(BODY_FETCH);
+    server.clearFaults();
+    expect(await sync()).toMatchObject({ state: 'completed', addedCount: 5, failedCount: 0 });
+  });
+});
+
 describe('a mailbox that fails', () => {
   it('does not stop the others when it cannot be opened', async () => {
     const { user, sync } = await openSyncFixture();
@@ -185,13 +220,10 @@ describe('ending early', () => {
     const { archive, account, server, user, sync } = await openSyncFixture();
     addServerMessages(user, 'INBOX', ['A']);
     addServerMessages(user, 'Work', ['B']);
-    server.addFault({
-      command: BODY_FETCH,
-      skipCount: 1,
-      before: () => {
-        archive.runs.cancelActiveRun();
-        return { type: 'stall' };
-      },
+    server.addFault({ command: BODY_FETCH, skipCount: 1, before: { type: 'stall' } });
+    archive.subscribeToChanges(async () => {
+      const subjects = await listSubjects(archive);
+      if (subjects.length > 0) setImmediate(() => archive.runs.cancelActiveRun());
     });
     expect(await sync()).toMatchObject({ state: 'cancelled', addedCount: 1, failedCount: 0 });
     expect(await getAccount(archive.database, account.id)).toMatchObject({ status: 'idle' });

@@ -12,6 +12,7 @@ import {
   reportAccountFailure,
   withAccountSync,
 } from './account-sync';
+import { MailboxDownload } from './download-messages';
 import { readMetadata } from './read-metadata';
 import { storeMessages } from './store-messages';
 import type { AccountSync } from './types';
@@ -32,7 +33,8 @@ async function refetchLocations(sync: AccountSync, locations: readonly ServerLoc
       });
       plan.source.totalAmount = existingUids.length;
       if (existingUids.length < uids.length) plan.source.errorCode = 'serverCopyGone';
-      await storeMessages(sync, plan, await readMetadata(sync, plan, existingUids));
+      const messages = await readMetadata(sync, plan, existingUids);
+      await storeMessages(sync, new MailboxDownload(sync, plan, messages));
     });
   }
 }

@@ -1,17 +1,18 @@
 import { createLocationUpsert } from '../../storage/server-locations';
 import { ingestMessages } from '../ingest/ingest-messages';
 import type { IngestOutcome } from '../ingest/types';
-import { downloadMessages, type DownloadedMessage } from './download-messages';
+import type { DownloadedMessage, MailboxDownload } from './download-messages';
 import { getMirrorMailboxId } from './mirror-mailbox';
-import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+import type { AccountSync } from './types';
 
-/** Downloads `messages` of `mailbox` and commits each with its location. */
-export function storeMessages(
+/** Commits each message of `download` with its location. */
+export async function storeMessages(
   sync: AccountSync,
-  mailbox: MailboxPlan,
-  messages: readonly PendingMessage[],
+  download: MailboxDownload,
+  onReceived?: () => void,
 ): Promise<void> {
   const { archive, run, account } = sync;
+  const { mailbox } = download;
   const { selection, uidValidity, source } = mailbox;
   const deletesAddedMessages = account.deleteAfterArchive && selection.isDeletionConfirmed;
 
@@ -31,13 +32,17 @@ export function storeMessages(
     return [createLocationUpsert(location, deletesAddedMessages && outcome.type === 'added')];
   }
 
-  return ingestMessages(archive, downloadMessages(sync, mailbox, messages), {
-    run,
-    source,
-    accountId: account.id,
-    dateRange: account,
-    fetchExternal: account.fetchExternal,
-    resolveMailboxId: () => getMirrorMailboxId(sync, mailbox),
-    createStatements,
-  });
+  try {
+    await ingestMessages(archive, download.readBatches(onReceived), {
+      run,
+      source,
+      accountId: account.id,
+      dateRange: account,
+      fetchExternal: account.fetchExternal,
+      resolveMailboxId: () => getMirrorMailboxId(sync, mailbox),
+      createStatements,
+    });
+  } finally {
+    await download.waitUntilIdle();
+  }
 }
