@@ -52,6 +52,10 @@ describe('createSnippet', () => {
     }
   });
 
+  it('finds a match between curly quotes', () => {
+    expect(formatSnippet('She said “the” twice', '"the"')).toBe('She said “[the]” twice');
+  });
+
   it('returns null without a match', () => {
     expect(createSnippet('Start', createMatchers('art'))).toBeNull();
   });

@@ -1,7 +1,12 @@
 import { collapseToLine, createPreview } from '../mime/body-text';
 import { isAscii } from '../mime/charset';
 import { isUnsegmented } from './fold-character';
-import { findMatches, type TermMatcher } from './term-matcher';
+import {
+  convertToLowerCase,
+  findLiteralMatch,
+  findMatches,
+  type TermMatcher,
+} from './term-matcher';
 
 /** A result row shows about 40 characters of its snippet, and the match must be among them. */
 const MAX_LEAD_LENGTH = 20;
@@ -51,16 +56,12 @@ function findMatchInBlock(text: string, offset: number, matchers: readonly TermM
 }
 
 function findMatchIndex(text: string, matchers: readonly TermMatcher[]): number {
-  // Folding is slow, so the blocks where a term is spelled as typed come first.
-  const lowerCaseText = text.toLowerCase();
-  for (const { firstWord } of matchers) {
-    let index = lowerCaseText.indexOf(firstWord);
-    while (index !== -1 && index < text.length) {
-      const matchIndex = findMatchInBlock(text, Math.max(0, index - 1), matchers);
-      if (matchIndex !== -1) {
-        return matchIndex;
-      }
-      index = lowerCaseText.indexOf(firstWord, index + BLOCK_LENGTH);
+  // Folding is slow, so a match that is spelled as typed comes first.
+  const lowerCaseText = convertToLowerCase(text);
+  for (const matcher of matchers) {
+    const matchIndex = findLiteralMatch(lowerCaseText, matcher);
+    if (matchIndex !== -1) {
+      return matchIndex;
     }
   }
   const foldedLength = isAscii(text) ? 0 : text.length;

@@ -12,7 +12,8 @@ const HALFWIDTH_KATAKANA = /[\uff66-\uff9f]+/g;
 const LAST_TOKENIZER_CODE_POINT = 0x17f;
 const COMMON_PUNCTUATION = /[\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/;
 
-const NON_ASCII_CHARACTER = /[^\0-\x7f]/gu;
+/** The `u` flag would make the search four times slower without a JIT. */
+const NON_ASCII_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g;
 const BLOCK_LENGTH = 128;
 const MAX_COMPOSED_LENGTH = 4096;
 

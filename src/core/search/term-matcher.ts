@@ -4,7 +4,7 @@ import { normalizeText } from './index-text';
 import type { Term } from './parse-query';
 
 /** Skips ASCII and the commonest other characters that fold to themselves, which is for speed. */
-const FOLDABLE_CHARACTER = /[^\0-\x7fа-ик-яぁ-ゖァ-ヺ一-鿿가-힣]/gu;
+const FOLDABLE_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7fа-ик-яぁ-ゖァ-ヺ一-鿿가-힣]/g;
 /** In folded text, every character that is not ASCII belongs to a word. */
 const FOLDED_WORD_CHARACTER = /[a-z0-9\x80-\uffff]/;
 const FOLDED_SEPARATORS = /[^a-z0-9\x80-\uffff]+/;
@@ -28,11 +28,15 @@ interface FoldedText {
   shifts: { foldedIndex: number; shift: number }[];
 }
 
+/** Keeps every index, since "İ" is the only character whose lower case is longer. */
+export function convertToLowerCase(text: string): string {
+  return text.replaceAll('İ', 'i').toLowerCase();
+}
+
 function foldText(originalText: string): FoldedText {
   const shifts: FoldedText['shifts'] = [];
   let shift = 0;
-  // "İ" is the only character whose lower case is longer.
-  const lowerCaseText = originalText.replaceAll('İ', 'i').toLowerCase();
+  const lowerCaseText = convertToLowerCase(originalText);
   if (isAscii(lowerCaseText)) {
     return { text: lowerCaseText, shifts };
   }
@@ -97,6 +101,18 @@ function findMatchEnd(text: string, startIndex: number, matcher: TermMatcher): n
     index++;
   }
   return isInsideWord(text, index) ? -1 : index;
+}
+
+/**
+ * Returns the index of the first match that needs no folding, or -1. It passes over a match next to
+ * punctuation that is not ASCII, which only folding tells from a letter.
+ */
+export function findLiteralMatch(lowerCaseText: string, matcher: TermMatcher): number {
+  let index = matcher.firstWord === '' ? -1 : lowerCaseText.indexOf(matcher.firstWord);
+  while (index !== -1 && findMatchEnd(lowerCaseText, index, matcher) === -1) {
+    index = lowerCaseText.indexOf(matcher.firstWord, index + 1);
+  }
+  return index;
 }
 
 /** Returns the matches in a short `text`, ordered by their start. They may overlap. */
