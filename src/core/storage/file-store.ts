@@ -16,12 +16,15 @@ function getGroupId(fileId: string): string {
 
 /**
  * The only module that touches message and image files, and so the only one that encrypts them.
- * A file id is the relative path `groupId/randomId`. A run uses its id as the group, which tells
+ * A file id is the relative path `groupId/name`. A run uses its id as the group, which tells
  * recovery exactly which files it wrote.
  */
 export class FileStore {
   readonly isEncrypted: boolean;
   private readonly createdGroupIds = new Set<string>();
+  /** Random once, because random bytes for each file would be a native call for each message. */
+  private readonly namePrefix: string;
+  private createdFileCount = 0;
 
   /** With a `key`, a file holds a nonce, the AES-256-GCM ciphertext and the tag. */
   constructor(
@@ -30,6 +33,7 @@ export class FileStore {
     private key: Uint8Array | null,
   ) {
     this.isEncrypted = key !== null;
+    this.namePrefix = createRandomId(ports.crypto);
   }
 
   /** Afterwards, code that still holds an encrypted store can neither read nor write it. */
@@ -38,7 +42,8 @@ export class FileStore {
   }
 
   createFileId(groupId: string): string {
-    return `${groupId}/${createRandomId(this.ports.crypto)}`;
+    this.createdFileCount += 1;
+    return `${groupId}/${this.namePrefix}-${this.createdFileCount}`;
   }
 
   /** The file is not durable until `fsyncFiles`. */
