@@ -7,6 +7,24 @@ import { createFileFunctions } from './file-functions';
 import { serveRpc } from './serve-rpc';
 import type { SimulatedPhone } from './simulated-phone';
 
+export type HostFunctions = Pick<AppFunctions, 'getEnvironment' | 'requestAuthorization'>;
+
+/** Runs before each call of the app. It delays the call with a promise, and fails it by throwing. */
+export type CallHook = (name: string, callArguments: unknown[]) => Promise<void> | undefined;
+
+function addCallHook(functions: AppFunctions, hook: CallHook): object {
+  const entries = Object.entries(functions) as [string, (...values: unknown[]) => unknown][];
+  return Object.fromEntries(
+    entries.map(([name, execute]) => [
+      name,
+      async (...callArguments: unknown[]) => {
+        await hook(name, callArguments);
+        return execute(...callArguments);
+      },
+    ]),
+  );
+}
+
 /**
  * Serves the ports to one start of the app. Returns a function that ends it as the operating
  * system ends a process: its databases and connections close, and no further call is answered.
@@ -14,7 +32,8 @@ import type { SimulatedPhone } from './simulated-phone';
 export function startAppSession(
   socket: WebSocket,
   { ports, rootDirectory, conditions }: SimulatedPhone,
-  hostFunctions: Pick<AppFunctions, 'getEnvironment' | 'requestAuthorization'>,
+  hostFunctions: HostFunctions,
+  callHook: CallHook,
 ): () => void {
   const controller = new AbortController();
   const events: SocketEvents = {
@@ -29,7 +48,7 @@ export function startAppSession(
     ...createDatabaseFunctions(ports.databaseDriver, rootDirectory, controller.signal),
     ...createConnectionFunctions(ports, events, controller.signal),
   };
-  const app = serveRpc<SocketEvents>(socket, functions);
+  const app = serveRpc<SocketEvents>(socket, addCallHook(functions, callHook));
 
   function stopSession(): void {
     socket.removeAllListeners('message').close();

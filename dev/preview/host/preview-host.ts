@@ -13,7 +13,7 @@ import {
   type PanelFunctions,
   type SeedName,
 } from '../protocol';
-import { startAppSession } from './app-session';
+import { startAppSession, type CallHook, type HostFunctions } from './app-session';
 import { archiveSampleAccount } from './archive-sample-account';
 import {
   MICROSOFT_IMAP_HOST,
@@ -49,6 +49,8 @@ export interface PreviewHost extends PanelFunctions {
   listeningPorts: ListeningPorts;
   sampleServer: FakeImapServer;
   microsoft: MicrosoftStandIn;
+  /** Null removes the hook. */
+  setCallHook(hook: CallHook | null): void;
   stop(): Promise<void>;
 }
 
@@ -69,6 +71,7 @@ export async function startPreviewHost(options: PreviewHostOptions): Promise<Pre
   const settings = { ...DEFAULT_SETTINGS, ...microsoft.settings, ...options.settings };
   const conditions = { ...NORMAL_CONDITIONS };
   let stopApp: (() => void) | undefined;
+  let callHook: CallHook | null = null;
 
   const createPhone = (phoneConditions: DeviceConditions) =>
     createSimulatedPhone({
@@ -90,7 +93,7 @@ export async function startPreviewHost(options: PreviewHostOptions): Promise<Pre
     stopApp?.();
     const phone = createPhone(conditions);
     const { fileSystem } = phone.ports;
-    stopApp = startAppSession(socket, phone, {
+    const hostFunctions: HostFunctions = {
       getEnvironment: () => ({
         dataDirectory: fileSystem.dataDirectory,
         cacheDirectory: fileSystem.cacheDirectory,
@@ -98,7 +101,8 @@ export async function startPreviewHost(options: PreviewHostOptions): Promise<Pre
         textScale: conditions.textScale,
       }),
       requestAuthorization: (request) => Promise.resolve(microsoft.authorize(request)),
-    });
+    };
+    stopApp = startAppSession(socket, phone, hostFunctions, (...call) => callHook?.(...call));
   }
 
   async function resetDevice(seedName: SeedName): Promise<void> {
@@ -136,6 +140,7 @@ export async function startPreviewHost(options: PreviewHostOptions): Promise<Pre
     listeningPorts: { web: webServer.port, imap: sampleAddress.port },
     sampleServer,
     microsoft,
+    setCallHook: (hook) => void (callHook = hook),
     async stop() {
       stopApp?.();
       await Promise.all([webServer.stop(), sampleServer.close(), microsoft.stop()]);
