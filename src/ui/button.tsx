@@ -5,10 +5,9 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, type ColorName } from './tokens';
-import { getHitSlop, Touchable } from './touchable';
+import { Touchable } from './touchable';
 
 const BUTTON_HEIGHT = 50;
-const COMPACT_BUTTON_HEIGHT = 44;
 
 const BUTTON_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -46,14 +45,13 @@ export function Button({
   const { colors } = useTheme();
   const { background, foreground } = BUTTON_COLORS[variant];
   const contentColor = isDisabled ? 'textSecondary' : foreground;
-  const minHeight = isCompact ? COMPACT_BUTTON_HEIGHT : BUTTON_HEIGHT;
+  const minHeight = isCompact ? MIN_TARGET_SIZE : BUTTON_HEIGHT;
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      hitSlop={getHitSlop(minHeight)}
       style={[
         styles.button,
         { minHeight },

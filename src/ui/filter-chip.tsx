@@ -7,11 +7,12 @@ import type { Action } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADIUS, SPACING } from './tokens';
-import { getHitSlop, Touchable } from './touchable';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
+import { Touchable } from './touchable';
 
 const CHIP_HEIGHT = 32;
-const CHIP_HIT_SLOP = getHitSlop(CHIP_HEIGHT);
+/** The touch target extends this far above and below the visible chip. */
+const TARGET_INSET = (MIN_TARGET_SIZE - CHIP_HEIGHT) / 2;
 
 interface FilterChipProps extends Action {
   /** An active chip shows its value as `label`, and a clear button. */
@@ -27,12 +28,9 @@ export function FilterChip({ label, onPress, isActive, onClear, hasMenu }: Filte
     ? { backgroundColor: colors.accentContainer, borderColor: colors.accentContainer }
     : { borderColor: colors.separator };
   return (
-    <View style={[styles.chip, chipColors]}>
-      <Touchable
-        onPress={() => onPress()}
-        hitSlop={CHIP_HIT_SLOP}
-        style={[styles.label, isActive && styles.activeLabel]}
-      >
+    <View style={styles.chip}>
+      <View style={[styles.outline, chipColors]} />
+      <Touchable onPress={() => onPress()} style={[styles.label, isActive && styles.activeLabel]}>
         <Text
           variant="footnote"
           weight={isActive ? 'semibold' : 'medium'}
@@ -48,7 +46,6 @@ export function FilterChip({ label, onPress, isActive, onClear, hasMenu }: Filte
         <Touchable
           aria-label={`Clear ${label}`}
           onPress={() => onClear()}
-          hitSlop={{ ...CHIP_HIT_SLOP, left: SPACING.sm, right: SPACING.sm }}
           style={styles.clearButton}
         >
           <Icon icon={X} size={15} strokeWidth={2.2} />
@@ -76,8 +73,15 @@ export function ChipRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: CHIP_HEIGHT,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
+  },
+  outline: {
+    position: 'absolute',
+    top: TARGET_INSET,
+    bottom: TARGET_INSET,
+    left: 0,
+    right: 0,
     borderWidth: 1,
     borderRadius: RADIUS.round,
   },
@@ -85,16 +89,24 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    minWidth: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
+    paddingVertical: TARGET_INSET + SPACING.xs,
     borderRadius: RADIUS.round,
   },
   activeLabel: { paddingRight: 0 },
   text: { maxWidth: 260 },
   clearButton: {
-    width: CHIP_HEIGHT,
+    width: MIN_TARGET_SIZE,
+    marginLeft: CHIP_HEIGHT - MIN_TARGET_SIZE,
+    paddingLeft: MIN_TARGET_SIZE - CHIP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  row: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm - TARGET_INSET,
+  },
 });

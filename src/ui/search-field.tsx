@@ -7,10 +7,8 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Input, type InputProps } from './text-field';
 import { useTheme } from './theme';
-import { RADIUS, SPACING } from './tokens';
-import { getHitSlop, Touchable } from './touchable';
-
-const SEARCH_FIELD_HEIGHT = 40;
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
+import { Touchable } from './touchable';
 
 interface SearchFieldProps extends InputProps {
   /** The placeholder and the accessible name. */
@@ -29,7 +27,6 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         aria-label={label}
         placeholder={label}
         returnKeyType="search"
-        hitSlop={getHitSlop(SEARCH_FIELD_HEIGHT)}
         {...inputProps}
       />
       {inputProps.value !== '' && (
@@ -51,11 +48,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
 export function SearchButton({ label, onPress }: Action) {
   const { colors } = useTheme();
   return (
-    <Touchable
-      onPress={() => onPress()}
-      hitSlop={getHitSlop(SEARCH_FIELD_HEIGHT)}
-      style={[styles.field, { backgroundColor: colors.fill }]}
-    >
+    <Touchable onPress={() => onPress()} style={[styles.field, { backgroundColor: colors.fill }]}>
       <Icon icon={Search} size={18} color="textSecondary" />
       <Text color="textSecondary" numberOfLines={1} style={styles.placeholder}>
         {label}
@@ -66,13 +59,13 @@ export function SearchButton({ label, onPress }: Action) {
 
 const styles = StyleSheet.create({
   field: {
-    minHeight: SEARCH_FIELD_HEIGHT,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  clearButton: { marginRight: -SPACING.md, marginVertical: -SPACING.xs },
+  clearButton: { marginRight: -SPACING.md },
   placeholder: { flex: 1, paddingVertical: SPACING.xs },
 });

@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADIUS, SPACING } from './tokens';
-import { getHitSlop, Touchable } from './touchable';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
+import { Touchable } from './touchable';
 
-const SEGMENT_HEIGHT = 30;
 const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> {
@@ -44,12 +43,13 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            hitSlop={isLargeText ? undefined : getHitSlop(SEGMENT_HEIGHT)}
-            style={[styles.segment, isLargeText && styles.stacked, isSelected && selectedStyle]}
+            style={styles.segment}
           >
-            <Text variant="footnote" weight={isSelected ? 'semibold' : 'medium'} align="center">
-              {option.label}
-            </Text>
+            <View style={[styles.thumb, isSelected && selectedStyle]}>
+              <Text variant="footnote" weight={isSelected ? 'semibold' : 'medium'} align="center">
+                {option.label}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -58,14 +58,19 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { padding: TRACK_PADDING, borderRadius: RADIUS.control },
+  track: { borderRadius: RADIUS.control },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: SEGMENT_HEIGHT,
+    minHeight: MIN_TARGET_SIZE,
+    padding: TRACK_PADDING,
+    borderRadius: RADIUS.control,
+  },
+  thumb: {
+    flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control - TRACK_PADDING,
   },
-  stacked: { paddingVertical: SPACING.md },
 });

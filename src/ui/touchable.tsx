@@ -1,7 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from './theme';
-import { IS_ANDROID, MIN_TARGET_SIZE } from './tokens';
+import { IS_ANDROID } from './tokens';
 
 const PRESSED_OPACITY = 0.6;
 
@@ -27,10 +27,4 @@ export function Touchable({ feedback = 'opacity', style, ...props }: TouchablePr
       {...props}
     />
   );
-}
-
-/** Returns the `hitSlop` that extends a control of `height` to the minimum touch target. */
-export function getHitSlop(height: number) {
-  const slop = Math.max(0, (MIN_TARGET_SIZE - height) / 2);
-  return { top: slop, bottom: slop };
 }

@@ -7,11 +7,9 @@ import { Icon } from '../../ui/icon';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
-import { getHitSlop, Touchable } from '../../ui/touchable';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
 import type { Period } from './periods';
-
-const HEADER_HEIGHT = 36;
 
 interface MonthHeaderProps {
   month: Period;
@@ -28,7 +26,6 @@ export function MonthHeader({ month, onPress }: MonthHeaderProps) {
         aria-label={`${title}, ${countText}`}
         accessibilityHint="Filters by date"
         onPress={onPress}
-        hitSlop={getHitSlop(HEADER_HEIGHT)}
         style={styles.header}
       >
         <SplitRow>
@@ -49,7 +46,7 @@ export function MonthHeader({ month, onPress }: MonthHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

@@ -12,10 +12,9 @@ import { Icon } from '../../ui/icon';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
-import { getHitSlop, Touchable } from '../../ui/touchable';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
 
-const BUTTON_HEIGHT = 28;
 const ORDERS: SearchOrder[] = ['newest', 'bestMatch'];
 const ORDER_TEXTS = {
   newest: { title: 'Newest first', subtitle: 'By the date of each message' },
@@ -44,7 +43,6 @@ export function ResultSummary({ matchCount, order, onOrderChange }: ResultSummar
         {order !== null && (
           <Touchable
             aria-label={`Sort: ${ORDER_TEXTS[order].title}`}
-            hitSlop={getHitSlop(BUTTON_HEIGHT)}
             onPress={() => {
               Keyboard.dismiss();
               setIsChoosing(true);
@@ -78,6 +76,11 @@ export function ResultSummary({ matchCount, order, onOrderChange }: ResultSummar
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: BUTTON_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.lg },
-  button: { minHeight: BUTTON_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  summary: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  button: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
 });

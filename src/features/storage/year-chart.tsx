@@ -4,17 +4,19 @@ import type { YearCount } from '../../core/archive/insights/message-statistics';
 import { formatCount, formatPlural } from '../../ui/format';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { CONTENT_COLUMN, RADIUS, SPACING } from '../../ui/tokens';
+import { CONTENT_COLUMN, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 /** Holds the label "10,000" at a text scale of 1. */
-const MIN_COLUMN_WIDTH = 40;
+const LABEL_WIDTH = 40;
 const MAX_BAR_WIDTH = 56;
 const MIN_BAR_HEIGHT = 3;
 const SINGLE_ROW_BAR_HEIGHT = 104;
 const WRAPPED_BAR_HEIGHT = 56;
+/** Leaves eight touch targets in one row at a width of 390. */
+const CHART_PADDING = 2;
 /** The screen's margin and the chart's padding. */
-const HORIZONTAL_INSET = SPACING.lg + SPACING.sm;
+const HORIZONTAL_INSET = SPACING.lg + CHART_PADDING;
 
 interface YearChartProps {
   yearCounts: YearCount[];
@@ -26,7 +28,8 @@ export function YearChart({ yearCounts, onSelect }: YearChartProps) {
   const { colors, textScale } = useTheme();
   const windowWidth = useWindowDimensions().width;
   const chartWidth = Math.min(windowWidth, CONTENT_COLUMN.maxWidth) - 2 * HORIZONTAL_INSET;
-  const maxColumnCount = Math.floor(chartWidth / (MIN_COLUMN_WIDTH * Math.max(textScale, 1)));
+  const minColumnWidth = Math.max(MIN_TARGET_SIZE, LABEL_WIDTH * textScale);
+  const maxColumnCount = Math.floor(chartWidth / minColumnWidth);
   const rowCount = Math.ceil(yearCounts.length / maxColumnCount);
   const columnWidth = Math.floor(chartWidth / Math.ceil(yearCounts.length / rowCount));
   const maxBarHeight = rowCount === 1 ? SINGLE_ROW_BAR_HEIGHT : WRAPPED_BAR_HEIGHT;
@@ -43,7 +46,7 @@ export function YearChart({ yearCounts, onSelect }: YearChartProps) {
           isTabular: true,
         } as const;
         const barStyle = {
-          width: Math.min(columnWidth - SPACING.md, MAX_BAR_WIDTH),
+          width: Math.min(columnWidth - SPACING.lg, MAX_BAR_WIDTH),
           height: Math.max(MIN_BAR_HEIGHT, (messageCount / maxCount) * maxBarHeight),
           backgroundColor: isPeak ? colors.accent : colors.accentMuted,
         };
@@ -65,7 +68,12 @@ export function YearChart({ yearCounts, onSelect }: YearChartProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
+  chart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: CHART_PADDING,
+    paddingVertical: SPACING.sm,
+  },
   column: {
     alignItems: 'center',
     justifyContent: 'flex-end',
