@@ -1,14 +1,18 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { goBack } from '../../ui/navigation';
 
 export function AccountNotFound() {
   return (
     <EmptyState
       icon={AtSign}
       tone="neutral"
-      title="This account was deleted"
-      explanation="Its archived mail is kept."
-    />
+      title="Account not found"
+      explanation="It’s no longer in this app. Its archived mail is kept."
+    >
+      <Button label="Go back" variant="tonal" onPress={goBack} />
+    </EmptyState>
   );
 }

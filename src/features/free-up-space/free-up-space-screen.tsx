@@ -5,10 +5,10 @@ import type { Account } from '../../core/storage/accounts';
 import { Banner } from '../../ui/banner';
 import { formatBytes } from '../../ui/format';
 import { QueryView } from '../../ui/query-view';
+import { AccountNotFound } from '../accounts/account-not-found';
 import { useAccounts } from '../runs/queries';
 import { FreeUpSpaceFrame } from './free-up-space-frame';
 import {
-  AccountMissingState,
   LoadingState,
   NothingToRemoveState,
   RunActiveState,
@@ -28,7 +28,7 @@ export function FreeUpSpaceScreen() {
   if (!account) {
     return (
       <FreeUpSpaceFrame>
-        <QueryView query={accountsQuery}>{() => <AccountMissingState />}</QueryView>
+        <QueryView query={accountsQuery}>{() => <AccountNotFound />}</QueryView>
       </FreeUpSpaceFrame>
     );
   }

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import AtSign from 'lucide-react-native/icons/at-sign';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Server from 'lucide-react-native/icons/server';
@@ -14,7 +13,6 @@ import { useAnnouncement } from '../../ui/announce';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState, StatusHeading } from '../../ui/empty-state';
-import { goBack } from '../../ui/navigation';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
@@ -43,14 +41,6 @@ export function RunActiveState({ runId }: { runId: string }) {
       explanation="You can choose mail to remove as soon as it ends."
     >
       <Button label="Show progress" variant="tonal" onPress={() => showRun(runId)} />
-    </EmptyState>
-  );
-}
-
-export function AccountMissingState() {
-  return (
-    <EmptyState icon={AtSign} title="Account not found" explanation="It’s no longer in this app.">
-      <Button label="Go back" variant="tonal" onPress={goBack} />
     </EmptyState>
   );
 }
