@@ -9,11 +9,12 @@ const fetchMetadataByUid: FetchCommand<MessageMetadata> = (connection, uids, onI
 
 /** Fetches sizes, flags, dates and labels. A message without them is recorded as failed. */
 export async function readMetadata(
-  { run, session }: AccountSync,
+  sync: AccountSync,
   mailbox: MailboxPlan,
   uids: readonly number[],
 ): Promise<PendingMessage[]> {
-  const fetcher = new MailboxFetcher(session, mailbox);
+  const { run } = sync;
+  const fetcher = new MailboxFetcher(sync, mailbox);
   const messages: PendingMessage[] = [];
   for (let offset = 0; offset < uids.length; offset += PAGE_SIZE) {
     await run.checkpoint();

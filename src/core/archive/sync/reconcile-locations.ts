@@ -17,6 +17,7 @@ export async function reconcileLocations(
   if (selection.uidValidity !== uidValidity) {
     await run.commit(createUidValidityUpdate(selection.id, uidValidity));
     selection.uidValidity = uidValidity;
+    selection.suspectUids = [];
   }
   const records = await listRecordedUids(archive.database, selection.id, uidValidity);
   const serverUids = new Set(uids);
