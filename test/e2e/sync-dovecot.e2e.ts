@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { createNodeTls } from '../../dev/node/tls';
 import { flattenMailboxTree, getMailboxTree } from '../../src/core/archive/mailboxes/mailbox-tree';
 import { listServerMailboxes } from '../../src/core/archive/server/list-server-mailboxes';
 import { testConnection } from '../../src/core/archive/server/test-connection';
@@ -87,10 +88,14 @@ describe('signing in to Dovecot', () => {
   function createOAuthOptions(accessToken) {
     const tokens = { access_token: accessToken, refresh_token: 'next', expires_in: 3600 };
     const response = { status: 200, headers: {}, body: Buffer.from(JSON.stringify(tokens)) };
+    // A token goes only to Microsoft's host, so the TLS port directs that name to Dovecot.
+    const nodeTls = createNodeTls([dovecot.caCertificate]);
+    const connect = (options, listener) =>
+      nodeTls.connect({ ...options, host: dovecot.host }, listener);
     return {
-      ports: { http: { sendRequest: async () => response } },
+      ports: { http: { sendRequest: async () => response }, tls: { connect } },
       settings: { microsoftClientId: 'client-id' },
-      connection: { authMethod: 'oauth' },
+      connection: { authMethod: 'oauth', host: 'outlook.office365.com' },
       secret: 'refresh-token',
     };
   }

@@ -27,6 +27,14 @@ export function listPendingMessageIds(database: Database): Promise<number[]> {
   );
 }
 
+export function createPendingImagesCancellation(accountId: string): SqlStatement {
+  return {
+    sql: `UPDATE messages SET external_content = 'disabled'
+      WHERE account_id = ? AND external_content IN ('pending', 'incomplete')`,
+    parameters: [accountId],
+  };
+}
+
 const SELECT_IMAGES =
   'SELECT raw_hash AS rawHash, file_id AS fileId, size_bytes AS sizeBytes FROM remote_images';
 

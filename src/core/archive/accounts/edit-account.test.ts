@@ -54,7 +54,7 @@ it.each([
   const { archive, account } = await createArchiveWithAccount();
   await saveMailboxSelection(archive, account.id, SELECTION);
 
-  await updateAccount(archive, account.id, { ...CONNECTION, ...changes }, null);
+  await updateAccount(archive, account.id, { ...CONNECTION, ...changes }, 'new-password');
 
   expect(await listAccounts(archive.database)).toMatchObject([{ deleteAfterArchive: expected }]);
   expect(await listServerMailboxSelections(archive.database, account.id)).toMatchObject([
@@ -71,6 +71,55 @@ it.each([
   await expect(
     saveMailboxSelection(archive, account.id, { ...SELECTION, ...dateRange }),
   ).rejects.toThrow(expectedMessage);
+});
+
+describe('editing the login', () => {
+  const OTHER_LOGIN = { ...CONNECTION, host: 'imap.example.org' };
+
+  async function readSavedLogin({ database, ports }, accountId) {
+    const { host, secretRef } = await getAccount(database, accountId);
+    return { host, secret: await ports.secrets.getSecret(secretRef) };
+  }
+
+  it.each([
+    { host: 'imap.example.org' },
+    { port: 1993 },
+    { username: 'elias@example.com' },
+    { authMethod: 'oauth' },
+  ])('refuses to keep the stored secret for %j', async (changes) => {
+    const { archive, account } = await createArchiveWithAccount();
+
+    await expect(
+      updateAccount(archive, account.id, { ...CONNECTION, ...changes }, null),
+    ).rejects.toMatchObject({ code: 'credentialsMissing' });
+    expect(await listAccounts(archive.database)).toEqual([account]);
+  });
+
+  it('replaces the secret and removes the old one', async () => {
+    const { archive, account } = await createArchiveWithAccount();
+
+    await updateAccount(archive, account.id, OTHER_LOGIN, 'other-password');
+
+    expect(await readSavedLogin(archive, account.id)).toEqual({
+      host: OTHER_LOGIN.host,
+      secret: 'other-password',
+    });
+    expect(await archive.ports.secrets.getSecret(account.secretRef)).toBeNull();
+  });
+
+  it('keeps the old host with its own secret if the commit fails', async () => {
+    const { archive, account } = await createArchiveWithAccount();
+    jest.spyOn(archive.database, 'executeBatch').mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await expect(updateAccount(archive, account.id, OTHER_LOGIN, 'other')).rejects.toThrow(
+      'ENOSPC',
+    );
+
+    expect(await readSavedLogin(archive, account.id)).toEqual({
+      host: CONNECTION.host,
+      secret: 'app-password',
+    });
+  });
 });
 
 describe('deleting an account', () => {

@@ -1,5 +1,8 @@
 import Joi from 'joi';
 
+import { ArchiveError } from '../../errors/archive-error';
+import type { Crypto } from '../../ports/crypto';
+import type { SqlStatement } from '../../ports/database';
 import { createRandomId } from '../../random-id';
 import {
   createAccountInsert,
@@ -8,6 +11,7 @@ import {
   type AccountConnection,
   type AccountOptions,
 } from '../../storage/accounts';
+import { createPendingImagesCancellation } from '../../storage/remote-images';
 import {
   createDeletionConfirmationUpdate,
   createLocationReset,
@@ -30,62 +34,91 @@ export function isSameLogin(first: AccountConnection, second: AccountConnection)
   );
 }
 
-export function getSecretRef(accountId: string): string {
-  return `account.${accountId}`;
+/** A stored secret belongs to one login and method. No other may receive it. */
+export function canShareSecret(first: AccountConnection, second: AccountConnection): boolean {
+  return first.authMethod === second.authMethod && isSameLogin(first, second);
 }
 
-/** Saves nothing if the keychain is unavailable. Returns the account's id. */
-export async function createAccount(
+export function createSecretRef(crypto: Crypto): string {
+  return `account.${createRandomId(crypto)}`;
+}
+
+/** Commits `statements`, which refer to the new `secretRef`. A failure leaves no secret behind. */
+async function commitWithSecret(
   { ports, database }: Archive,
-  input: AccountConnection,
+  secretRef: string,
   secret: string,
-): Promise<string> {
-  const connection = Joi.attempt(input, accountConnectionSchema);
-  const id = createRandomId(ports.crypto);
-  const secretRef = getSecretRef(id);
+  statements: readonly SqlStatement[],
+): Promise<void> {
   await writeSecret(ports.secrets, secretRef, secret);
   try {
-    const createdAt = ports.clock.getTime();
-    await database.executeBatch([createAccountInsert({ ...connection, id, secretRef, createdAt })]);
+    await database.executeBatch(statements);
   } catch (error) {
     await deleteSecret(ports.secrets, secretRef);
     throw error;
   }
+}
+
+/** Saves nothing if the keychain is unavailable. Returns the account's id. */
+export async function createAccount(
+  archive: Archive,
+  input: AccountConnection,
+  secret: string,
+): Promise<string> {
+  const { clock, crypto } = archive.ports;
+  const connection = Joi.attempt(input, accountConnectionSchema);
+  const id = createRandomId(crypto);
+  const secretRef = createSecretRef(crypto);
+  await commitWithSecret(archive, secretRef, secret, [
+    createAccountInsert({ ...connection, id, secretRef, createdAt: clock.getTime() }),
+  ]);
   return id;
 }
 
-/**
- * A null `secret` keeps the stored one. Another host, port or username is another mail store, so
- * it discards the server locations and turns deletion off.
- */
+/** Another host, port or username is another mail store, to which no UID or consent applies. */
+function createMailStoreReset(accountId: string): SqlStatement[] {
+  return [
+    ...createLocationReset(accountId),
+    ...createDeletionConfirmationUpdate(accountId, []),
+    createAccountUpdate(accountId, {
+      deleteAfterArchive: false,
+      quotaUsedBytes: null,
+      quotaLimitBytes: null,
+    }),
+  ];
+}
+
+/** A null `secret` keeps the stored one. Throws `credentialsMissing` if the login changes too. */
 export function updateAccount(
-  { ports, database, runs }: Archive,
+  archive: Archive,
   accountId: string,
   input: AccountConnection,
   secret: string | null,
 ): Promise<void> {
+  const { ports, database, runs } = archive;
   return runs.executeExclusively(async () => {
     const connection = Joi.attempt(input, accountConnectionSchema);
     const account = await getAccount(database, accountId);
     const statements = [createAccountUpdate(accountId, connection)];
-    if (secret !== null) {
-      await writeSecret(ports.secrets, account.secretRef, secret);
-      if (account.status === 'error') {
-        statements.push(createAccountUpdate(accountId, { status: 'idle', lastErrorCode: null }));
-      }
+    if (secret !== null && account.status === 'error') {
+      statements.push(createAccountUpdate(accountId, { status: 'idle', lastErrorCode: null }));
     }
-    if (!isSameLogin(account, connection)) {
-      statements.push(
-        ...createLocationReset(accountId),
-        ...createDeletionConfirmationUpdate(accountId, []),
-        createAccountUpdate(accountId, {
-          deleteAfterArchive: false,
-          quotaUsedBytes: null,
-          quotaLimitBytes: null,
-        }),
-      );
+
+    if (canShareSecret(account, connection)) {
+      if (secret !== null) await writeSecret(ports.secrets, account.secretRef, secret);
+      await database.executeBatch(statements);
+      return;
     }
-    await database.executeBatch(statements);
+    if (secret === null) {
+      throw new ArchiveError('credentialsMissing', 'secret is null for a changed login');
+    }
+    if (!isSameLogin(account, connection)) statements.push(...createMailStoreReset(accountId));
+    // A new keychain item lets one transaction switch the login and its secret together.
+    const secretRef = createSecretRef(ports.crypto);
+    statements.push(createAccountUpdate(accountId, { secretRef }));
+    await commitWithSecret(archive, secretRef, secret, statements);
+    // The edit is saved, and erasing the archive removes an item that remains.
+    await Promise.allSettled([deleteSecret(ports.secrets, account.secretRef)]);
   });
 }
 
@@ -125,9 +158,11 @@ export function deleteAccount(
   accountId: string,
 ): Promise<void> {
   return runs.executeExclusively(async () => {
-    const { secretRef } = await getAccount(database, accountId);
+    const { secretRef, fetchExternal } = await getAccount(database, accountId);
     await deleteSecret(ports.secrets, secretRef);
     await database.executeBatch([
+      // Without its account, a message's own state decides whether its images are fetched.
+      ...(fetchExternal ? [] : [createPendingImagesCancellation(accountId)]),
       { sql: 'DELETE FROM accounts WHERE id = ?', parameters: [accountId] },
     ]);
   });

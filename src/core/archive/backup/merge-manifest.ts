@@ -4,7 +4,7 @@ import { createRandomId } from '../../random-id';
 import { createAccountInsert, createAccountUpdate, listAccounts } from '../../storage/accounts';
 import { createMailboxInsert, listMailboxes, type Mailbox } from '../../storage/mailboxes';
 import { createDeletionConfirmationUpdate } from '../../storage/server-mailboxes';
-import { getSecretRef, isSameLogin } from '../accounts/edit-account';
+import { createSecretRef, isSameLogin } from '../accounts/edit-account';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import { isMicrosoftHost } from '../server/providers';
@@ -58,7 +58,7 @@ async function mergeMailboxes({ database }: Archive, manifest: Manifest, ids: Me
   return statements;
 }
 
-/** The id is new, because the file's id could name a password that the keychain still holds. */
+/** The id is new, because an account that was edited since the backup may still have the file's. */
 function createAccountStatements({ ports }: Archive, account: BackupAccount, ids: MergedIds) {
   const { connection, options, rootMailboxId, serverMailboxes } = account;
   const id = createRandomId(ports.crypto);
@@ -67,7 +67,7 @@ function createAccountStatements({ ports }: Archive, account: BackupAccount, ids
     ...connection,
     ...options,
     id,
-    secretRef: getSecretRef(id),
+    secretRef: createSecretRef(ports.crypto),
     // A file must not direct a Microsoft token to another host.
     authMethod: isMicrosoftHost(connection.host) ? connection.authMethod : 'password',
     rootMailboxId: ids.mailboxIds.getNullableId(rootMailboxId),

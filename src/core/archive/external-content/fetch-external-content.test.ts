@@ -9,7 +9,7 @@ import {
   reopenTestArchive,
 } from '../../../../test/test-archive';
 import { listMessageImages } from '../../storage/remote-images';
-import { createAccount } from '../accounts/edit-account';
+import { createAccount, deleteAccount } from '../accounts/edit-account';
 import { deleteMessages } from '../messages/edit-messages';
 import { fetchExternalContent, retryExternalContent } from './fetch-external-content';
 
@@ -54,17 +54,33 @@ describe('fetchExternalContent', () => {
     expect(http.requests).toEqual([]);
   });
 
-  it('requests nothing for pending mail of an account whose option is now off', async () => {
-    const { archive, http } = await createArchive([], {});
-    const connection = { label: 'Work', provider: 'imap', authMethod: 'password', port: 993 };
-    const login = { host: 'imap.example.com', username: 'ada' };
-    const accountId = await createAccount(archive, { ...connection, ...login }, 'secret');
-    const rawMessage = buildMessage({ html: `<img src="${URL_A}">` });
-    await addMessages(archive, [rawMessage], { accountId, fetchExternal: true });
+  describe('with pending mail of an account whose option is now off', () => {
+    async function createArchiveWithAccount() {
+      const { archive, http } = await createArchive([], {});
+      const connection = { label: 'Work', provider: 'imap', authMethod: 'password', port: 993 };
+      const login = { host: 'imap.example.com', username: 'ada' };
+      const accountId = await createAccount(archive, { ...connection, ...login }, 'secret');
+      const rawMessage = buildMessage({ html: `<img src="${URL_A}">` });
+      await addMessages(archive, [rawMessage], { accountId, fetchExternal: true });
+      return { archive, http, accountId };
+    }
 
-    await runFetch(archive);
+    it('requests nothing', async () => {
+      const { archive, http } = await createArchiveWithAccount();
 
-    expect(http.requests).toEqual([]);
+      await runFetch(archive);
+
+      expect(http.requests).toEqual([]);
+    });
+
+    it('requests nothing after the account is deleted', async () => {
+      const { archive, http, accountId } = await createArchiveWithAccount();
+      await deleteAccount(archive, accountId);
+
+      await runFetch(archive);
+
+      expect(http.requests).toEqual([]);
+    });
   });
 
   it('requests each URL once, whether it succeeds or fails', async () => {

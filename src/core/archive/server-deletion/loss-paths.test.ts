@@ -190,7 +190,7 @@ describe('loss path 6: a UID now names another message', () => {
       archive,
       account.id,
       { ...TEST_CONNECTION, username: otherUser.username },
-      null,
+      TEST_PASSWORD,
     );
     await runServerDeletion(archive, account);
     expect(listServerSubjects(otherUser)).toEqual(['Unarchived']);

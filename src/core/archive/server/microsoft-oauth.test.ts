@@ -11,6 +11,12 @@ import { testConnection } from './test-connection';
 
 const { username } = TEST_CONNECTION;
 const clientId = 'client-id';
+const MICROSOFT_CONNECTION = {
+  ...TEST_CONNECTION,
+  provider: 'exchange',
+  authMethod: 'oauth',
+  host: 'outlook.office365.com',
+};
 
 async function openMicrosoftAccount({
   tokenServer = new FakeTokenServer(),
@@ -22,7 +28,7 @@ async function openMicrosoftAccount({
     profile: createExchangeProfile({ tokenServer, isImapEnabled }),
     ports: { http: tokenServer.inProcessHttp, ...ports },
     settings: { microsoftClientId: clientId, ...settings },
-    connection: { provider: 'exchange', authMethod: 'oauth' },
+    connection: MICROSOFT_CONNECTION,
     secret: tokenServer.issueTokens(username).refreshToken,
   });
   return {
@@ -54,7 +60,7 @@ describe('signing in with Microsoft', () => {
       const { archive } = await openMicrosoftAccount(options);
       const signIn = await completeMicrosoftSignIn(archive, authorizeUser(tokenServer));
       expect(signIn.username).toBe(username);
-      const login = { ...TEST_CONNECTION, authMethod: 'oauth', ...signIn };
+      const login = { ...MICROSOFT_CONNECTION, ...signIn };
       await expect(testConnection(archive, login)).resolves.toHaveLength(11);
     } finally {
       await tokenServer.close();
@@ -112,6 +118,14 @@ describe('a Microsoft account', () => {
     tokenServer.scriptedResponses.push({ status: 503, body: {} });
     await expect(connect()).rejects.toMatchObject({ code: 'serverUnavailable' });
     await expect(connect()).resolves.toHaveLength(11);
+  });
+
+  it('sends no token to another host', async () => {
+    const { archive, account, server } = await openMicrosoftAccount();
+    await expect(
+      testConnection(archive, { ...account, host: 'imap.example.com' }),
+    ).rejects.toMatchObject({ code: 'credentialsMissing' });
+    expect(server.connectionCount).toBe(0);
   });
 
   it('reports that IMAP is turned off', async () => {

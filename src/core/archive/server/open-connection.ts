@@ -92,6 +92,12 @@ export async function openConnection(
   login: ServerLogin,
   signal: AbortSignal | undefined,
 ): Promise<ImapConnection> {
+  if (login.authMethod === 'oauth' && !isMicrosoftHost(login.host)) {
+    throw new ArchiveError(
+      'credentialsMissing',
+      `${login.host} must not receive a Microsoft token`,
+    );
+  }
   await assertOnline(archive.ports.network);
   const secret = await getSecret(archive, login);
   const connection = await connectToServer(archive, login, signal);

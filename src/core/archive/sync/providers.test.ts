@@ -123,7 +123,7 @@ describe('Exchange', () => {
       profile: createExchangeProfile({ tokenServer }),
       ports: { http: tokenServer.inProcessHttp },
       settings: { microsoftClientId: 'client-id' },
-      connection: { authMethod: 'oauth' },
+      connection: { authMethod: 'oauth', host: 'outlook.office365.com' },
       secret: tokenServer.issueTokens(TEST_CONNECTION.username).refreshToken,
     });
     addServerMessages(fixture.user, 'INBOX', ['A', 'B']);

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 import { accountConnectionSchema } from '../../../core/archive/accounts/account-schema';
-import { isSameLogin } from '../../../core/archive/accounts/edit-account';
+import { canShareSecret, isSameLogin } from '../../../core/archive/accounts/edit-account';
 import {
   DEFAULT_IMAP_PORT,
   getPreset,
@@ -55,12 +55,12 @@ function toConnection(values: AccountFormValues | AccountInput): AccountConnecti
   };
 }
 
-/** A stored secret belongs to one login. Another host, port or username must not receive it. */
+/** True if the account's stored secret applies to `values`. */
 export function isSavedLogin(
   account: Account | null,
   values: AccountFormValues | AccountInput,
 ): boolean {
-  return account?.authMethod === values.authMethod && isSameLogin(account, toConnection(values));
+  return account !== null && canShareSecret(account, toConnection(values));
 }
 
 /** True if both would sign in the same way. The label plays no part in that. */
