@@ -78,7 +78,10 @@ export function createSelectionUpdate(
   ];
 }
 
-/** Confirms deletion in exactly `confirmedPaths` and cancels pending deletions elsewhere. */
+/**
+ * Confirms deletion in exactly `confirmedPaths` and cancels pending deletions elsewhere. An
+ * interrupted run may have removed such a copy, so it counts as gone until a sync sees it again.
+ */
 export function createDeletionConfirmationUpdate(
   accountId: string,
   confirmedPaths: readonly string[],
@@ -91,7 +94,8 @@ export function createDeletionConfirmationUpdate(
       parameters: [JSON.stringify(confirmedPaths), accountId],
     },
     {
-      sql: `UPDATE server_locations SET is_deletion_pending = 0 WHERE server_mailbox_id IN
+      sql: `UPDATE server_locations SET is_deletion_pending = 0, is_on_server = 0
+        WHERE is_deletion_pending AND server_mailbox_id IN
         (SELECT id FROM server_mailboxes WHERE account_id = ? AND NOT is_deletion_confirmed)`,
       parameters: [accountId],
     },

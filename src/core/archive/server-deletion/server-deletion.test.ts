@@ -73,6 +73,26 @@ describe('deletion after archiving', () => {
     expect(listServerSubjects(user)).toEqual(['Pending']);
   });
 
+  it('counts an unconfirmed deletion as an only copy after the option is turned off', async () => {
+    const { archive, account, server, user, sync } = await openDeletionFixture();
+    addServerMessages(user, 'INBOX', ['Expunged']);
+    server.addFault({ command: 'UID EXPUNGE', after: () => archive.runs.cancelActiveRun() });
+    await sync();
+    await saveTestSelection(archive, account);
+    expect(listServerSubjects(user)).toEqual([]);
+    expect(await countOnlyCopies(archive)).toBe(1);
+  });
+
+  it('finds the server copy of a cancelled deletion again in the next run', async () => {
+    const { archive, account, server, user, sync } = await openDeletionFixture();
+    addServerMessages(user, 'INBOX', ['Pending']);
+    server.addFault(REFUSED_STORE);
+    await sync();
+    await saveTestSelection(archive, account);
+    expect(await sync()).toMatchObject({ fetchedCount: 0 });
+    expect(await countOnlyCopies(archive)).toBe(0);
+  });
+
   it('reports a refusal and finishes in the next run', async () => {
     const { server, user, sync } = await openDeletionFixture();
     addServerMessages(user, 'INBOX', ['Refused']);
