@@ -3,9 +3,10 @@ import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
 import { searchUidsNearTimeRange } from '../../imap/commands/search';
 import type { ImapConnection } from '../../imap/connection';
 import { hasFlag } from '../../imap/flags';
+import { parseMessage } from '../../mime/parse-message';
 import type { Ports } from '../../ports';
 import type { Message } from '../../storage/messages';
-import { computeFingerprints, fetchFingerprints } from '../server/message-fingerprints';
+import { computeFingerprints, fetchWireMessage } from '../server/message-fingerprints';
 import { ensureMailboxOpen } from '../server/scan-mailbox';
 import type { ServerSession } from '../server/server-session';
 import { clampToServerTime, getUploadDate } from './upload-date';
@@ -18,17 +19,28 @@ export interface Destination {
   uidValidity: number;
 }
 
+function readMessageId({ encoding }: Ports, wireMessage: Uint8Array): string | null {
+  try {
+    return parseMessage(wireMessage, encoding).messageId;
+  } catch {
+    // The server's other mail may exceed the parser's limits.
+    return null;
+  }
+}
+
 /**
  * Finds the copies that a mailbox already has. Message-ID cannot decide that: some messages have
  * none and different messages share one. So a server message with the same size or INTERNALDATE is
  * downloaded, at most once, and compared.
  */
 export class DestinationIndex {
-  private readonly uids = new Set<number>();
   /** The UIDs that have not been downloaded, by "size N" and by "date N". */
   private readonly candidateUidsByKey = new Map<string, number[]>();
   private readonly downloadedUids = new Set<number>();
   private readonly fingerprints = new Set<string>();
+  private readonly internalDatesByUid = new Map<number, number | null>();
+  /** The INTERNALDATE and Message-ID of each downloaded message, joined by a space. */
+  private readonly uploadKeys = new Set<string>();
 
   constructor(
     private readonly ports: Ports,
@@ -44,7 +56,7 @@ export class DestinationIndex {
     const [startTime = 0, endTime = 0] = [times[0], times.at(-1)];
     await this.execute(async (connection) => {
       const uids = await searchUidsNearTimeRange(connection, startTime, endTime + 1);
-      const newUids = uids.filter((uid) => !this.uids.has(uid));
+      const newUids = uids.filter((uid) => !this.internalDatesByUid.has(uid));
       await fetchMetadata(connection, newUids, (metadata) => this.addCandidate(metadata));
     });
   }
@@ -55,7 +67,7 @@ export class DestinationIndex {
     wireMessage: Uint8Array,
     recordedUids: readonly number[],
   ): Promise<boolean> {
-    if (recordedUids.some((uid) => this.uids.has(uid))) return true;
+    if (recordedUids.some((uid) => this.internalDatesByUid.has(uid))) return true;
     for (const key of [`date ${getUploadDate(message)}`, `size ${wireMessage.length}`]) {
       for (const uid of this.candidateUidsByKey.get(key) ?? []) await this.downloadCandidate(uid);
       this.candidateUidsByKey.delete(key);
@@ -66,10 +78,15 @@ export class DestinationIndex {
     );
   }
 
+  /** Must follow `hasCopy`. True if a candidate has the Message-ID and upload date of `message`. */
+  hasMatchingUpload(message: Message): boolean {
+    return this.uploadKeys.has(`${getUploadDate(message)} ${message.messageIdHeader}`);
+  }
+
   private addCandidate({ uid, flags, sizeBytes, internalDate }: MessageMetadata): void {
     // The next expunge removes a flagged copy, so it does not count.
     if (hasFlag(flags, '\\Deleted')) return;
-    this.uids.add(uid);
+    this.internalDatesByUid.set(uid, internalDate);
     for (const key of [`date ${internalDate}`, `size ${sizeBytes}`]) {
       const uids = this.candidateUidsByKey.get(key) ?? [];
       this.candidateUidsByKey.set(key, uids);
@@ -80,16 +97,22 @@ export class DestinationIndex {
   private async downloadCandidate(uid: number): Promise<void> {
     if (this.downloadedUids.has(uid)) return;
     try {
-      const fingerprints = await this.execute(
-        (connection) => fetchFingerprints(this.ports, connection, uid),
+      const wireMessage = await this.execute(
+        (connection) => fetchWireMessage(connection, uid),
         MAX_FETCH_ATTEMPT_COUNT,
       );
-      for (const fingerprint of fingerprints) this.fingerprints.add(fingerprint);
+      if (wireMessage) this.addDownload(uid, wireMessage);
     } catch (error) {
       // Dovecot answers BYE for an unreadable message, which is no usable copy.
       if (this.session.hasFailed || getErrorCode(error) !== 'serverDisconnected') throw error;
     }
     this.downloadedUids.add(uid);
+  }
+
+  private addDownload(uid: number, wireMessage: Uint8Array): void {
+    for (const value of computeFingerprints(this.ports, wireMessage)) this.fingerprints.add(value);
+    const messageId = readMessageId(this.ports, wireMessage);
+    if (messageId !== null) this.uploadKeys.add(`${this.internalDatesByUid.get(uid)} ${messageId}`);
   }
 
   private execute<Result>(

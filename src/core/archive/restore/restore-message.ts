@@ -2,7 +2,7 @@ import { getErrorCode, type ErrorCode } from '../../errors/archive-error';
 import type { AppendedUid } from '../../imap/commands/append';
 import { createDamagedUpdate, type Message } from '../../storage/messages';
 import { createLocationUpsert } from '../../storage/server-locations';
-import { createUpdateStatement } from '../../storage/sql';
+import { createUpdateStatement, queryNumber } from '../../storage/sql';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import { isDisconnection } from '../server/classify-error';
@@ -19,6 +19,7 @@ export interface RestoreContext {
   archive: Archive;
   run: ActiveRun;
   session: ServerSession;
+  isExchange: boolean;
   destination: Destination & { serverMailboxId: number };
   index: DestinationIndex;
   recordedUidsByMessageId: ReadonlyMap<number, readonly number[]>;
@@ -56,6 +57,23 @@ async function recordLocation(
   await run.commit([createLocationUpsert(location, false)]);
 }
 
+/**
+ * Recognizes an upload without a recorded UID that Exchange rewrote. Its Message-ID and date
+ * identify it only if no other archived message has that Message-ID.
+ */
+async function hasRewrittenUpload(
+  { archive, index, isExchange }: RestoreContext,
+  message: Message,
+): Promise<boolean> {
+  if (!isExchange || !index.hasMatchingUpload(message)) return false;
+  const sameKeyCount = await queryNumber(
+    archive.database,
+    'SELECT count(*) FROM messages WHERE dedup_key = (SELECT dedup_key FROM messages WHERE id = ?)',
+    [message.id],
+  );
+  return sameKeyCount === 1;
+}
+
 /** Uploads `message` unless the destination has it. Resolves to the count to increment. */
 export async function restoreMessage(
   context: RestoreContext,
@@ -64,7 +82,9 @@ export async function restoreMessage(
   const { run, session, destination, index } = context;
   const wireMessage = await readWireMessage(context, message);
   const recordedUids = context.recordedUidsByMessageId.get(message.id) ?? [];
-  const hasCopy = await index.hasCopy(message, wireMessage, recordedUids);
+  const hasCopy =
+    (await index.hasCopy(message, wireMessage, recordedUids)) ||
+    (message.isRestored && (await hasRewrittenUpload(context, message)));
 
   // Committed first, so that no crash leaves an uploaded copy that server deletion may take.
   await setRestoredMark(run, message, true);
@@ -84,7 +104,10 @@ export async function restoreMessage(
     if (!isDisconnection(errorCode)) throw error;
     // The connection may have ended after the server stored the message.
     await index.loadCandidates([message]);
-    if (!(await index.hasCopy(message, wireMessage, []))) throw error;
+    const wasStored =
+      (await index.hasCopy(message, wireMessage, [])) ||
+      (await hasRewrittenUpload(context, message));
+    if (!wasStored) throw error;
   }
   return 'succeededCount';
 }

@@ -165,6 +165,50 @@ describe('repeating a restore', () => {
   });
 });
 
+describe('repeating a restore to Exchange, which rewrites what it stores', () => {
+  const messageId = '<same@example.com>';
+
+  async function openExchangeFixture(messages = [buildDated({ messageId })]) {
+    const fixture = await openRestoreFixture(messages, { connection: { provider: 'exchange' } });
+    function rewriteUpload() {
+      fixture.inbox.messages[0].rawMessage = buildDated({ messageId, text: 'Converted' });
+    }
+    return { ...fixture, rewriteUpload };
+  }
+
+  it('succeeds with one copy if the response is lost', async () => {
+    const { server, inbox, restore, rewriteUpload } = await openExchangeFixture();
+    server.addFault({ command: 'APPEND', after: rewriteUpload });
+    server.addFault({ command: 'APPEND', after: { type: 'drop' } });
+    expect(await restore()).toMatchObject({ succeededCount: 1, failedCount: 0 });
+    expect(inbox.messages).toHaveLength(1);
+  });
+
+  it('creates no second copy after a run that never learned the outcome', async () => {
+    const { archive, server, inbox, restore, rewriteUpload } = await openExchangeFixture();
+    server.addFault({ command: 'APPEND', after: () => archive.runs.cancelActiveRun() });
+    await restore();
+    rewriteUpload();
+    expect(await restore()).toMatchObject({ duplicateCount: 1 });
+    expect(inbox.messages).toHaveLength(1);
+  });
+
+  it('uploads a message for the first time whatever shares its Message-ID and date', async () => {
+    const { user, restore } = await openExchangeFixture();
+    user.addMessage('INBOX', buildDated({ messageId, text: 'Other' }), { internalDate: DATE });
+    expect(await restore()).toMatchObject({ succeededCount: 1 });
+  });
+
+  it('does not take the copy of another archived message for a lost upload', async () => {
+    const messages = ['First', 'Second'].map((text) => buildDated({ messageId, text }));
+    const { server, inbox, restore } = await openExchangeFixture(messages);
+    server.addFault({ command: 'APPEND', skipCount: 1, before: { type: 'drop' } });
+    await restore();
+    await restore();
+    expect(inbox.messages).toHaveLength(2);
+  });
+});
+
 describe('the restored mark', () => {
   it('is committed before the upload', async () => {
     const { archive, server, restore } = await openRestoreFixture();

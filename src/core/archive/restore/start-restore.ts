@@ -29,7 +29,7 @@ async function openDestination(
   { path, selection }: SyncMailbox,
   messages: readonly Message[],
 ): Promise<RestoreContext> {
-  const { archive, run, session, account } = sync;
+  const { archive, run, session, account, isExchange } = sync;
   const scan = await scanMailbox(session, path, OPEN_DATE_RANGE);
   await reconcileLocations(sync, selection, scan);
   const destination = { path, uidValidity: scan.uidValidity, serverMailboxId: selection.id };
@@ -42,7 +42,7 @@ async function openDestination(
   }
   const index = new DestinationIndex(archive.ports, session, destination);
   await index.loadCandidates(messages);
-  return { archive, run, session, destination, index, recordedUidsByMessageId };
+  return { archive, run, session, isExchange, destination, index, recordedUidsByMessageId };
 }
 
 async function restoreMessages(

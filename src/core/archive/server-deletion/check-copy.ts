@@ -3,7 +3,7 @@ import type { MessageMetadata } from '../../imap/commands/fetch';
 import { createDamagedUpdate, type Message } from '../../storage/messages';
 import {
   computeFingerprints,
-  fetchFingerprints,
+  fetchWireMessage,
   toWireFormat,
 } from '../server/message-fingerprints';
 import { ensureMailboxOpen } from '../server/scan-mailbox';
@@ -47,10 +47,11 @@ export async function checkArchivedCopy(
 async function hasSameContent({ archive, session, mailbox }: MailboxDeletion, copy: ServerCopy) {
   const { ports, files } = archive;
   const wireMessage = toWireFormat(ports.encoding, await files.readFile(copy.message));
-  const serverFingerprints = await session.execute(async (connection) => {
+  const serverMessage = await session.execute(async (connection) => {
     await ensureMailboxOpen(connection, { path: mailbox.path, uidValidity: copy.uidValidity });
-    return fetchFingerprints(ports, connection, copy.uid);
+    return fetchWireMessage(connection, copy.uid);
   });
+  const serverFingerprints = serverMessage ? computeFingerprints(ports, serverMessage) : [];
   return computeFingerprints(ports, wireMessage).some((value) =>
     serverFingerprints.includes(value),
   );

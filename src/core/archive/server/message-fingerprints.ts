@@ -29,15 +29,14 @@ export function computeFingerprints(ports: Ports, wireMessage: Uint8Array): stri
   }
 }
 
-/** Downloads `uid` from the open mailbox. A message without a body has no fingerprints. */
-export async function fetchFingerprints(
-  ports: Ports,
+/** Downloads `uid` from the open mailbox. Resolves to null if the server sends no body. */
+export async function fetchWireMessage(
   connection: ImapConnection,
   uid: number,
-): Promise<string[]> {
-  const bodies: Uint8Array[] = [];
+): Promise<Uint8Array | null> {
+  let wireMessage: Uint8Array | null = null;
   await fetchBodies(connection, [uid], (_uid, body) => {
-    if (body instanceof Uint8Array) bodies.push(body);
+    if (body instanceof Uint8Array) wireMessage = toWireFormat(connection.encoding, body);
   });
-  return bodies.flatMap((body) => computeFingerprints(ports, toWireFormat(ports.encoding, body)));
+  return wireMessage;
 }
