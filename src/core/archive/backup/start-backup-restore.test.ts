@@ -174,6 +174,16 @@ describe('into an archive that has mail', () => {
     expect(await listMailboxCounts(target)).toEqual([['Renamed', 1]]);
   });
 
+  it('gives a duplicate the restored mark that it has in the backup', async () => {
+    const source = await openArchiveWith([FIRST]);
+    await source.database.executeBatch([{ sql: 'UPDATE messages SET is_restored = 1' }]);
+    const target = await openArchiveWith([FIRST]);
+
+    await restoreBackup(target, await createBackup(source));
+
+    expect(await listMessages(target)).toMatchObject([{ isRestored: true }]);
+  });
+
   it('repairs a damaged message', async () => {
     const archive = await openArchiveWith([FIRST]);
     const backup = await createBackup(archive);

@@ -81,13 +81,18 @@ class BackupRestore {
     yield batch;
   }
 
-  /** A message that the archive already has keeps its own mailbox and state. */
+  /** A message that the archive already has keeps its own mailbox and flags. */
   private createStatements(message: BackupMessage, outcome: IngestOutcome): SqlStatement[] {
     if (outcome.type === 'outOfRange') return [];
     const { messageId } = outcome;
     const { createdAt } = this.reader.manifest;
     this.messageIds.set(message.id, messageId);
-    if (outcome.type === 'duplicate') return [createBackedUpUpdate([messageId], createdAt)];
+    if (outcome.type === 'duplicate') {
+      const backedUpUpdate = createBackedUpUpdate([messageId], createdAt);
+      // The mark exempts the server's copy from deletion.
+      const restoredUpdate = createUpdateStatement('messages', messageId, { is_restored: 1 });
+      return message.isRestored ? [backedUpUpdate, restoredUpdate] : [backedUpUpdate];
+    }
 
     const stateUpdate = createUpdateStatement('messages', messageId, {
       account_id: this.ids.accountIds.getNullableId(message.accountId),
