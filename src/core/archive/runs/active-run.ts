@@ -34,6 +34,7 @@ export class ActiveRun {
   readonly sources: RunSource[] = [];
 
   private readonly issues: RunIssue[] = [];
+  private readonly uncountedSources = new Set<RunSource>();
   private readonly abortController = new AbortController();
   private readonly yieldIfDue: () => Promise<void>;
   private cancelReason: CancelReason | null = null;
@@ -103,8 +104,17 @@ export class ActiveRun {
     }
   }
 
+  /** For messages that another source counts: an issue then only sets `source.errorCode`. */
+  reportIssuesAsNotice(source: RunSource): void {
+    this.uncountedSources.add(source);
+  }
+
   /** Records the issue and increments the source's `failedCount` or `retainedCount`. */
   addIssue(source: RunSource, type: RunIssue['type'], details: IssueDetails): void {
+    if (this.uncountedSources.has(source)) {
+      source.errorCode = details.errorCode;
+      return;
+    }
     source.counts[`${type}Count`] += 1;
     if (source.counts[`${type}Count`] > MAX_ISSUE_COUNT) return;
     this.issues.push({

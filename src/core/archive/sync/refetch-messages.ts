@@ -25,8 +25,9 @@ async function refetchLocations(sync: AccountSync, locations: readonly ServerLoc
       .map(({ uid }) => uid);
     if (uids.length === 0 || uidValidity === null) continue;
     const plan = { ...mailbox, uidValidity, source: addMailboxSource(sync, mailbox) };
+    // The caller reports each message that stays damaged.
+    sync.run.reportIssuesAsNotice(plan.source);
     await processMailbox(sync, plan.source, async () => {
-      // Fetching a UID that is gone would report its message as failed a second time.
       const existingUids = await sync.session.execute(async (connection) => {
         await ensureMailboxOpen(connection, plan);
         return searchExistingUids(connection, uids);

@@ -84,6 +84,16 @@ it('names a damaged message once if its server no longer has it', async () => {
   expect(run.issues).toMatchObject([{ errorCode: 'messageDamaged', subject: 'Invoice' }]);
 });
 
+it('counts a damaged message once if its server refuses the download', async () => {
+  damageFile(archive, invoice);
+  user.getMailbox('INBOX').messages[0].bodyFault = 'unavailable';
+
+  const run = await verifyArchive();
+
+  expect(run).toMatchObject({ failedCount: 1, issues: [{ errorCode: 'messageDamaged' }] });
+  expect(run.sources.at(-1)).toMatchObject({ name: 'Inbox', errorCode: 'messageUnavailable' });
+});
+
 it('names the message of a damaged image and marks it incomplete', async () => {
   const image = { url: 'https://example.com/a.png', bytes: new Uint8Array([1]) };
   await storeImages(archive, invoice.id, [image]);
