@@ -19,6 +19,9 @@ export const SEARCH_SCHEMA = [
     original_body UNINDEXED, original_filenames UNINDEXED,
     tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* Co'"
   )`,
+  // Each commit adds a segment. Merging 4 at a time, the default, is a fifth of the indexing time.
+  "INSERT INTO message_search (message_search, rank) VALUES ('automerge', 16)",
+  "INSERT INTO message_search (message_search, rank) VALUES ('crisismerge', 32)",
   `CREATE TRIGGER unindex_deleted_message AFTER DELETE ON messages BEGIN
     DELETE FROM message_search WHERE rowid = old.id;
   END`,
