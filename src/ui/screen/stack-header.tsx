@@ -67,7 +67,7 @@ function NavigationBar({
         {leadingAction === undefined && <BackButton label={backLabel} />}
         {leadingAction && <HeaderButton action={leadingAction} />}
       </View>
-      <View style={[styles.spacer, { width: Math.max(0, -imbalance) }]} />
+      <View style={[styles.spacer, { maxWidth: Math.max(0, -imbalance) }]} />
       <View style={styles.navigationBarTitle}>
         {title !== undefined && (
           <Text role="heading" variant="headline" align="center" maxScale={1} numberOfLines={1}>
@@ -86,7 +86,7 @@ function NavigationBar({
           </Text>
         )}
       </View>
-      <View style={[styles.spacer, { width: Math.max(0, imbalance) }]} />
+      <View style={[styles.spacer, { maxWidth: Math.max(0, imbalance) }]} />
       <View onLayout={(event) => setTrailingWidth(getWidth(event))}>
         <HeaderButtons actions={actions} />
       </View>
@@ -123,12 +123,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   navigationBarTitle: { flexGrow: 1, flexShrink: 1 },
-  spacer: { flexShrink: 1000 },
+  spacer: { flexGrow: 1000 },
   backButton: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
   },
   backLabel: { maxWidth: 88 },
 });
