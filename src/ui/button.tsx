@@ -45,7 +45,6 @@ export function Button({
   const { colors } = useTheme();
   const { background, foreground } = BUTTON_COLORS[variant];
   const contentColor = isDisabled ? 'textSecondary' : foreground;
-  const minHeight = isCompact ? MIN_TARGET_SIZE : BUTTON_HEIGHT;
   return (
     <Touchable
       aria-label={label}
@@ -54,7 +53,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        { minHeight },
+        isCompact && styles.compactButton,
         background && { backgroundColor: colors[isDisabled ? 'fill' : background] },
         style,
       ]}
@@ -142,11 +141,13 @@ export function ButtonRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   button: {
+    minHeight: BUTTON_HEIGHT,
     justifyContent: 'center',
     borderRadius: RADIUS.control,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  compactButton: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.sm },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -72,7 +72,7 @@ function RunRow({ run }: { run: Run }) {
       title={run.title}
       subtitle={`${RUN_KIND_TEXTS[run.kind].name} · ${isRunning ? 'In progress' : summarizeRun(run)}`}
       value={formatTime(run.startedAt)}
-      numberOfLines={2}
+      numberOfLines={3}
       leading={isRunning ? <Spinner /> : <Icon icon={icon} color={TONES[tone].foreground} />}
       hasChevron
       onPress={() => showRun(run.id)}

@@ -115,5 +115,5 @@ function useFocusRequest() {
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

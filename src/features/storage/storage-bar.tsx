@@ -23,7 +23,8 @@ export function StorageBar({ usage, hasSizesInLegend = false }: StorageBarProps)
   return (
     <ProgressBar
       label={segments.map(({ description }) => description).join(', ')}
-      segments={segments}
+      // An empty database has a size too, and would fill the bar.
+      segments={usage?.messageCount === 0 ? [] : segments}
       total={usage?.totalBytes ?? 0}
     />
   );

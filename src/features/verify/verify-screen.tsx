@@ -98,4 +98,6 @@ function LastRunSection({ run }: { run: Run }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: SPACING.lg } });
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
+});
