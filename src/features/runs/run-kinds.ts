@@ -5,6 +5,8 @@ export interface RunKindText {
   name: string;
   /** Starts a phrase about work in progress: "Archiving Studio". */
   activity: string;
+  /** Set if the run covers the whole archive, so that its sources are steps: "Verifying archive". */
+  wholeArchiveTitle?: string;
   /** The count that measures success. */
   resultCount: 'addedCount' | 'succeededCount' | 'removedCount';
   /** Follows that count: "2,096 messages added". */
@@ -82,18 +84,20 @@ export const RUN_KIND_TEXTS: Record<RunKind, RunKindText> = {
   verify: {
     name: 'Verify',
     activity: 'Verifying',
+    wholeArchiveTitle: 'Verifying archive',
     resultCount: 'succeededCount',
     resultVerb: 'verified',
     emptyTitle: 'Nothing to verify',
     failurePhrase: 'didn’t pass',
     failureNote:
-      'A damaged message stays in your archive and affects no other. Restoring a backup or importing a file that has it repairs it.',
+      'A damaged message stays in your archive and affects no other. To repair it, restore a backup or import a file that holds it.',
     sourcesTitle: 'Checks',
     cancelNote: ARCHIVE_IS_UNCHANGED,
   },
   backup: {
     name: 'Backup',
     activity: 'Backing up',
+    wholeArchiveTitle: 'Backing up archive',
     resultCount: 'succeededCount',
     resultVerb: 'prepared',
     emptyTitle: 'Backup finished',
@@ -105,11 +109,12 @@ export const RUN_KIND_TEXTS: Record<RunKind, RunKindText> = {
   backupRestore: {
     name: 'Restore backup',
     activity: 'Restoring',
+    wholeArchiveTitle: 'Restoring backup',
     resultCount: 'addedCount',
     resultVerb: 'added',
     emptyTitle: 'No new messages',
     failurePhrase: 'couldn’t be restored',
-    failureNote: 'Keep your backup, as it still holds what there is of these.',
+    failureNote: 'Keep your backup. It still holds what is left of these messages.',
     sourcesTitle: 'Details',
     cancelNote: SAVED_MAIL_IS_KEPT,
   },

@@ -53,10 +53,13 @@ export function summarizeRun(run: Run): string {
     return `${result}, limit reached`;
   }
   const errorCode = run.errorCode ?? run.sources.find(({ state }) => state === 'failed')?.errorCode;
-  const problem =
-    (errorCode && getErrorText(errorCode).title) ??
-    (counts.failedCount > 0 ? `${formatCount(counts.failedCount)} failed` : null);
-  if (problem === null) {
+  const problem = [
+    counts.failedCount > 0 && `${formatCount(counts.failedCount)} failed`,
+    errorCode && getErrorText(errorCode).title,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  if (problem === '') {
     return result;
   }
   return counts[resultCount] > 0 ? `${result} · ${problem}` : problem;

@@ -56,12 +56,16 @@ export function describeStep({ kind, phase, sources }: Run): string {
     return PHASE_TEXTS[phase];
   }
   const source = sources.find(({ state }) => state === 'running');
-  return source
-    ? `Now ${RUN_KIND_TEXTS[kind].activity.toLowerCase()} ${source.name}`
-    : 'Getting ready…';
+  if (source === undefined) {
+    return 'Getting ready…';
+  }
+  const { activity, wholeArchiveTitle } = RUN_KIND_TEXTS[kind];
+  const isStep = wholeArchiveTitle !== undefined && !source.accountId;
+  return `Now ${activity.toLowerCase()} ${isStep ? source.name.toLowerCase() : source.name}`;
 }
 
 /** "Archiving Studio" */
 export function describeActivity({ kind, title }: Run): string {
-  return `${RUN_KIND_TEXTS[kind].activity} ${title}`;
+  const { activity, wholeArchiveTitle } = RUN_KIND_TEXTS[kind];
+  return wholeArchiveTitle ?? `${activity} ${title}`;
 }

@@ -50,6 +50,17 @@ describe('describeOutcome', () => {
 });
 
 describe('summarizeRun', () => {
+  it('counts damaged messages even when their repair failed too', () => {
+    const sources = [
+      createSource({ counts: { succeededCount: 238, failedCount: 2 } }),
+      createSource({ state: 'failed', errorCode: 'offline' }),
+    ];
+
+    expect(summarizeRun(createRun(sources, { kind: 'verify' }))).toBe(
+      '238 verified · 2 failed · No connection',
+    );
+  });
+
   it('names the error of a failed source in a run that completed', () => {
     const run = createRun([
       createSource({ counts: { addedCount: 3 } }),
