@@ -71,7 +71,7 @@ it('acceptance check 4, exclude mode: no message from the chosen Spam mailbox is
   addServerMessages(app.user, 'Spam', ['Prize']);
   await addAccount();
   await pressControl('radio', 'Archive all except selected');
-  await pressButton('Select none');
+  await pressButton('Deselect all');
   await toggleMailbox('Spam');
   expect(screen.getByRole('checkbox', { name: 'Spam' })).toBeChecked();
 

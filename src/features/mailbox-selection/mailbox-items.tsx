@@ -52,7 +52,7 @@ export function createMailboxItems(
       <SectionHeader
         title={heading}
         action={{
-          label: isAnySelected ? 'Select none' : 'Select all',
+          label: isAnySelected ? 'Deselect all' : 'Select all',
           onPress: () => checkPaths(allPaths, !isAnySelected),
         }}
       />
