@@ -77,7 +77,7 @@ it('explains low storage and succeeds on the next try', async () => {
   await pressButton('Export and share');
   await screen.findByText('Not enough room for this export');
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByText('1 message exported')).toBeOnTheScreen();
 });

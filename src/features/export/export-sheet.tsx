@@ -57,7 +57,7 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
         <ButtonRow>
           <Button label="Cancel" variant="neutral" onPress={onClose} />
           <Button
-            label={error === null ? 'Export and share' : 'Try again'}
+            label={error === null ? 'Export and share' : 'Retry'}
             isDisabled={planQuery.isPending}
             onPress={() => scope && exportScope(scope, format)}
           />

@@ -44,7 +44,7 @@ export function DeletionConfirmation({
     <>
       <ConfirmationSheet
         {...texts}
-        {...(totals === null && { confirmLabel: 'Try again' })}
+        {...(totals === null && { confirmLabel: 'Retry' })}
         isOpen={scope !== null && !totalsQuery.isPending && !isExporting}
         isDestructive
         icon={Trash}

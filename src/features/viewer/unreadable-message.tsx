@@ -44,7 +44,7 @@ export function UnreadableMessage({ error, status, onRetry }: UnreadableMessageP
       <View style={styles.banner}>
         <ErrorBanner
           error={error}
-          action={isDamaged ? VERIFY_ACTION : { label: 'Try again', onPress: onRetry }}
+          action={isDamaged ? VERIFY_ACTION : { label: 'Retry', onPress: onRetry }}
         />
       </View>
     </ScrollView>
