@@ -16,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../theme';
 import { CONTENT_COLUMN, DURATION_MS, RADIUS, SPACING } from '../tokens';
 import { SheetQueueProvider, useIsFirstInQueue } from './sheet-queue';
+import { useModalDismissal } from './use-modal-dismissal';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -30,7 +31,7 @@ interface SheetModalProps extends PropsWithChildren {
   label: string;
   isOpen: boolean;
   onClose: () => void;
-  /** Called when the closing animation has ended. */
+  /** Called when the closing animation has ended and the platform has dismissed the modal. */
   onHidden: () => void;
 }
 
@@ -43,6 +44,7 @@ export function SheetModal({ label, isOpen, onClose, onHidden, children }: Sheet
   const windowHeight = useWindowDimensions().height;
   const isReducedMotion = useReducedMotion();
   const isPresented = useIsFirstInQueue();
+  const { modalProps, dismissModal } = useModalDismissal(isOpen, onHidden);
   const openRatio = useSharedValue(0);
   const dragOffset = useSharedValue(0);
   const sheetHeight = useSharedValue(windowHeight);
@@ -56,11 +58,11 @@ export function SheetModal({ label, isOpen, onClose, onHidden, children }: Sheet
     openRatio.set(
       withTiming(isOpen ? 1 : 0, TIMING, (isFinished) => {
         if (isFinished && !isOpen) {
-          scheduleOnRN(onHidden);
+          scheduleOnRN(dismissModal);
         }
       }),
     );
-  }, [isOpen, isPresented, onHidden, openRatio]);
+  }, [isOpen, isPresented, dismissModal, openRatio]);
 
   const dragGesture = Gesture.Pan()
     .onChange((event) => dragOffset.set(Math.max(0, event.translationY)))
@@ -84,6 +86,7 @@ export function SheetModal({ label, isOpen, onClose, onHidden, children }: Sheet
   }
   return (
     <Modal
+      {...modalProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
