@@ -84,7 +84,11 @@ function checkIosProject(prebuildDirectory: string): void {
   assert.doesNotMatch(infoPlist, /UIFileSharingEnabled|LSSupportsOpeningDocumentsInPlace/);
   assert.ok(infoPlist.includes(`>${OAUTH_SCHEME}<`), `iOS lacks the scheme ${OAUTH_SCHEME}`);
 
-  assertAutolinked('apple', ['FileDurabilityModule', 'UrlCacheOptOutSubscriber']);
+  assertAutolinked('apple', [
+    'FileDurabilityModule',
+    'UrlCacheOptOutSubscriber',
+    'WindowPrivacyModule',
+  ]);
 }
 
 export async function checkNativeProjects(prebuildDirectory: string): Promise<void> {

@@ -8,7 +8,12 @@ import { DatePicker } from './device/date-picker';
 import { createFilePicker } from './device/file-picker';
 import { HtmlView } from './device/html-view';
 import { nativeSharing } from './device/sharing';
-import { playHaptic, setKeepAwake, setSnapshotHidden } from './device/system-effects';
+import {
+  dismissModals,
+  playHaptic,
+  setKeepAwake,
+  setSnapshotHidden,
+} from './device/system-effects';
 import { nativeClock } from './ports/clock';
 import { nativeCrypto } from './ports/crypto';
 import { nativeDatabaseDriver } from './ports/database';
@@ -45,6 +50,7 @@ export function createNativeServices(): Services {
       playHaptic,
       setKeepAwake,
       setSnapshotHidden,
+      dismissModals,
       requestAuthorization,
       HtmlView,
       DatePicker,

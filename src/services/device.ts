@@ -21,6 +21,8 @@ export interface OutgoingFile {
 }
 
 export interface Sharing {
+  /** Shows the file in an app that can display it, or else opens the share sheet. */
+  openFile(file: OutgoingFile): Promise<void>;
   /** Opens the share sheet. */
   shareFile(file: OutgoingFile): Promise<void>;
   /** Saves a copy where the user chooses. Resolves to false if the user cancels. */
@@ -83,6 +85,8 @@ export interface Device {
   setKeepAwake(isEnabled: boolean): void;
   /** Hides the app's content in the app switcher. */
   setSnapshotHidden(isHidden: boolean): void;
+  /** Closes every native modal, including the share sheet and pickers, without animation. */
+  dismissModals(): void;
   /** Runs the OAuth authorization code flow with PKCE in the system browser. */
   requestAuthorization(request: AuthorizationRequest): Promise<AuthorizationResult>;
   HtmlView: ComponentType<HtmlViewProps>;

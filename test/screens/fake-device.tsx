@@ -9,6 +9,7 @@ export function createFakeDevice() {
   return {
     filePicker: { pickFiles: jest.fn(async () => []), releaseFile: jest.fn(async () => {}) },
     sharing: {
+      openFile: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
       saveFile: jest.fn(async () => false),
       openUrl: jest.fn(async () => {}),
@@ -26,6 +27,7 @@ export function createFakeDevice() {
     playHaptic: jest.fn(),
     setKeepAwake: jest.fn(),
     setSnapshotHidden: jest.fn(),
+    dismissModals: jest.fn(),
     requestAuthorization: jest.fn(async () => ({ type: 'cancelled' })),
     // Both keep their props, so a test can read `html` and fire `linkPress` or `select`.
     HtmlView: (props) => <View testID="html-view" {...props} />,

@@ -13,6 +13,7 @@ function createSharing(host: Host): Sharing {
   }
 
   return {
+    openFile: downloadFile,
     shareFile: downloadFile,
     saveFile: (file) => downloadFile(file).then(() => true),
     openUrl(url) {
@@ -42,9 +43,10 @@ export function createBrowserDevice(host: Host): Device {
     requestAuthorization: host.requestAuthorization,
     HtmlView,
     DatePicker,
-    // A desktop browser has no haptics, screen timeout or app switcher.
+    // A desktop browser has no haptics, screen timeout, app switcher or native modals.
     playHaptic: () => undefined,
     setKeepAwake: () => undefined,
     setSnapshotHidden: () => undefined,
+    dismissModals: () => undefined,
   };
 }

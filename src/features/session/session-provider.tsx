@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { ServicesContext, useServices } from '../../services/services';
 import { SheetQueueProvider } from '../../ui/sheet/sheet-queue';
@@ -91,7 +91,11 @@ export function SessionProvider({ children }: PropsWithChildren) {
 }
 
 function OpenSession({ children }: PropsWithChildren) {
+  const { device } = useServices();
   useQueryRefresh(useArchive());
   useForegroundRuns();
+  // On iOS, unmounting a modal that presents another closes only the upper one, and the lower one
+  // then covers the lock screen. A layout effect's cleanup runs before the native views are removed.
+  useLayoutEffect(() => () => device.dismissModals(), [device]);
   return children;
 }

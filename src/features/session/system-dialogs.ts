@@ -1,26 +1,29 @@
 import type { Device } from '../../services/device';
 
 export interface SystemDialogTracker {
-  /** The same device, with the calls that present a system dialog counted. */
+  /** The same device, with the calls that present a system dialog tracked. */
   device: Device;
   isDialogOpen: () => boolean;
 }
 
 /** On Android, a picker, the share sheet and the sign-in page put the app in the background. */
 export function trackSystemDialogs(device: Device): SystemDialogTracker {
-  let openCount = 0;
+  // A dialog's promise never settles if another dialog replaces it or the app dismisses it. A count
+  // of pending calls would then stay above zero, and delay every later lock.
+  let openDialog: symbol | null = null;
   async function trackDialog<Result>(presentDialog: () => Promise<Result>): Promise<Result> {
-    openCount += 1;
+    const dialog = Symbol('dialog');
+    openDialog = dialog;
     try {
       return await presentDialog();
     } finally {
-      openCount -= 1;
+      if (openDialog === dialog) openDialog = null;
     }
   }
 
   const { filePicker, sharing } = device;
   return {
-    isDialogOpen: () => openCount > 0,
+    isDialogOpen: () => openDialog !== null,
     device: {
       ...device,
       filePicker: {
@@ -29,10 +32,15 @@ export function trackSystemDialogs(device: Device): SystemDialogTracker {
       },
       sharing: {
         ...sharing,
+        openFile: (file) => trackDialog(() => sharing.openFile(file)),
         shareFile: (file) => trackDialog(() => sharing.shareFile(file)),
         saveFile: (file) => trackDialog(() => sharing.saveFile(file)),
       },
       requestAuthorization: (request) => trackDialog(() => device.requestAuthorization(request)),
+      dismissModals() {
+        openDialog = null;
+        device.dismissModals();
+      },
     },
   };
 }

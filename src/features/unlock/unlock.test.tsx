@@ -98,6 +98,15 @@ describe('locking', () => {
     expect(device.setSnapshotHidden.mock.calls).toEqual([[true]]);
   });
 
+  it('dismisses the native modals', async () => {
+    const { device } = await renderUnlockedApp({ url: '/settings' });
+
+    await pressButton('Lock now');
+
+    await screen.findByText(UNLOCK_PROMPT);
+    expect(device.dismissModals).toHaveBeenCalledTimes(1);
+  });
+
   it('drops the cached queries', async () => {
     const mountClient = jest.spyOn(QueryClient.prototype, 'mount');
     await renderUnlockedApp({ url: '/settings' });

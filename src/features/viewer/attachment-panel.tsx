@@ -43,7 +43,7 @@ export function AttachmentPanel({ reference, attachments, isCollapsed }: Attachm
     } else if (type === 'open' && attachment.kind === 'image') {
       openImage(attachmentReference, attachment);
     } else {
-      const method = type === 'open' ? 'shareFile' : type;
+      const method = type === 'open' ? 'openFile' : type;
       transfer.mutate({ ...attachment, method, reference: attachmentReference });
     }
   }

@@ -97,8 +97,8 @@ describe('an attachment', () => {
     await pressButton('Show 3 attachments');
     await pressButton(/^c\.pdf/);
 
-    await waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalled());
-    expect(basename(device.sharing.shareFile.mock.calls[0][0].path)).toBe('c.pdf');
+    await waitFor(() => expect(device.sharing.openFile).toHaveBeenCalled());
+    expect(basename(device.sharing.openFile.mock.calls[0][0].path)).toBe('c.pdf');
   });
 
   it('opens in a preview if it is an image', async () => {

@@ -79,13 +79,13 @@ export function useCharsetUpdate(messageId: number) {
 }
 
 interface AttachmentTransfer {
-  method: 'shareFile' | 'saveFile';
+  method: 'openFile' | 'shareFile' | 'saveFile';
   reference: MessageReference;
   filename: string;
   mimeType: string;
 }
 
-/** Hands an attachment to the share sheet or the save dialog. */
+/** Hands an attachment to another app, the share sheet or the save dialog. */
 export function useAttachmentTransfer() {
   const archive = useArchive();
   const { sharing } = useServices().device;

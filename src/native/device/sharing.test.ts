@@ -1,3 +1,4 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
 
@@ -5,6 +6,14 @@ import { saveDocument } from '../../../modules/document-saver/document-saver';
 import { nativeSharing } from './sharing';
 
 jest.mock('react-native', () => ({ Platform: {}, Linking: { openURL: jest.fn() } }));
+jest.mock('expo-file-system', () => ({
+  File: class {
+    constructor(uri) {
+      this.contentUri = uri.replace('file://', 'content://provider');
+    }
+  },
+}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('../../../modules/document-saver/document-saver', () => ({ saveDocument: jest.fn() }));
 
@@ -33,6 +42,36 @@ it('shares a file by its escaped URI', async () => {
   await nativeSharing.shareFile(FILE);
 
   expect(Share.open.mock.calls[0][0].url).toBe('file:///cache/Q1%20%232.mbox');
+});
+
+it('opens a file in an Android viewer with read permission', async () => {
+  Platform.OS = 'android';
+
+  await nativeSharing.openFile(FILE);
+
+  expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
+    data: 'content://provider/cache/Q1%20%232.mbox',
+    flags: 1,
+  });
+  expect(Share.open).not.toHaveBeenCalled();
+});
+
+it('shares a file that no Android app can display', async () => {
+  Platform.OS = 'android';
+  startActivityAsync.mockRejectedValue(new Error('No Activity found to handle Intent'));
+
+  await nativeSharing.openFile(FILE);
+
+  expect(Share.open).toHaveBeenCalledTimes(1);
+});
+
+it('opens a file through the share sheet on iOS', async () => {
+  Platform.OS = 'ios';
+
+  await nativeSharing.openFile(FILE);
+
+  expect(Share.open).toHaveBeenCalledTimes(1);
+  expect(startActivityAsync).not.toHaveBeenCalled();
 });
 
 it('resolves to false when the iOS export picker is cancelled', async () => {

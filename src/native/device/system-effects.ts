@@ -1,12 +1,12 @@
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import * as ScreenCapture from 'expo-screen-capture';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import { getWindowPrivacy } from '../../../modules/window-privacy/window-privacy';
 import type { HapticFeedback } from '../../services/device';
 
 const KEEP_AWAKE_TAG = 'archive-run';
-const MAX_BLUR_INTENSITY = 1;
 
 // These constants follow the user's touch feedback setting and need no VIBRATE permission.
 const ANDROID_HAPTICS = {
@@ -42,19 +42,33 @@ export function setKeepAwake(isEnabled: boolean): void {
   );
 }
 
+let screenCaptureKey = 0;
+
+/**
+ * Sets FLAG_SECURE, which blocks screenshots too. A recreated activity starts without the flag, and
+ * the library skips the native call for a key that it holds, so each call uses a new key.
+ */
+function setAndroidWindowSecure(isSecure: boolean): void {
+  const previousKey = screenCaptureKey;
+  screenCaptureKey += 1;
+  if (isSecure) {
+    warnOnRejection(preventScreenCaptureAsync(String(screenCaptureKey)));
+  }
+  warnOnRejection(allowScreenCaptureAsync(String(previousKey)));
+}
+
 export function setSnapshotHidden(isHidden: boolean): void {
   if (Platform.OS === 'ios') {
-    warnOnRejection(
-      isHidden
-        ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-        : ScreenCapture.disableAppSwitcherProtectionAsync(),
-    );
+    // expo-screen-capture blurs only the root view, which leaves sheets and modals readable.
+    warnOnRejection(getWindowPrivacy().setSnapshotHidden(isHidden));
   } else {
-    // This sets FLAG_SECURE, which blocks screenshots too.
-    warnOnRejection(
-      isHidden
-        ? ScreenCapture.preventScreenCaptureAsync()
-        : ScreenCapture.allowScreenCaptureAsync(),
-    );
+    setAndroidWindowSecure(isHidden);
+  }
+}
+
+/** Android closes a modal with its component, and a system dialog there is another activity. */
+export function dismissModals(): void {
+  if (Platform.OS === 'ios') {
+    warnOnRejection(getWindowPrivacy().dismissModals());
   }
 }
