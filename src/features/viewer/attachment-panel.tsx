@@ -19,6 +19,8 @@ import { openAttachedMessage, openImage, toAttachmentReference } from './navigat
 import { useAttachmentTransfer } from './queries';
 
 const MAX_ROW_COUNT = 2;
+/** Up to this many rows, the sheet takes the height of its content. */
+const MAX_UNVIRTUALIZED_ROW_COUNT = 8;
 /** On a shorter screen the rows would leave too little of the body. */
 const MIN_WINDOW_HEIGHT_FOR_ROWS = 700;
 
@@ -127,18 +129,27 @@ function AttachmentsSheet({ attachments, onCommand, ...sheet }: AttachmentsSheet
     pendingCommand.current = null;
   }
 
+  const hasList = attachments.length > MAX_UNVIRTUALIZED_ROW_COUNT;
+  const renderRow = (attachment: Attachment) => (
+    <AttachmentRow key={attachment.partIndex} attachment={attachment} onCommand={deferCommand} />
+  );
+
   return (
     <BottomSheet
       {...sheet}
-      hasList
+      hasList={hasList}
       action={{ label: 'Done', onPress: sheet.onClose }}
       onClosed={executePendingCommand}
     >
-      <FlatList
-        data={attachments}
-        keyExtractor={(attachment) => String(attachment.partIndex)}
-        renderItem={({ item }) => <AttachmentRow attachment={item} onCommand={deferCommand} />}
-      />
+      {hasList ? (
+        <FlatList
+          data={attachments}
+          keyExtractor={(attachment) => String(attachment.partIndex)}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      ) : (
+        <Group variant="plain">{attachments.map(renderRow)}</Group>
+      )}
     </BottomSheet>
   );
 }
