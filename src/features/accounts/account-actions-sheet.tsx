@@ -1,8 +1,8 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Server from 'lucide-react-native/icons/server';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 
@@ -67,11 +67,7 @@ export function AccountActionsSheet({
           title="Choose mailboxes"
           onPress={() => chooseAction('chooseMailboxes')}
         />
-        <ListRow
-          icon={HardDrive}
-          title="Free up space"
-          onPress={() => chooseAction('freeUpSpace')}
-        />
+        <ListRow icon={Server} title="Free up space" onPress={() => chooseAction('freeUpSpace')} />
         {account.deletedByUserCount > 0 && (
           <ListRow
             icon={RotateCcw}

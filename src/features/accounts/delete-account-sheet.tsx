@@ -29,7 +29,7 @@ export function DeleteAccountSheet({ account, onClose }: DeleteAccountSheetProps
       isOpen={account !== null}
       isDestructive
       icon={Trash}
-      title={`Delete the account ${account?.label ?? ''}?`}
+      title={`Delete the account “${account?.label ?? ''}”?`}
       explanation={`Its ${secretName} and settings are removed from this phone. The archived mail is kept, and nothing changes on the server.`}
       confirmLabel="Delete account"
       isBusy={deletion.isPending}

@@ -24,6 +24,7 @@ export function RunScreen() {
         {() => (
           <EmptyState
             icon={History}
+            tone="neutral"
             title="Run not found"
             explanation="This run isn’t in your history."
           >

@@ -10,6 +10,7 @@ export function NotFoundScreen() {
     <StackScreen leadingAction={null}>
       <EmptyState
         icon={Link2Off}
+        tone="neutral"
         title="Nothing here"
         explanation="This link doesn’t lead anywhere in Email Archive."
       >

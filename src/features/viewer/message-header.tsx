@@ -48,7 +48,7 @@ export function MessageHeader({ fields, status, onShowDetails }: MessageHeaderPr
         <View accessible style={[styles.sender, styles.inert]}>
           {!isLargeText && <Avatar name={name} address={address} />}
           <View style={styles.flexible}>
-            <Text variant="headline" numberOfLines={2}>
+            <Text variant="headline" numberOfLines={2} style={styles.senderName}>
               {name || address || 'Unknown sender'}
             </Text>
             {name !== '' && address !== '' && (
@@ -130,6 +130,8 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   senderRow: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   sender: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // A right-to-left name stays beside its avatar and above its address.
+  senderName: { textAlign: 'left' },
   detailsButton: { marginRight: -SPACING.md },
   rows: { gap: 2 },
   row: { flexDirection: 'row' },
