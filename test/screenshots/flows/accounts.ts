@@ -39,6 +39,8 @@ export const accountFormFlow: Flow = {
     await driver.closeSheet('Delete after archiving');
     await driver.pressControl('Save only');
     await driver.captureScene('saved', 'Not archived yet');
+    await chooseAccountAction(driver, 'Free up space');
+    await driver.captureScene('nothing-to-remove', 'Nothing to remove');
   },
 };
 

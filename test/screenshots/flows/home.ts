@@ -24,6 +24,14 @@ export const homeFlow: Flow = {
     await driver.captureScene('sync-summary', 'View new messages');
     await driver.pressControl('Done');
 
+    const connectionStall = driver.stallCalls('connectSocket');
+    await driver.pressControl('Archive now');
+    await driver.captureScene('sync-connecting', 'Connecting…');
+    await driver.pressControl('Cancel');
+    connectionStall.resumeCalls();
+    await driver.captureScene('sync-cancelled', /^Cancelled$/);
+    await driver.pressControl('Done');
+
     getSampleUser(driver).password = 'changed';
     await driver.pressControl('Archive now');
     await driver.captureScene('sync-failed', 'Check account settings');

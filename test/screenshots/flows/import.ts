@@ -25,7 +25,12 @@ export const importFlow: Flow = {
     await selectMessages(driver, 1);
     await driver.pressControl('Restore');
     await driver.captureScene('restore-without-account', 'Add an account to restore to');
-    await driver.app.restart('/');
+    await driver.app.restart('/search');
+    await driver.fillField('Search all mail', 'unsubscribe');
+    await getMessageRows(driver).filter({ hasText: 'Second Helpings' }).first().click();
+    await driver.captureScene('missing-images', 'Nothing loads from the web');
+    await driver.pressControl('Back to Search');
+    await driver.pressControl('Archive', 'tab');
     await driver.captureScene('backup-reminder', 'no backup');
 
     driver.host.setConditions({ isStorageLow: true });

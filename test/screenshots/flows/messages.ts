@@ -1,5 +1,21 @@
+import type { Driver } from '../driver';
 import type { Flow } from '../flow';
-import { getLoadingIndicator, getMessageRows, openInbox, selectMessages } from '../steps';
+import {
+  getLoadingIndicator,
+  getMessageRows,
+  getSampleUser,
+  openInbox,
+  selectMessages,
+} from '../steps';
+
+async function swipeRow(driver: Driver): Promise<void> {
+  const { mouse } = driver.page;
+  const { y, width, height } = (await getMessageRows(driver).nth(1).boundingBox())!;
+  await mouse.move(width - 30, y + height / 2);
+  await mouse.down();
+  await mouse.move(60, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
 
 export const messageListFlow: Flow = {
   name: 'list',
@@ -12,6 +28,9 @@ export const messageListFlow: Flow = {
     driver.clearCallHook();
     await driver.pressControl('Try again');
     await driver.captureScene('inbox', getMessageRows(driver));
+
+    await swipeRow(driver);
+    await driver.captureScene('swipe-actions', driver.getControl('Delete'));
 
     await driver.pressControl('Account');
     await driver.captureScene('account-filter', 'All accounts');
@@ -39,6 +58,7 @@ export const selectionFlow: Flow = {
   name: 'selection',
   seed: 'typical',
   async execute(driver) {
+    getSampleUser(driver).quotaBytes *= 2;
     await openInbox(driver);
     await selectMessages(driver, 3);
     await driver.captureScene('rows', '3 selected');
