@@ -15,6 +15,7 @@ const COMMON_PUNCTUATION = /[\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/;
 /** The `u` flag would make the search four times slower without a JIT. */
 const NON_ASCII_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g;
 const BLOCK_LENGTH = 128;
+const SECTION_LENGTH = 16 * 1024;
 const MAX_COMPOSED_LENGTH = 4096;
 
 const indexForms = new Map<string, string>();
@@ -45,20 +46,24 @@ function getIndexForm(character: string): string {
   return form;
 }
 
-/** `normalize` takes quadratic time in a run of combining marks, so it gets a block at a time. */
-function composeCharacters(text: string): string {
+/** Cuts before a space where there is one, and never inside a surrogate pair. */
+function splitText(text: string, maxLength: number): string[] {
   const blocks: string[] = [];
   for (let offset = 0; offset < text.length;) {
-    const candidate = truncateText(
-      text.slice(offset, offset + MAX_COMPOSED_LENGTH + 1),
-      MAX_COMPOSED_LENGTH,
-    );
+    const candidate = truncateText(text.slice(offset, offset + maxLength + 1), maxLength);
     const spaceIndex = offset + candidate.length < text.length ? candidate.lastIndexOf(' ') : -1;
     const block = spaceIndex > 0 ? candidate.slice(0, spaceIndex) : candidate;
-    blocks.push(block.normalize('NFC'));
+    blocks.push(block);
     offset += block.length;
   }
-  return blocks.join('');
+  return blocks;
+}
+
+/** `normalize` takes quadratic time in a run of combining marks, so it gets a block at a time. */
+function composeCharacters(text: string): string {
+  return splitText(text, MAX_COMPOSED_LENGTH)
+    .map((block) => block.normalize('NFC'))
+    .join('');
 }
 
 /** Composes characters and removes invisible ones, which does not change what the reader sees. */
@@ -75,13 +80,10 @@ export function normalizeText(text: string): string {
 
 /** Skips blocks of ASCII natively, since most mail has only a few other characters. */
 function replaceWithIndexForms(text: string): string {
-  const blocks: string[] = [];
-  for (let offset = 0; offset < text.length;) {
-    const block = truncateText(text.slice(offset, offset + BLOCK_LENGTH + 1), BLOCK_LENGTH);
-    blocks.push(isAscii(block) ? block : block.replace(NON_ASCII_CHARACTER, getIndexForm));
-    offset += block.length;
-  }
-  return blocks.join('').replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
+  return splitText(text, BLOCK_LENGTH)
+    .map((block) => (isAscii(block) ? block : block.replace(NON_ASCII_CHARACTER, getIndexForm)))
+    .join('')
+    .replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
 }
 
 export function removeTokenSeparators(indexText: string): string {
@@ -108,4 +110,29 @@ export function convertToIndexText(text: string): IndexedText {
   const indexText = replaceWithIndexForms(normalizedText);
   const isRecoverable = removeTokenSeparators(indexText) === normalizedText;
   return { indexText, originalText: isRecoverable ? null : normalizedText };
+}
+
+/**
+ * Like `convertToIndexText` for a body of any length. It converts a section at a time, which bounds
+ * the temporary memory, and awaits `onProgress` between sections.
+ */
+export async function convertBodyToIndexText(
+  text: string,
+  onProgress: () => Promise<void>,
+): Promise<IndexedText> {
+  if (text.length <= SECTION_LENGTH) {
+    return convertToIndexText(text);
+  }
+  const sections: IndexedText[] = [];
+  for (const section of splitText(text, SECTION_LENGTH)) {
+    await onProgress();
+    sections.push(convertToIndexText(section));
+  }
+  const isRecoverable = sections.every(({ originalText }) => originalText === null);
+  const getOriginalText = ({ indexText, originalText }: IndexedText) =>
+    originalText ?? removeTokenSeparators(indexText);
+  return {
+    indexText: sections.map(({ indexText }) => indexText).join(''),
+    originalText: isRecoverable ? null : sections.map(getOriginalText).join(''),
+  };
 }

@@ -2,7 +2,7 @@ import { nodeDatabaseDriver } from '../../../dev/node/database';
 import { buildMessage } from '../../../test/build-message';
 import { formatSegments, openSearchArchive } from '../../../test/search-archive';
 import { foldCharacter } from './fold-character';
-import { convertToIndexText } from './index-text';
+import { convertBodyToIndexText, convertToIndexText } from './index-text';
 import { SEARCH_SCHEMA } from './search-index';
 
 async function findSnippet(query, messageOptions) {
@@ -10,6 +10,22 @@ async function findSnippet(query, messageOptions) {
   const { results } = await search(query);
   return results.length === 0 ? null : formatSegments(results[0].snippet);
 }
+
+describe('convertBodyToIndexText', () => {
+  const LONG_TEXT = `${'plain words '.repeat(3000)}Søren re\u0301sume\u0301 ${'会議 '.repeat(9000)}`;
+
+  it('converts a long text as convertToIndexText does', async () => {
+    expect(await convertBodyToIndexText(LONG_TEXT, async () => {})).toEqual(
+      convertToIndexText(LONG_TEXT),
+    );
+  });
+
+  it('reports progress within a long text', async () => {
+    const onProgress = jest.fn();
+    await convertBodyToIndexText(LONG_TEXT, onProgress);
+    expect(onProgress.mock.calls.length).toBeGreaterThan(1);
+  });
+});
 
 describe('word matching', () => {
   it('composes accents throughout a long text', () => {

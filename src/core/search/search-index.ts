@@ -2,7 +2,7 @@ import { truncateText } from '../mime/body-text';
 import type { Address, ParsedMessage } from '../mime/types';
 import type { Database, SqlStatement } from '../ports/database';
 import { JSON_LIST } from '../storage/sql';
-import { convertToIndexText, removeTokenSeparators } from './index-text';
+import { convertToIndexText, removeTokenSeparators, type IndexedText } from './index-text';
 
 /** The whole body is indexed, but a snippet comes from this many characters at its start. */
 const MAX_SNIPPET_SOURCE_LENGTH = 50_000;
@@ -42,9 +42,8 @@ function convertAddresses(addresses: readonly Address[]): string {
 export function createIndexStatements(
   messageId: number,
   message: ParsedMessage,
-  bodyText: string,
+  body: IndexedText,
 ): SqlStatement[] {
-  const body = convertToIndexText(bodyText);
   const filenames = convertToIndexText(
     message.attachments.flatMap(({ filename }) => filename ?? []).join(', '),
   );
@@ -76,7 +75,7 @@ export function createReindexStatements(
 ): SqlStatement[] {
   return [
     { sql: 'DELETE FROM message_search WHERE rowid = ?', parameters: [messageId] },
-    ...createIndexStatements(messageId, message, bodyText),
+    ...createIndexStatements(messageId, message, convertToIndexText(bodyText)),
   ];
 }
 

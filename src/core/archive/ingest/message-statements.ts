@@ -2,6 +2,7 @@ import { createPreview, extractBodyText } from '../../mime/body-text';
 import type { ParsedMessage } from '../../mime/types';
 import type { SqlStatement } from '../../ports/database';
 import type { Encoding } from '../../ports/encoding';
+import { convertBodyToIndexText } from '../../search/index-text';
 import { createIndexStatements, createReindexStatements } from '../../search/search-index';
 import { createMessageInsert, type NewMessage } from '../../storage/messages';
 import { createUpdateStatement } from '../../storage/sql';
@@ -33,16 +34,18 @@ export interface MessageInserts {
 }
 
 /** Returns the statements that insert the message's row and index its text. */
-export function createMessageInserts(
+export async function createMessageInserts(
   encoding: Encoding,
   parsed: ParsedMessage,
   fields: GivenFields,
-): MessageInserts {
+  onProgress: () => Promise<void>,
+): Promise<MessageInserts> {
   const bodyText = extractBodyText(parsed, encoding);
+  const body = await convertBodyToIndexText(bodyText, onProgress);
   return {
     // Without a JIT, adding properties after a spread takes 40 times as long.
     rowInsert: createMessageInsert(Object.assign(deriveMessageFields(parsed, bodyText), fields)),
-    indexInserts: createIndexStatements(fields.id, parsed, bodyText),
+    indexInserts: createIndexStatements(fields.id, parsed, body),
     bodyTextLength: bodyText.length,
   };
 }

@@ -72,7 +72,7 @@ export class MessageWriter<Incoming extends IncomingMessage> {
     const entry = { id: this.lastMessageId + 1, fileId, rawHash, dedupKey, contentHash };
     const hasHtmlBody = parsed.bodyParts.some((part) => part.mimeType === 'text/html');
     const externalContentIfEnabled = hasHtmlBody ? 'pending' : 'complete';
-    const inserts = createMessageInserts(ports.encoding, parsed, {
+    const fields = {
       mailboxId: await this.options.resolveMailboxId(incoming),
       accountId: this.options.accountId,
       runId: this.options.run.id,
@@ -83,7 +83,10 @@ export class MessageWriter<Incoming extends IncomingMessage> {
       externalContent: this.options.fetchExternal ? externalContentIfEnabled : 'disabled',
       archivedAt: ports.clock.getTime(),
       ...entry,
-    });
+    } as const;
+    const inserts = await createMessageInserts(ports.encoding, parsed, fields, () =>
+      this.options.run.checkpoint(),
+    );
     this.lastMessageId += 1;
     this.messageCount += 1;
     this.duplicateIndex.add(entry);
