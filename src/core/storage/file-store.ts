@@ -4,6 +4,8 @@ import type { Ports } from '../ports';
 import { GCM_NONCE_BYTES, type AesGcmParameters } from '../ports/crypto';
 import { createRandomId } from '../random-id';
 
+const NONCE_DRAW_COUNT = 64;
+
 /** What the database records about a file. `rawHash` is the SHA-256 of its plaintext. */
 export interface StoredFile {
   fileId: string;
@@ -25,6 +27,7 @@ export class FileStore {
   /** Random once, because random bytes for each file would be a native call for each message. */
   private readonly namePrefix: string;
   private createdFileCount = 0;
+  private unusedNonces: Uint8Array = new Uint8Array(0);
 
   /** With a `key`, a file holds a nonce, the AES-256-GCM ciphertext and the tag. */
   constructor(
@@ -129,9 +132,19 @@ export class FileStore {
     return { key: this.key, nonce, associatedData: this.ports.encoding.encodeUtf8(fileId) };
   }
 
+  /** Draws many at once, because each draw is a native call. */
+  private takeNonce(): Uint8Array {
+    if (this.unusedNonces.length === 0) {
+      this.unusedNonces = this.ports.crypto.getRandomBytes(NONCE_DRAW_COUNT * GCM_NONCE_BYTES);
+    }
+    const nonce = this.unusedNonces.slice(0, GCM_NONCE_BYTES);
+    this.unusedNonces = this.unusedNonces.subarray(GCM_NONCE_BYTES);
+    return nonce;
+  }
+
   private encryptFile(fileId: string, bytes: Uint8Array): Uint8Array {
     if (!this.isEncrypted) return bytes;
-    const nonce = this.ports.crypto.getRandomBytes(GCM_NONCE_BYTES);
+    const nonce = this.takeNonce();
     const parameters = this.createCipherParameters(fileId, nonce);
     return concatenateBytes([nonce, this.ports.crypto.encryptAesGcm(bytes, parameters)]);
   }

@@ -47,6 +47,18 @@ describe('FileStore', () => {
     expect(await files.readFile(file)).toEqual(CONTENT);
   });
 
+  it('encrypts every file with a different nonce', async () => {
+    const { ports, directory, files } = await createStoreWithFile(KEYS);
+    const nonces = new Set();
+    for (let index = 0; index < 200; index++) {
+      const fileId = files.createFileId('run');
+      await files.writeFile(fileId, CONTENT);
+      nonces.add(String(await ports.fileSystem.readRange(`${directory}/files/${fileId}`, 0, 12)));
+    }
+
+    expect(nonces.size).toBe(200);
+  });
+
   it('rejects ciphertext that was copied to another file id', async () => {
     const { ports, files, file, filePath } = await createStoreWithFile(KEYS);
     await ports.fileSystem.writeFile(`${filePath}0`, await ports.fileSystem.readFile(filePath));
