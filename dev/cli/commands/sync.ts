@@ -1,14 +1,14 @@
-import { imapEncode } from 'emailjs-utf7';
-
 import { saveMailboxSelection } from '../../../src/core/archive/accounts/edit-account';
 import type { Archive } from '../../../src/core/archive/archive';
 import { sumCounts } from '../../../src/core/archive/runs/run';
 import { listServerMailboxes } from '../../../src/core/archive/server/list-server-mailboxes';
+import type { ServerMailbox } from '../../../src/core/archive/server/server-mailbox';
 import { startSync } from '../../../src/core/archive/sync/start-sync';
 import { getAccount } from '../../../src/core/storage/accounts';
 import { listServerMailboxSelections } from '../../../src/core/storage/server-mailboxes';
 import { findOrCreateAccount } from '../account-url';
 import type { Command } from '../command';
+import { findExcludedPaths } from '../excluded-paths';
 import { summarizeRun } from '../run-summary';
 
 interface SyncOptions {
@@ -17,21 +17,23 @@ interface SyncOptions {
   exclude?: string[];
 }
 
-/** INBOX is the only mailbox name that is not case-sensitive (RFC 3501, section 5.1). */
-function toWireName(mailboxName: string): string {
-  return mailboxName.toUpperCase() === 'INBOX' ? 'INBOX' : imapEncode(mailboxName);
+/** Resolves to null after a failure, which the run then reports in its summary. */
+function tryListMailboxes(archive: Archive, accountId: string): Promise<ServerMailbox[] | null> {
+  return listServerMailboxes(archive, accountId).then(
+    ({ mailboxes }) => mailboxes,
+    () => null,
+  );
 }
 
-/** The option confirms deletion in every mailbox that the server lists now and that is archived. */
-async function listConfirmedPaths(archive: Archive, accountId: string, excludedPaths: string[]) {
-  // After a failure the earlier confirmations stand, and the run reports the error in its summary.
-  const listing = await listServerMailboxes(archive, accountId).catch(() => null);
-  const listedPaths = listing
-    ? listing.mailboxes.map(({ path }) => path)
-    : (await listServerMailboxSelections(archive.database, accountId))
-        .filter(({ isDeletionConfirmed }) => isDeletionConfirmed)
-        .map(({ path }) => path);
-  return listedPaths.filter((path) => !excludedPaths.includes(path));
+/** Deletion is confirmed in every listed mailbox. Without a list, earlier confirmations stand. */
+async function listConfirmedPaths(
+  { database }: Archive,
+  accountId: string,
+  mailboxes: ServerMailbox[] | null,
+): Promise<string[]> {
+  if (mailboxes) return mailboxes.map(({ path }) => path);
+  const selections = await listServerMailboxSelections(database, accountId);
+  return selections.filter((row) => row.isDeletionConfirmed).map(({ path }) => path);
 }
 
 export const syncCommand: Command = {
@@ -49,7 +51,10 @@ export const syncCommand: Command = {
     const { 'from-date': fromDay, 'to-date': toDay, exclude = [] } = options as SyncOptions;
     const deleteAfterArchive = options['delete-after-archive'] === true;
     const accountId = await findOrCreateAccount(archive, url);
-    const excludedPaths = exclude.map(toWireName);
+    const needsMailboxes = deleteAfterArchive || exclude.length > 0;
+    const mailboxes = needsMailboxes ? await tryListMailboxes(archive, accountId) : null;
+    const excludedPaths = exclude.flatMap((name) => findExcludedPaths(mailboxes ?? [], name));
+    const confirmedPaths = await listConfirmedPaths(archive, accountId, mailboxes);
     await saveMailboxSelection(archive, accountId, {
       selectionMode: 'exclude',
       selectedPaths: excludedPaths,
@@ -58,9 +63,7 @@ export const syncCommand: Command = {
       archiveOrder: 'oldest',
       fetchExternal: false,
       deleteAfterArchive,
-      deletionConfirmedPaths: deleteAfterArchive
-        ? await listConfirmedPaths(archive, accountId, excludedPaths)
-        : [],
+      deletionConfirmedPaths: confirmedPaths.filter((path) => !excludedPaths.includes(path)),
     });
     const account = await getAccount(archive.database, accountId);
     const run = await startSync(archive, [account]).completion;
