@@ -15,8 +15,9 @@ import { restoreCommand } from './commands/restore';
 import { searchCommand } from './commands/search';
 import { syncCommand } from './commands/sync';
 import { verifyCommand } from './commands/verify';
+import { withDirectoryLock } from './lock-directory';
 import { openSession } from './open-session';
-import { parseArguments } from './parse-arguments';
+import { parseArguments, type ParsedArguments } from './parse-arguments';
 
 const COMMANDS = new Map<string, Command>([
   ['sync', syncCommand],
@@ -40,8 +41,8 @@ async function printResult(result: unknown): Promise<void> {
   if (!process.stdout.write(`${JSON.stringify(result)}\n`)) await once(process.stdout, 'drain');
 }
 
-async function runCli(args: string[]): Promise<void> {
-  const { command, dataDirectory, operands, options } = parseArguments(args, COMMANDS);
+async function executeCommand(parsedArguments: ParsedArguments): Promise<void> {
+  const { command, dataDirectory, operands, options } = parsedArguments;
   const ports = createNodePorts({
     dataDirectory: path.resolve(dataDirectory, 'data'),
     cacheDirectory: path.resolve(dataDirectory, 'cache'),
@@ -59,6 +60,11 @@ async function runCli(args: string[]): Promise<void> {
   } finally {
     await session.close();
   }
+}
+
+async function runCli(args: string[]): Promise<void> {
+  const parsedArguments = parseArguments(args, COMMANDS);
+  await withDirectoryLock(parsedArguments.dataDirectory, () => executeCommand(parsedArguments));
 }
 
 runCli(process.argv.slice(2)).catch((error: unknown) => {

@@ -56,6 +56,39 @@ describe('encrypt', () => {
   });
 });
 
+function countMessageFiles() {
+  try {
+    const paths = fs.readdirSync(dataDirectory, { recursive: true });
+    return paths.filter((path) => /\/files\/.+\/./.test(path)).length;
+  } catch {
+    // The CLI removed an entry during the listing.
+    return 0;
+  }
+}
+
+function spawnCli(...args) {
+  const cliArguments = ['--jitless', CLI_PATH, '--data-directory', dataDirectory, ...args];
+  return spawn(process.execPath, cliArguments, { stdio: ['ignore', 'ignore', 'pipe'] });
+}
+
+it('loses no file when a second process starts during an import', async () => {
+  const subjects = Array.from({ length: 3000 }, (_, index) => `Message ${index}`);
+  const first = spawnCli('import', writeMbox(subjects));
+  const firstExit = once(first, 'exit');
+  while (first.exitCode === null && countMessageFiles() < 10) await setTimeout(2);
+  first.kill('SIGSTOP');
+
+  const second = spawnCli('list');
+  const secondExit = once(second, 'exit');
+  let stderr = '';
+  second.stderr.on('data', (chunk) => (stderr += chunk));
+  while (second.exitCode === null && !stderr.includes('Waiting')) await setTimeout(10);
+  first.kill('SIGCONT');
+  await Promise.all([firstExit, secondExit]);
+
+  expect(await run('verify')).toEqual([{ checkedCount: 3000, corruptCount: 0 }]);
+}, 120_000);
+
 describe.each([
   ['a plaintext', []],
   ['an encrypted', PASSWORD_ARGUMENTS],
@@ -65,20 +98,9 @@ describe.each([
     .sample(fc.integer({ min: 1, max: 2400 }), { seed: 6, numRuns: 12 })
     .sort((left, right) => left - right);
 
-  function countMessageFiles() {
-    try {
-      const paths = fs.readdirSync(dataDirectory, { recursive: true });
-      return paths.filter((path) => /\/files\/.+\/./.test(path)).length;
-    } catch {
-      // The CLI removed an entry during the listing.
-      return 0;
-    }
-  }
-
   /** Returns the signal that ended the import, or null if it finished first. */
   async function killImport(mboxPath, fileCount) {
-    const args = ['--data-directory', dataDirectory, ...globalArguments, 'import', mboxPath];
-    const child = spawn(process.execPath, ['--jitless', CLI_PATH, ...args], { stdio: 'ignore' });
+    const child = spawnCli(...globalArguments, 'import', mboxPath);
     const exit = once(child, 'exit');
     while (child.exitCode === null && countMessageFiles() < fileCount) await setTimeout(2);
     child.kill('SIGKILL');
