@@ -19,7 +19,7 @@ import {
   typeText,
   waitUntilTextIsGone,
 } from '../../../test/screens/user-actions';
-import { listSubjects } from '../../../test/test-account';
+import { addTestAccount, listSubjects } from '../../../test/test-account';
 import { addMessages, listMessages, openTestArchive } from '../../../test/test-archive';
 import { PASSWORD, readAllFiles } from '../../../test/test-session';
 
@@ -147,6 +147,28 @@ describe('Restore a backup', () => {
 
     await screen.findByText('2 messages added');
     expect(await listSubjects(await app.getArchive())).toEqual(['Garden plan', 'Invoice 2014-07']);
+  });
+
+  it('offers encryption before a protected backup goes into an unencrypted archive', async () => {
+    await chooseBackup(getBackupFixture('encrypted'));
+    await typeText('Backup password', FIXTURE_PASSWORD);
+    await pressButton('Check backup');
+
+    await pressButton('Encrypt first');
+
+    expect(await screen.findByText('Encrypt your archive')).toBeTruthy();
+  });
+
+  it('leads from the summary to the password of a restored account', async () => {
+    const archive = await openTestArchive();
+    await addTestAccount(archive);
+    await addTwoMessages(archive);
+    await chooseBackup(writeBackupFile(fs.readFileSync((await createBackup(archive)).path)));
+    await pressButton('Restore 2 messages');
+
+    await pressButton(/^Update password/);
+
+    expect(await screen.findByText('Password needed')).toBeTruthy();
   });
 
   it('says beforehand how many messages the limit leaves out', async () => {

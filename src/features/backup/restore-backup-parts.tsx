@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
@@ -77,8 +79,14 @@ export function CheckProgress({ percentage }: { percentage: number }) {
   );
 }
 
-export function PlanSummary({ plan }: { plan: BackupRestorePlan }) {
-  const { messageLimit } = useArchive().settings;
+interface PlanSummaryProps {
+  plan: BackupRestorePlan;
+  hasPassword: boolean;
+}
+
+export function PlanSummary({ plan, hasPassword }: PlanSummaryProps) {
+  const { settings, files } = useArchive();
+  const { messageLimit } = settings;
   const { manifest, newCount, duplicateCount, damagedCount, overLimitCount } = plan;
   const { createdAt, mailboxes, accounts } = manifest;
   const passwordNote = accounts.length > 0 ? 'A restored account asks for its password. ' : '';
@@ -90,6 +98,15 @@ export function PlanSummary({ plan }: { plan: BackupRestorePlan }) {
         title="The backup passed its check"
         explanation={`Made ${formatDate(createdAt)} at ${formatTime(createdAt)}.`}
       />
+      {hasPassword && !files.isEncrypted && (
+        <Banner
+          tone="warning"
+          icon={LockOpen}
+          title="Not encrypted on this phone"
+          explanation="The backup’s password protects only the file."
+          action={{ label: 'Encrypt first', onPress: () => router.push('/encrypt') }}
+        />
+      )}
       {overLimitCount > 0 && (
         <Banner
           isAnnounced

@@ -127,7 +127,7 @@ export function RestoreBackupScreen() {
         />
       )}
       {isChecking && <CheckProgress percentage={percentage} />}
-      {plan && <PlanSummary plan={plan} />}
+      {plan && <PlanSummary plan={plan} hasPassword={hasPassword} />}
     </FormScreen>
   );
 }

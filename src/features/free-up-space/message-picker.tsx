@@ -81,7 +81,7 @@ export function MessagePicker({ account, mail, banner }: MessagePickerProps) {
         <SectionHeader
           title="Largest first"
           detail={
-            starredCount > 0 && !isLargeText
+            starredCount > 0 && unstarredIds.length > 0 && !isLargeText
               ? `Select all skips ${formatCount(starredCount)} starred`
               : undefined
           }

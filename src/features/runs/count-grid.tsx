@@ -37,7 +37,7 @@ function getCountCells({ kind, state, sources }: Run): CountCell[] {
     ];
   }
   if (resultCount === 'removedCount') {
-    return [result, { label: 'Kept', count: counts.retainedCount, color: 'warning' }];
+    return [result, { label: 'Kept on server', count: counts.retainedCount, color: 'warning' }];
   }
   return kind === 'restore'
     ? [result, { label: 'Already there', count: counts.duplicateCount }, failed]

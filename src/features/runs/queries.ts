@@ -40,14 +40,16 @@ export interface RunDetails {
   messageCount: number;
   /** The messages that the run added and that are still in the archive. */
   keptAddedCount: number;
+  isEncrypted: boolean;
 }
 
-async function readRunDetails({ database }: Archive, runId: string): Promise<RunDetails> {
+async function readRunDetails({ database, files }: Archive, runId: string): Promise<RunDetails> {
   return {
     issues: await listRunIssues(database, runId),
     accounts: await listAccounts(database),
     messageCount: await countMessages(database),
     keptAddedCount: await countMessages(database, { runId }),
+    isEncrypted: files.isEncrypted,
   };
 }
 

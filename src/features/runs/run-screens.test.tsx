@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { buildMessage } from '../../../test/build-message';
 import { setAppState } from '../../../test/screens/fake-system';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
@@ -117,6 +118,17 @@ describe('the summary', () => {
       await screen.findByText('1 was added. The other 2 are still on the server, untouched.'),
     ).toBeOnTheScreen();
     expect(await screen.findByText('Make room')).toBeOnTheScreen();
+  });
+
+  it('leads to Free up space when the server is almost full', async () => {
+    const app = await renderWithAccount();
+    app.user.addMessage('INBOX', buildMessage({ text: 'line\n'.repeat(5000) }));
+    app.user.quotaBytes = app.user.getUsedBytes();
+    await pressButton('Archive now');
+
+    await pressButton(/^Free up space/);
+
+    expect(await screen.findByText('can be freed')).toBeOnTheScreen();
   });
 
   it('offers the account’s settings after a rejected password', async () => {

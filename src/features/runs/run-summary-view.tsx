@@ -14,6 +14,7 @@ import { goBack } from '../../ui/navigation';
 import { QueryView } from '../../ui/query-view';
 import { ItemList } from '../../ui/screen/item-list';
 import { StackScreen } from '../../ui/screen/screen';
+import { Footnote } from '../../ui/section';
 import { SPACING } from '../../ui/tokens';
 import { LabelledUsageBar } from '../../ui/usage-bar';
 import { useArchive } from '../session/archive-context';
@@ -98,6 +99,12 @@ function SummaryHeader({ run, details }: { run: Run; details: RunDetails }) {
         />
       </View>
       {hasCounts && <CountGrid run={run} />}
+      {run.kind === 'sync' && sumCounts(run.sources).duplicateCount > 0 && (
+        <Footnote>
+          Duplicates were already in your archive. A message in several mailboxes or labels is saved
+          once.
+        </Footnote>
+      )}
       {hasCounts && RUN_KIND_TEXTS[run.kind].resultCount === 'addedCount' && (
         <Group>
           <GroupContent>

@@ -18,6 +18,7 @@ import { ListRow } from '../../ui/list-row';
 import { createGroupItems, createItem, type ListItem } from '../../ui/screen/item-list';
 import { Footnote, SectionHeader } from '../../ui/section';
 import { SPACING } from '../../ui/tokens';
+import { createNextStepItems } from './next-step-items';
 import type { RunDetails } from './queries';
 import { RUN_KIND_TEXTS } from './run-kinds';
 import { getSourceName } from './run-outcome';
@@ -25,6 +26,7 @@ import { SourceResultRow } from './source-rows';
 
 /** Up to this many issues come before the per-source counts. More would bury them. */
 const MAX_LEADING_ISSUE_COUNT = 10;
+const SYNC_SCOPE_NOTE = 'Only the mailboxes and dates that you chose are archived.';
 
 /** Returns the sections below a summary's counts. */
 export function createSummaryItems(
@@ -46,13 +48,14 @@ export function createSummaryItems(
       note: 'Whenever there is any doubt, a message stays on the server.',
     }),
   ];
+  const nextStepItems = createNextStepItems(run, details);
   const sourceItems = createSourceItems(run, details.accounts);
   return [
     ...(run.state === 'limitReached' ? [createItem('make-room', <MakeRoomSection />)] : []),
     ...createAccountItems(run, details.accounts),
     ...(details.issues.length <= MAX_LEADING_ISSUE_COUNT
-      ? [...issueItems, ...sourceItems]
-      : [...sourceItems, ...issueItems]),
+      ? [...issueItems, ...nextStepItems, ...sourceItems]
+      : [...nextStepItems, ...sourceItems, ...issueItems]),
   ];
 }
 
@@ -77,13 +80,17 @@ function createIssueItems(run: Run, details: RunDetails, section: IssueSection):
     ...createGroupItems(type, issues, (issue) => (
       <IssueRow run={run} issue={issue} accounts={details.accounts} />
     )),
-    createItem(
-      `${type}-note`,
-      <View style={{ paddingTop: SPACING.sm }}>
-        <Footnote>{note}</Footnote>
-      </View>,
-    ),
+    createNoteItem(`${type}-note`, note),
   ];
+}
+
+function createNoteItem(key: string, note: string): ListItem {
+  return createItem(
+    key,
+    <View style={{ paddingTop: SPACING.sm }}>
+      <Footnote>{note}</Footnote>
+    </View>,
+  );
 }
 
 /** Leads to the account of a failed run, where a password or a host can be corrected. */
@@ -133,6 +140,7 @@ function createSourceItems(run: Run, accounts: Account[]): ListItem[] {
         />
       );
     }),
+    ...(run.kind === 'sync' ? [createNoteItem('sources-note', SYNC_SCOPE_NOTE)] : []),
   ];
 }
 

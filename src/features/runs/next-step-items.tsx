@@ -1,0 +1,67 @@
+import { router, type Href } from 'expo-router';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock-keyhole';
+
+import type { Run } from '../../core/archive/runs/run';
+import type { Account } from '../../core/storage/accounts';
+import { formatBytes } from '../../ui/format';
+import type { IconComponent } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { isUsageHigh } from '../../ui/progress-bar';
+import { createGroupItems, createItem, type ListItem } from '../../ui/screen/item-list';
+import { SectionHeader } from '../../ui/section';
+import { getCredentialFixLabel } from '../accounts/account-errors';
+import type { RunDetails } from './queries';
+
+interface NextStep {
+  icon: IconComponent;
+  title: string;
+  subtitle: string;
+  href: Href;
+}
+
+const ENCRYPT_STEP: NextStep = {
+  icon: Lock,
+  title: 'Encrypt archive',
+  subtitle: 'On this phone, it has no password yet',
+  href: '/encrypt',
+};
+
+function listQuotaSteps({ id, label, quotaUsedBytes, quotaLimitBytes }: Account): NextStep[] {
+  if (quotaUsedBytes === null || quotaLimitBytes === null) return [];
+  if (!isUsageHigh(quotaUsedBytes, quotaLimitBytes)) return [];
+  const subtitle = `${label} still uses ${formatBytes(quotaUsedBytes)} of ${formatBytes(quotaLimitBytes)}`;
+  const href = `/account/${id}/free-up-space` as const;
+  return [{ icon: HardDrive, title: 'Free up space', subtitle, href }];
+}
+
+function listCredentialSteps(account: Account): NextStep[] {
+  const title = getCredentialFixLabel(account, account.lastErrorCode);
+  if (title === null) return [];
+  return [{ icon: KeyRound, title, subtitle: account.username, href: `/account/${account.id}` }];
+}
+
+function listNextSteps(run: Run, { accounts, isEncrypted }: RunDetails): NextStep[] {
+  if (run.state !== 'completed' && run.state !== 'limitReached') return [];
+  if (run.kind === 'sync') {
+    const accountIds = new Set(run.sources.map(({ accountId }) => accountId));
+    return accounts.filter(({ id }) => accountIds.has(id)).flatMap(listQuotaSteps);
+  }
+  if (run.kind === 'backupRestore') {
+    return [...accounts.flatMap(listCredentialSteps), ...(isEncrypted ? [] : [ENCRYPT_STEP])];
+  }
+  return [];
+}
+
+/** The steps follow the current state, not the run's, so each disappears once it is done. */
+export function createNextStepItems(run: Run, details: RunDetails): ListItem[] {
+  const steps = listNextSteps(run, details);
+  if (steps.length === 0) return [];
+  return [
+    createItem('next-header', <SectionHeader title="What’s next" />),
+    ...createGroupItems('next', steps, ({ href, ...row }) => (
+      <ListRow {...row} hasChevron onPress={() => router.push(href)} />
+    )),
+  ];
+}
