@@ -155,8 +155,12 @@ export const SERVER_ERROR_TEXTS = {
     title: 'The server couldn’t send it',
     explanation: 'The message is still on the server and will be tried again next time.',
   },
+  archiveIncomplete: {
+    title: 'Some mail wasn’t saved',
+    explanation: 'It’s still on the server. Archive now tries it again and lists what is missing.',
+  },
   placeholderMessage: {
-    title: 'The server sent a notice instead of the message',
+    title: 'Exchange can’t send it. Open it in Outlook',
     explanation:
       'Exchange couldn’t convert this item to mail. It’s still on the server, where Outlook can open it.',
   },

@@ -10,9 +10,16 @@ const CREDENTIAL_ERROR_CODES: ErrorCode[] = [
   'microsoftSignInRequired',
 ];
 
-/** A limit or a missing connection is no fault of the account. */
+/** These are no fault of the account. */
+const WARNING_CODES: ErrorCode[] = [
+  'limitReached',
+  'bandwidthExceeded',
+  'offline',
+  'archiveIncomplete',
+];
+
 export function getErrorTone(code: ErrorCode): 'warning' | 'danger' {
-  return ['limitReached', 'bandwidthExceeded', 'offline'].includes(code) ? 'warning' : 'danger';
+  return WARNING_CODES.includes(code) ? 'warning' : 'danger';
 }
 
 export function isCredentialError(code: ErrorCode | null): boolean {

@@ -247,6 +247,17 @@ describe('Accounts', () => {
     expect(await screen.findByText(/^Today at .* · 2 added$/)).toBeOnTheScreen();
   });
 
+  it('does not report success for a run in which a message failed', async () => {
+    const app = await renderWithAccount();
+    addServerMessages(app.user, 'INBOX', ['Lease', 'Invoice'])[0].bodyFault = 'nil';
+    await pressButton('Archive now');
+    await pressButton('Done');
+
+    await pressControl('tab', 'Accounts');
+
+    expect(await screen.findByText('Some mail wasn’t saved')).toBeOnTheScreen();
+  });
+
   it('warns of a nearly full server and links to Free up space', async () => {
     const app = await renderAccountWith({ quotaUsedBytes: 95, quotaLimitBytes: 100 });
     await screen.findByText('Server almost full');

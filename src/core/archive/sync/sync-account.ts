@@ -43,11 +43,15 @@ function createStatusUpdate(
 ) {
   const isCancelled = getEndState(errorCode) === 'cancelled';
   const statusIfEnded = errorCode === null ? 'ok' : 'error';
+  const sources = getAccountSources(run, account);
+  const { addedCount, failedCount } = sumCounts(sources);
+  const isIncomplete = failedCount > 0 || sources.some(({ state }) => state === 'failed');
+  const lastErrorCode = errorCode ?? (isIncomplete ? 'archiveIncomplete' : null);
   return createAccountUpdate(account.id, {
     status: isCancelled ? 'idle' : statusIfEnded,
-    lastErrorCode: isCancelled ? null : errorCode,
+    lastErrorCode: isCancelled ? null : lastErrorCode,
     lastRunAt: ports.clock.getTime(),
-    lastAddedCount: sumCounts(getAccountSources(run, account)).addedCount,
+    lastAddedCount: addedCount,
   });
 }
 
