@@ -36,7 +36,13 @@ export function buildExchangePlaceholder(
     subject,
     date: null,
     messageId: null,
-    text: "The server couldn't retrieve the following message.\n\nThe message hasn't been deleted.",
+    text: [
+      "The server couldn't retrieve the following message:",
+      'Subject: "Budget meeting"',
+      'From: "Mara Quill"',
+      '',
+      "The message hasn't been deleted.",
+    ].join('\n'),
   });
 }
 

@@ -1,10 +1,12 @@
 import type { ImapConnection } from '../../imap/connection';
+import { extractBodyText } from '../../mime/body-text';
 import { parseMessage } from '../../mime/parse-message';
 import type { Encoding } from '../../ports/encoding';
 import type { AccountConnection } from '../../storage/accounts';
 import { getPreset } from './providers';
 
 const PLACEHOLDER_SUBJECT = /^Retrieval using the IMAP4 protocol failed for the following message/;
+const QUOTED_SUBJECT = /Subject: "(.*)"/;
 const MAX_PLACEHOLDER_BYTES = 32 * 1024;
 
 /** Exchange localizes these names and marks them with no attribute, so the list is incomplete. */
@@ -42,4 +44,10 @@ export function isPlaceholderMessage(rawMessage: Uint8Array, encoding: Encoding)
     PLACEHOLDER_SUBJECT.test(subject) ||
     (isFromServer && messageId === null && !headers.has('date'))
   );
+}
+
+/** Returns the subject of the unconverted item, which an English placeholder quotes in its body. */
+export function readQuotedSubject(placeholder: Uint8Array, encoding: Encoding): string | null {
+  const bodyText = extractBodyText(parseMessage(placeholder, encoding), encoding);
+  return QUOTED_SUBJECT.exec(bodyText)?.[1] ?? null;
 }

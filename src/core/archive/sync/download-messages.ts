@@ -6,8 +6,9 @@ import { MAX_HEADER_BYTES, MAX_MESSAGE_BYTES } from '../../limits';
 import { parseMessage } from '../../mime/parse-message';
 import { splitIntoBatches } from '../../split-batches';
 import type { IncomingMessage } from '../ingest/types';
+import type { ActiveRun } from '../runs/active-run';
 import { isDisconnection } from '../server/classify-error';
-import { isPlaceholderMessage } from '../server/exchange';
+import { isPlaceholderMessage, readQuotedSubject } from '../server/exchange';
 import { MailboxFetcher } from './mailbox-fetcher';
 import type { AccountSync, MailboxPlan, PendingMessage } from './types';
 
@@ -54,6 +55,16 @@ function toDownloadedMessage(message: PendingMessage, rawMessage: Uint8Array): D
   };
 }
 
+function recordFailure(
+  run: ActiveRun,
+  { message, errorCode }: Failure,
+  subject: string | null,
+): void {
+  const position = subject ? null : formatPosition(message);
+  run.addIssue(message.mailbox.source, 'failed', { errorCode, subject, position });
+  message.mailbox.source.completedAmount += 1;
+}
+
 async function recordFailures(
   { archive, run }: AccountSync,
   fetcher: MailboxFetcher,
@@ -68,15 +79,13 @@ async function recordFailures(
   if (uids.length > 0)
     await Promise.allSettled([fetcher.fetchGroup(uids, fetchHeaders, headersByUid)]);
 
-  for (const { message, errorCode } of failures) {
-    const header = headersByUid.get(message.uid);
+  for (const failure of failures) {
+    const header = headersByUid.get(failure.message.uid);
     const subject =
       header instanceof Uint8Array && header.length <= MAX_HEADER_BYTES
         ? parseMessage(header, archive.ports.encoding).subject
         : null;
-    const position = subject ? null : formatPosition(message);
-    run.addIssue(message.mailbox.source, 'failed', { errorCode, subject, position });
-    message.mailbox.source.completedAmount += 1;
+    recordFailure(run, failure, subject);
   }
 }
 
@@ -89,6 +98,7 @@ async function downloadBatch(
   const uids = batch.filter((message) => !isTooLarge(message)).map(({ uid }) => uid);
   const { itemsByUid, errorCodesByUid, fatalError } = await fetcher.fetchItems(uids, fetchBodies);
 
+  const { encoding } = sync.archive.ports;
   const messages: DownloadedMessage[] = [];
   const failures: Failure[] = [];
   for (const message of batch) {
@@ -97,8 +107,13 @@ async function downloadBatch(
       const wasDiscarded = body !== undefined || isTooLarge(message);
       const errorCode = wasDiscarded ? 'messageTooLarge' : errorCodesByUid.get(message.uid);
       if (errorCode) failures.push({ message, errorCode });
-    } else if (sync.isExchange && isPlaceholderMessage(body, sync.archive.ports.encoding)) {
-      failures.push({ message, errorCode: 'placeholderMessage' });
+    } else if (sync.isExchange && isPlaceholderMessage(body, encoding)) {
+      // The header is the placeholder's too, so fetching it would not identify the item.
+      recordFailure(
+        sync.run,
+        { message, errorCode: 'placeholderMessage' },
+        readQuotedSubject(body, encoding),
+      );
     } else {
       messages.push(toDownloadedMessage(message, body));
     }

@@ -156,6 +156,12 @@ describe('Exchange', () => {
     },
   );
 
+  it('reports a placeholder under the subject that it quotes', async () => {
+    const { user, sync } = await openExchange();
+    user.addMessage('INBOX', buildExchangePlaceholder(3));
+    expect(await sync()).toMatchObject({ issues: [{ subject: 'Budget meeting' }] });
+  });
+
   it('archives an ordinary message without Message-ID and Date', async () => {
     const { user, sync } = await openExchange();
     user.addMessage('INBOX', buildMessage({ messageId: null, date: null }));
