@@ -33,6 +33,14 @@ it('hides the children of a collapsed mailbox', async () => {
   expect(screen.queryByText('Travel')).toBeNull();
 });
 
+it('counts the mail inside a collapsed mailbox', async () => {
+  await renderWithAccount({ archivedSubjects });
+
+  await pressButton('Collapse Receipts');
+
+  expect(screen.getByLabelText('Receipts, 2 messages')).toBeOnTheScreen();
+});
+
 it('starts collapsed when the tree is large', async () => {
   await renderApp({
     async seed(archive) {

@@ -4,7 +4,10 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { flattenMailboxTree } from '../../core/archive/mailboxes/mailbox-tree';
+import {
+  countDescendantMessages,
+  flattenMailboxTree,
+} from '../../core/archive/mailboxes/mailbox-tree';
 import { IconButton } from '../../ui/button';
 import { formatCount, formatPlural } from '../../ui/format';
 import { Icon } from '../../ui/icon';
@@ -75,13 +78,15 @@ function MailboxRow({
 }: MailboxTreeRow & { onToggle: () => void }) {
   const hasChildren = node.children.length > 0;
   const childCountText = formatPlural(node.children.length, 'mailbox', 'mailboxes');
+  // A collapsed row stands for its whole subtree, whose mail would otherwise seem to be missing.
+  const messageCount = node.messageCount + (isExpanded ? 0 : countDescendantMessages(node));
   return (
     <ListRow
-      aria-label={`${node.name}, ${formatPlural(node.messageCount, 'message')}`}
+      aria-label={`${node.name}, ${formatPlural(messageCount, 'message')}`}
       icon={getMailboxIcon(node.role, isExpanded)}
       title={node.name}
       subtitle={hasChildren && !isExpanded ? `${childCountText} inside` : undefined}
-      value={formatCount(node.messageCount)}
+      value={isExpanded && messageCount === 0 ? undefined : formatCount(messageCount)}
       depth={depth}
       numberOfLines={1}
       hasChevron={!hasChildren}

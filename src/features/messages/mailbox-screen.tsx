@@ -1,7 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import FolderX from 'lucide-react-native/icons/folder-x';
 
-import { flattenMailboxTree, type MailboxNode } from '../../core/archive/mailboxes/mailbox-tree';
+import {
+  countDescendantMessages,
+  type MailboxNode,
+} from '../../core/archive/mailboxes/mailbox-tree';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatPlural } from '../../ui/format';
@@ -54,10 +57,7 @@ export function MailboxScreen() {
 
 function EmptyMailbox({ mailbox }: { mailbox: MailboxNode }) {
   const icon = getMailboxIcon(mailbox.role, true);
-  const nestedCount = flattenMailboxTree(mailbox.children).reduce(
-    (sum, { messageCount }) => sum + messageCount,
-    0,
-  );
+  const nestedCount = countDescendantMessages(mailbox);
   if (nestedCount === 0) {
     return (
       <EmptyState

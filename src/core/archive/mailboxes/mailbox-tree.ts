@@ -19,6 +19,10 @@ export function flattenMailboxTree(nodes: readonly MailboxNode[]): MailboxNode[]
   return nodes.flatMap((node) => [node, ...flattenMailboxTree(node.children)]);
 }
 
+export function countDescendantMessages({ children }: MailboxNode): number {
+  return flattenMailboxTree(children).reduce((sum, { messageCount }) => sum + messageCount, 0);
+}
+
 /** Returns the top-level mailboxes. Siblings are ordered by role, then by name. */
 export async function getMailboxTree({ database }: Archive): Promise<MailboxNode[]> {
   const messageCounts = await countMessagesByMailbox(database);
