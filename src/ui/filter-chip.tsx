@@ -26,7 +26,7 @@ export function FilterChip({ label, onPress, isActive, onClear, hasMenu }: Filte
   const { colors } = useTheme();
   const chipColors = isActive
     ? { backgroundColor: colors.accentContainer, borderColor: colors.accentContainer }
-    : { borderColor: colors.separator };
+    : { backgroundColor: colors.surface, borderColor: colors.separator };
   return (
     <View style={styles.chip}>
       <View style={[styles.outline, chipColors]} />

@@ -53,7 +53,10 @@ export function ProgressBar({ label, segments, total, size = 'regular' }: Progre
           {segments.map(
             ({ value, color = 'accent' }, index) =>
               value > 0 && (
-                <View key={index} style={{ flex: value, backgroundColor: colors[color] }} />
+                <View
+                  key={index}
+                  style={[styles.segment, { flex: value, backgroundColor: colors[color] }]}
+                />
               ),
           )}
         </View>
@@ -77,6 +80,8 @@ export function ProgressBar({ label, segments, total, size = 'regular' }: Progre
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   segments: { height: '100%', flexDirection: 'row', gap: 2, overflow: 'hidden' },
+  // A narrower segment would show only as its gap.
+  segment: { minWidth: 3 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   legendItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   legendDot: { width: 8, height: 8, borderRadius: RADIUS.round },

@@ -42,18 +42,16 @@ function QuotaBar({ quota, removableBytes }: { quota: Quota; removableBytes: num
   // Servers round the usage to kilobytes, and some count compressed sizes.
   const verifiedBytes = Math.min(removableBytes, usedBytes);
   const otherBytes = usedBytes - verifiedBytes;
+  const hasOtherMail = otherBytes >= QUOTA_UNIT_BYTES;
   const segments =
     verifiedBytes === 0
       ? [{ value: usedBytes }]
       : [
           { value: verifiedBytes, legend: `Verified ${formatBytes(verifiedBytes)}` },
           {
-            value: otherBytes,
+            value: hasOtherMail ? otherBytes : 0,
             color: 'accentMuted' as const,
-            legend:
-              otherBytes < QUOTA_UNIT_BYTES
-                ? undefined
-                : `Everything else ${formatBytes(otherBytes)}`,
+            legend: hasOtherMail ? `Everything else ${formatBytes(otherBytes)}` : undefined,
           },
         ];
   const limitText = `of ${formatBytes(limitBytes)} used`;

@@ -43,13 +43,16 @@ export function SourceProgressRow({ name, source }: SourceRowProps) {
   const total = formatAmount(source.totalAmount);
   const value = state === 'running' ? `${formatAmount(source.completedAmount)} of ${total}` : total;
   const hasAmount = source.totalAmount > 0;
+  // "183 KB of 10.3 MB" would leave a file's name no room.
+  const isValueBelow = hasAmount && source.unit === 'bytes';
+  const errorTitle = state === 'failed' && errorCode ? getErrorText(errorCode).title : undefined;
   return (
     <ListRow
       role="group"
       aria-label={`${name}, ${STATE_LABELS[state]}${hasAmount ? `, ${value}` : ''}`}
       title={name}
-      subtitle={state === 'failed' && errorCode ? getErrorText(errorCode).title : undefined}
-      value={hasAmount ? value : undefined}
+      subtitle={errorTitle ?? (isValueBelow ? value : undefined)}
+      value={hasAmount && !isValueBelow ? value : undefined}
       numberOfLines={1}
       isEmphasized={state === 'running'}
       color={state === 'pending' ? 'textSecondary' : undefined}
