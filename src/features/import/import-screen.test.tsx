@@ -37,6 +37,16 @@ it('imports into a new mailbox that is named after the file', async () => {
   expect(await listFilledMailboxes(app)).toEqual(['Letters 2014']);
 });
 
+it('stops with "Device storage low" below 200 MB of free space', async () => {
+  const app = await renderImport();
+  jest.spyOn(app.ports.fileSystem, 'getFreeBytes').mockResolvedValue(199_000_000);
+  await pickFiles(app, [writeLetters()]);
+
+  await pressButton('Import');
+
+  expect(await screen.findByText('Device storage low')).toBeOnTheScreen();
+});
+
 it('imports into a mailbox from the expanded list', async () => {
   const app = await renderImport(['A', 'B', 'C', 'D', 'E', 'F']);
   await pickFiles(app, [writeLetters()]);

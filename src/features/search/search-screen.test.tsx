@@ -75,6 +75,14 @@ it('opens the viewer on results in best-match order', async () => {
   expect(await screen.findByRole('heading', { name: 'Boiler' })).toBeOnTheScreen();
 });
 
+it('says "No matching messages" when nothing matches', async () => {
+  await renderSearch();
+
+  await typeQuery('walrus');
+
+  expect(await screen.findByText('No matching messages')).toBeOnTheScreen();
+});
+
 it('counts the matches without the filters, and clears the filters', async () => {
   await renderSearch();
   await typeQuery('invoice');
