@@ -39,6 +39,8 @@ export function formatBytes(byteCount: number): string {
   return `${format.format(amount)} ${unit}`;
 }
 
+export const NO_SUBJECT_TEXT = 'No subject';
+
 /** "40 seconds", "7 minutes", "1 hour 5 minutes" */
 export function formatDuration(durationMs: number): string {
   const secondCount = Math.max(1, Math.round(durationMs / 1000));

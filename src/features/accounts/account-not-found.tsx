@@ -10,7 +10,7 @@ export function AccountNotFound() {
       icon={AtSign}
       tone="neutral"
       title="Account not found"
-      explanation="It’s no longer in this app. Its archived mail is kept."
+      explanation="It was deleted. Its archived mail is kept."
     >
       <Button label="Go back" variant="tonal" onPress={goBack} />
     </EmptyState>

@@ -4,7 +4,7 @@ import type { ExportFormat } from '../../core/archive/export/start-export';
 import type { RunIssue } from '../../core/archive/runs/run';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { RadioRow } from '../../ui/choice-rows';
-import { formatCount, formatPlural } from '../../ui/format';
+import { formatCount, formatPlural, NO_SUBJECT_TEXT } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
 
@@ -57,7 +57,7 @@ export function LeftOutBanner({ issues }: { issues: RunIssue[] }) {
     >
       {issues.slice(0, MAX_LISTED_ISSUE_COUNT).map(({ messageId, subject }) => (
         <Text key={messageId} variant="footnote" weight="semibold" numberOfLines={1}>
-          {subject || '(No subject)'}
+          {subject || NO_SUBJECT_TEXT}
         </Text>
       ))}
       {unlistedCount > 0 && <Text variant="footnote">and {formatCount(unlistedCount)} more</Text>}

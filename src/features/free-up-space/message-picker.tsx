@@ -12,7 +12,7 @@ import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { CheckboxRow } from '../../ui/choice-rows';
 import { StatusHeading } from '../../ui/empty-state';
-import { formatBytes, formatCount, formatPlural } from '../../ui/format';
+import { formatBytes, formatCount, formatPlural, NO_SUBJECT_TEXT } from '../../ui/format';
 import { formatShortMonth } from '../../ui/format-date';
 import { GroupItem } from '../../ui/group';
 import { ScreenList } from '../../ui/screen/screen-scroll';
@@ -116,7 +116,7 @@ export function MessagePicker({ account, mail, banner }: MessagePickerProps) {
         renderItem={({ item: message, index }) => (
           <GroupItem isFirst={index === 0} isLast={index === messages.length - 1}>
             <CheckboxRow
-              title={message.subject || '(No subject)'}
+              title={message.subject || NO_SUBJECT_TEXT}
               subtitle={describeMessage(message)}
               value={formatBytes(message.sizeBytes)}
               numberOfLines={1}

@@ -9,11 +9,12 @@ import { StyleSheet, Text as NativeText, View } from 'react-native';
 
 import type { TextSegment } from '../../core/search/highlight';
 import { Avatar, AVATAR_SIZE } from '../../ui/avatar';
+import { NO_SUBJECT_TEXT } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
-import { NO_SUBJECT_TEXT, type RowContent } from './row-content';
+import type { RowContent } from './row-content';
 
 export const ROW_TEXT_INSET = SPACING.lg + AVATAR_SIZE + SPACING.md;
 const LARGE_TEXT_LINE_COUNT = 3;

@@ -2,7 +2,7 @@ import type { MailboxNode } from '../../core/archive/mailboxes/mailbox-tree';
 import type { TextSegment } from '../../core/search/highlight';
 import type { SearchResult } from '../../core/search/search-messages';
 import type { Message } from '../../core/storage/messages';
-import { formatPlural } from '../../ui/format';
+import { formatPlural, NO_SUBJECT_TEXT } from '../../ui/format';
 import { formatMonthAndDay, formatShortDate, isSameDay } from '../../ui/format-date';
 
 export interface RowContext {
@@ -29,8 +29,6 @@ export interface RowContent {
   isStarred: boolean;
   isDamaged: boolean;
 }
-
-export const NO_SUBJECT_TEXT = 'No subject';
 
 function isSentMessage(message: Message, { mailboxesById, ownAddresses }: RowContext): boolean {
   const role = mailboxesById.get(message.mailboxId)?.role;

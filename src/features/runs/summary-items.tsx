@@ -11,7 +11,7 @@ import { getErrorText, type ErrorCode } from '../../core/errors/archive-error';
 import { SERVER_ERROR_TEXTS } from '../../core/errors/server-errors';
 import type { Account } from '../../core/storage/accounts';
 import type { Action } from '../../ui/button';
-import { formatCount } from '../../ui/format';
+import { formatCount, NO_SUBJECT_TEXT } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
@@ -151,7 +151,7 @@ function IssueRow({ run, issue, accounts }: { run: Run; issue: RunIssue; account
   const title = subject === '' ? null : subject;
   return (
     <ListRow
-      title={title ?? position ?? '(No subject)'}
+      title={title ?? position ?? NO_SUBJECT_TEXT}
       subtitle={[...location, getErrorText(issue.errorCode).title].filter(Boolean).join(' · ')}
       numberOfLines={3}
       leading={

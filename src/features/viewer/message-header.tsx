@@ -6,6 +6,7 @@ import type { MessageContent } from '../../core/archive/viewer/message-content';
 import type { MessageStatus } from '../../core/archive/viewer/message-status';
 import { Avatar } from '../../ui/avatar';
 import { IconButton } from '../../ui/button';
+import { NO_SUBJECT_TEXT } from '../../ui/format';
 import { formatFullDate } from '../../ui/format-date';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -41,7 +42,7 @@ export function MessageHeader({ fields, status, onShowDetails }: MessageHeaderPr
     <View style={styles.header}>
       <View style={styles.inert}>
         <Text role="heading" variant="title" numberOfLines={3}>
-          {fields.subject || '(No subject)'}
+          {fields.subject || NO_SUBJECT_TEXT}
         </Text>
       </View>
       <View style={styles.senderRow}>

@@ -16,8 +16,8 @@ export const awkwardMailFlow: Flow = {
   seed: 'awkward',
   async execute(driver) {
     await openInbox(driver);
-    await driver.captureScene('list', '(No subject)');
-    await getMessageRows(driver).filter({ hasText: '(No subject)' }).click();
+    await driver.captureScene('list', 'No subject');
+    await getMessageRows(driver).filter({ hasText: 'This message has no subject' }).click();
     await driver.captureScene('no-subject', driver.getControl('Show details'));
     await driver.pressControl('Back to Inbox');
 
