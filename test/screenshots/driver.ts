@@ -1,6 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
 import type { AppFunctions } from '../../dev/preview/protocol';
+import { typeText } from '../e2e/support/app-steps';
 import type { RunningApp } from '../e2e/support/launch-app';
 
 const STABLE_FRAME_COUNT = 5;
@@ -64,8 +65,7 @@ export class Driver {
   }
 
   async fillField(label: Name, text: string): Promise<void> {
-    const fields = this.page.getByLabel(label, { exact: true }).and(this.page.locator('input'));
-    await fields.filter({ visible: true }).last().fill(text);
+    await typeText(this.page, label, text);
   }
 
   /** Presses a button that closes the open sheet without opening another. */
