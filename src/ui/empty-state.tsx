@@ -1,10 +1,14 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { IconComponent } from './icon';
 import { IconTile } from './icon-tile';
+import { ScreenBodyContext } from './screen/contexts';
 import { Text } from './text';
+import { useTheme } from './theme';
 import { SPACING, type Tone } from './tokens';
+
+const MAX_LINE_WIDTH = 340;
 
 interface StatusHeadingProps {
   icon?: IconComponent;
@@ -15,17 +19,19 @@ interface StatusHeadingProps {
 
 /** A centred icon, title and explanation, at the top of a summary or a form. */
 export function StatusHeading({ icon, tone, title, explanation }: StatusHeadingProps) {
+  const { isLargeText, textScale } = useTheme();
+  const textStyle = { width: '100%', maxWidth: MAX_LINE_WIDTH * textScale } as const;
   return (
     <View style={styles.heading}>
-      {icon && (
+      {icon && !isLargeText && (
         <View style={styles.icon}>
           <IconTile icon={icon} tone={tone} shape="circle" />
         </View>
       )}
-      <Text role="heading" variant="title" align="center" style={styles.text}>
+      <Text role="heading" variant="title" align="center" style={textStyle}>
         {title}
       </Text>
-      <Text variant="subhead" color="textSecondary" align="center" style={styles.text}>
+      <Text variant="subhead" color="textSecondary" align="center" style={textStyle}>
         {explanation}
       </Text>
     </View>
@@ -34,8 +40,12 @@ export function StatusHeading({ icon, tone, title, explanation }: StatusHeadingP
 
 /** Fills the free space of a screen. `children` are the next actions. */
 export function EmptyState({ children, ...heading }: PropsWithChildren<StatusHeadingProps>) {
+  const { bottomInset } = useContext(ScreenBodyContext);
   return (
-    <ScrollView contentContainerStyle={styles.emptyState} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={[styles.emptyState, { paddingBottom: bottomInset + SPACING.xxl }]}
+      keyboardShouldPersistTaps="handled"
+    >
       <StatusHeading {...heading} />
       <View style={styles.actions}>{children}</View>
     </ScrollView>
@@ -45,7 +55,6 @@ export function EmptyState({ children, ...heading }: PropsWithChildren<StatusHea
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
   icon: { marginBottom: SPACING.sm },
-  text: { width: '100%', maxWidth: 340 },
   emptyState: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xxl },
   actions: { alignSelf: 'center', minWidth: 132, maxWidth: '100%', gap: SPACING.sm },
 });

@@ -6,6 +6,13 @@ import { LARGE_TEXT_SCALE, TYPOGRAPHY, type TextColorName, type TextVariant } fr
 
 const FONT_WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } as const;
 
+/** Large styles grow less, as the systems' own do, so that a long word fits a narrow phone. */
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: LARGE_TEXT_SCALE,
+  largeTitle: LARGE_TEXT_SCALE,
+  title: 1.6,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColorName;
@@ -25,7 +32,7 @@ export function Text({
   weight,
   align,
   isTabular = false,
-  maxScale = variant === 'display' || variant === 'largeTitle' ? LARGE_TEXT_SCALE : Infinity,
+  maxScale = MAX_SCALES[variant] ?? Infinity,
   style,
   ...props
 }: TextProps) {

@@ -102,10 +102,11 @@ function SheetContent({ header, footer, hasList, children, ...heading }: SheetCo
 
 function SheetHeading({ title, explanation, icon, tone, action }: SheetContentProps) {
   const { isLargeText } = useTheme();
+  const hasIcon = icon !== undefined && !isLargeText;
   const actionButton = action && <InlineButton {...action} />;
   return (
     <View style={styles.heading}>
-      {icon && (
+      {hasIcon && (
         <View style={[styles.headingRow, styles.iconRow]}>
           <IconTile icon={icon} tone={tone} />
           {actionButton}
@@ -115,7 +116,7 @@ function SheetHeading({ title, explanation, icon, tone, action }: SheetContentPr
         <Text role="heading" variant="title" style={styles.shrinking}>
           {title}
         </Text>
-        {!icon && actionButton}
+        {!hasIcon && actionButton}
       </View>
       {Boolean(explanation) && (
         <Text variant="subhead" color="textSecondary">
