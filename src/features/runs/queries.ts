@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Archive } from '../../core/archive/archive';
 import type { Run, RunIssue } from '../../core/archive/runs/run';
@@ -6,8 +7,8 @@ import { listAccounts, type Account } from '../../core/storage/accounts';
 import { countMessages } from '../../core/storage/messages';
 import { listRunIssues } from '../../core/storage/runs';
 import { useArchive } from '../session/archive-context';
+import { getPollDelay } from './run-progress';
 
-const PROGRESS_INTERVAL_MS = 250;
 const HISTORY_PAGE_SIZE = 50;
 
 export interface RunSnapshot {
@@ -19,14 +20,24 @@ export interface RunSnapshot {
 /** Resolves to null for an unknown `runId`. Polls while the run is active. */
 export function useRunSnapshot(runId: string) {
   const { runs, ports } = useArchive();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['run', runId],
     async queryFn(): Promise<RunSnapshot | null> {
       const run = await runs.getRun(runId);
       return run && { run, time: ports.clock.getTime() };
     },
-    refetchInterval: (query) => query.state.data?.run.state === 'running' && PROGRESS_INTERVAL_MS,
   });
+
+  const { data, dataUpdatedAt, refetch } = query;
+  const isRunning = data?.run.state === 'running';
+  // `refetchInterval` also counts while a snapshot renders, so slow renders would starve the run.
+  useEffect(() => {
+    if (!isRunning) return;
+    const delayMs = getPollDelay(Date.now() - dataUpdatedAt);
+    const timer = setTimeout(() => void refetch({ cancelRefetch: false }), delayMs);
+    return () => clearTimeout(timer);
+  }, [isRunning, dataUpdatedAt, refetch]);
+  return query;
 }
 
 export function useAccounts() {

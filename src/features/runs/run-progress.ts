@@ -6,6 +6,8 @@ import { RUN_KIND_TEXTS } from './run-kinds';
 const MIN_ESTIMATE_ELAPSED_MS = 3000;
 const MIN_ESTIMATE_RATIO = 0.02;
 const MINUTE_MS = 60_000;
+const MIN_POLL_DELAY_MS = 250;
+const MAX_POLL_DELAY_MS = 2000;
 
 const PHASE_TEXTS: Record<RunPhase, string> = {
   connecting: 'Connecting…',
@@ -68,4 +70,9 @@ export function describeStep({ kind, phase, sources }: Run): string {
 export function describeActivity({ kind, title }: Run): string {
   const { activity, wholeArchiveTitle } = RUN_KIND_TEXTS[kind];
   return wholeArchiveTitle ?? `${activity} ${title}`;
+}
+
+/** A run shares the JS thread with its progress screen, which gets about a fifth of the time. */
+export function getPollDelay(renderDurationMs: number): number {
+  return Math.min(Math.max(4 * renderDurationMs, MIN_POLL_DELAY_MS), MAX_POLL_DELAY_MS);
 }

@@ -1,6 +1,6 @@
 import { ZERO_COUNTS } from '../../core/archive/runs/run';
 import { describeOutcome, describeSourceCounts, summarizeRun } from './run-outcome';
-import { computeProgress, describeTimeLeft } from './run-progress';
+import { computeProgress, describeTimeLeft, getPollDelay } from './run-progress';
 
 function createSource({ counts = {}, ...fields } = {}) {
   return {
@@ -118,4 +118,12 @@ describe('describeTimeLeft', () => {
   ])('at ratio %d after %d ms returns %s', (ratio, elapsedMs, expected) => {
     expect(describeTimeLeft(ratio, elapsedMs)).toBe(expected);
   });
+});
+
+it.each([
+  [10, 250],
+  [300, 1200],
+  [60_000, 2000],
+])('after a render of %i ms, polls the run again in %i ms', (renderDurationMs, expectedDelayMs) => {
+  expect(getPollDelay(renderDurationMs)).toBe(expectedDelayMs);
 });
