@@ -103,7 +103,7 @@ export function PlanSummary({ plan, hasPassword }: PlanSummaryProps) {
           tone="warning"
           icon={LockOpen}
           title="Not encrypted on this phone"
-          explanation="The backup’s password protects only the file."
+          explanation="The backup’s password protects only the file. To protect the mail here too, encrypt and then restore."
           action={{ label: 'Encrypt first', onPress: () => router.push('/encrypt') }}
         />
       )}
