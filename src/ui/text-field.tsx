@@ -25,6 +25,8 @@ export function Input(props: InputProps) {
       allowFontScaling={false}
       autoCapitalize="none"
       autoCorrect={false}
+      // Otherwise iOS turns quotation marks and "--" into typographic ones, also in a shown password.
+      spellCheck={false}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accentMuted}

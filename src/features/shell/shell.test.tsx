@@ -154,6 +154,17 @@ describe('sheets', () => {
 
     expect(onConfirm).toHaveBeenCalledTimes(1);
   });
+
+  it('accepts composed accents for a required text with decomposed ones', async () => {
+    const requiredText = 'Entwu\u0308rfe';
+    await renderScreen(() => (
+      <ConfirmationSheet isOpen title="Delete?" requiredText={requiredText} confirmLabel="Delete" />
+    ));
+
+    await typeText(`Type ${requiredText} to confirm`, 'Entw\u00fcrfe');
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
+  });
 });
 
 describe('a modal form with changes', () => {

@@ -37,7 +37,9 @@ export function ConfirmationSheet({
   if (!sheet.isOpen && typedText !== '') {
     setTypedText('');
   }
-  const isConfirmable = requiredText === undefined || typedText === requiredText;
+  // A name taken from an Apple file name has decomposed accents, which no keyboard types.
+  const isConfirmable =
+    requiredText === undefined || typedText.normalize('NFC') === requiredText.normalize('NFC');
 
   return (
     <BottomSheet
@@ -72,7 +74,6 @@ export function ConfirmationSheet({
           }
           value={typedText}
           onChangeText={setTypedText}
-          spellCheck={false}
           returnKeyType="done"
           trailingIcon={isConfirmable ? Check : undefined}
         />
