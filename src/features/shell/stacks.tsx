@@ -1,4 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../ui/theme';
@@ -6,6 +8,8 @@ import { ToastProvider } from '../../ui/toast';
 
 // Each screen draws its own header, through the scaffolds in ui/screen.
 const SCREEN_OPTIONS = { headerShown: false };
+/** Before iOS 26, a modal shows the status bar on black in both themes. */
+const HAS_BLACK_MODAL_BACKDROP = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;
 
 export function RootStack() {
   const { colors, isDark } = useTheme();
@@ -32,6 +36,7 @@ export function TabStack() {
 export function ModalStack() {
   return (
     <SafeAreaProvider>
+      {HAS_BLACK_MODAL_BACKDROP && <StatusBar style="light" />}
       <Stack screenOptions={SCREEN_OPTIONS} />
     </SafeAreaProvider>
   );
