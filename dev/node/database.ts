@@ -21,6 +21,8 @@ function openConnection(path: string, key: Uint8Array | null): SqliteDatabase.Da
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
     connection.pragma('temp_store = MEMORY');
+    // SQLite's default, which op-sqlite keeps. The addon is built with eight times as much.
+    connection.pragma('cache_size = -2000');
     return connection;
   } catch (error) {
     connection.close();
