@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '@exodus/bytes',
   '@noble',
@@ -17,11 +19,15 @@ const transformIgnorePatterns = [
   `/node_modules/(?!${[...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})`,
 ];
 
+// Reading a global inside Jest's vm context calls into C++. These are read in inner loops.
+const sandboxInjectedGlobals = ['Array', 'Error', 'Math', 'Object', 'Symbol', 'Uint8Array'];
+
 const createScreenProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   transformIgnorePatterns,
+  sandboxInjectedGlobals,
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
@@ -33,7 +39,10 @@ const createScreenProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, a test also waits for Babel to transform the modules that it loads lazily.
+  testTimeout: 120_000,
+  // The default leaves one core unused. Each worker holds over 1 GB, hence the upper bound.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'node',
@@ -42,6 +51,7 @@ module.exports = {
       resolver: '<rootDir>/test/setup/phone-restrictions-resolver.js',
       setupFiles: ['<rootDir>/dev/node/phone-restrictions.ts'],
       transformIgnorePatterns,
+      sandboxInjectedGlobals,
     },
     createScreenProject('ios'),
     createScreenProject('android'),

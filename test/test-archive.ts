@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -29,6 +29,24 @@ export function createTemporaryDirectory() {
   return directory;
 }
 
+/** An fsync has no effect that a test can observe. CrashSimulator models what it makes durable. */
+function disableFsync({ databaseDriver, fileSystem }) {
+  return {
+    databaseDriver: {
+      async open(path, key) {
+        const database = await databaseDriver.open(path, key);
+        await database.query('PRAGMA synchronous = OFF');
+        return database;
+      },
+    },
+    fileSystem: {
+      ...fileSystem,
+      // Like the real method, it rejects if a path does not exist.
+      fsyncPaths: async (paths) => paths.forEach((path) => statSync(path)),
+    },
+  };
+}
+
 /** Node ports on a new directory. Each port is a plain object, so `jest.spyOn` can inject faults. */
 export function createTestPorts({ trustedCertificates = undefined, ...overrides } = {}) {
   const directory = createTemporaryDirectory();
@@ -41,7 +59,7 @@ export function createTestPorts({ trustedCertificates = undefined, ...overrides 
   const http = {
     sendRequest: ({ url }) => Promise.reject(new Error(`Unexpected request for url ${url}`)),
   };
-  return { ...ports, http, ...overrides };
+  return { ...ports, ...disableFsync(ports), http, ...overrides };
 }
 
 /** The archive is closed after the current test. */

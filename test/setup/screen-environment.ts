@@ -1,7 +1,9 @@
 import '../../dev/node/phone-restrictions';
 import 'react-native-gesture-handler/jestSetup';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { performance as nodePerformance } from 'node:perf_hooks';
 import { format } from 'node:util';
 
 import { waitUntilDatabasesClose } from '../screens/open-databases';
@@ -27,8 +29,39 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 48 }),
 }));
+// Icons are the most numerous components. As host elements they skip the parsing of SVG props.
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  ...Object.fromEntries(
+    ['Svg', 'Circle', 'Ellipse', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'].map((name) => [
+      name,
+      name,
+    ]),
+  ),
+}));
 
-configure({ asyncUtilTimeout: 10_000 });
+// The preset's `now` is a `jest.fn`, which would record several calls for every rendered component.
+performance.now = () => nodePerformance.now();
+// React captures a stack trace for every element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// A query that settles after the app has unmounted starts a 5-minute cache timer, which would keep
+// the process running and the whole test environment in memory.
+const queryTimeouts = new Set<NodeJS.Timeout>();
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delay) {
+    const timeout = setTimeout(callback, delay);
+    queryTimeouts.add(timeout);
+    return timeout;
+  },
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+afterAll(() => queryTimeouts.forEach(clearTimeout));
 
 let consoleMessages = [];
 
