@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeImapServer } from '../imap-server/fake-imap-server';
 import { createInProcessTls } from '../imap-server/in-process-tls';
 import { TEST_CONNECTION, TEST_PASSWORD } from '../test-account';
 import { createTestPorts } from '../test-archive';
 import { renderApp } from './render-app';
-import { pressButton, pressControl, typeText } from './user-actions';
+import { fireWhenFound, pressButton, pressControl, typeText } from './user-actions';
 
 export const DELETION_SWITCH = 'Delete from server after archiving';
 
@@ -43,10 +43,8 @@ export function toggleMailbox(name) {
   return pressControl('checkbox', name);
 }
 
-export async function setSwitch(label, isOn) {
-  await screen.findByLabelText(label);
-  // A virtualized list may have remounted the switch since it was found.
-  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
+export function setSwitch(label, isOn) {
+  return fireWhenFound(() => screen.findByLabelText(label), 'valueChange', isOn);
 }
 
 /** The native switch holds its state in `value` on iOS and in `on` on Android. */

@@ -2,10 +2,25 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 const POLLING = { interval: 15 };
 
+/**
+ * Fires an event on the element that `findElement` resolves to. A `findBy*` query yields before it
+ * resolves, so the element may have remounted since, and `fireEvent` ignores an unmounted element.
+ */
+export async function fireWhenFound(findElement, eventName, ...eventArguments) {
+  let element = await findElement();
+  while (!isMounted(element)) {
+    element = await findElement();
+  }
+  fireEvent(element, eventName, ...eventArguments);
+}
+
+function isMounted(element) {
+  return element.parent ? isMounted(element.parent) : element === screen.UNSAFE_root;
+}
+
 /** Waits until the control is on screen and enabled, then presses it. */
-export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false }, POLLING);
-  fireEvent.press(control);
+export function pressControl(role, name) {
+  return fireWhenFound(() => screen.findByRole(role, { name, disabled: false }, POLLING), 'press');
 }
 
 export function pressButton(name) {
@@ -18,8 +33,8 @@ export function pressBack() {
 }
 
 /** Replaces the text of the field that has `label`. */
-export async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export function typeText(label, text) {
+  return fireWhenFound(() => screen.findByLabelText(label, {}, POLLING), 'changeText', text);
 }
 
 /** Picks `day`, as YYYY-MM-DD, in the field of a DateRangeFields that has `label`. */
@@ -34,7 +49,9 @@ export function waitUntilTextIsGone(text) {
 }
 
 /** For a sheet's button that has the same name as one on the screen below it. */
-export async function pressSheetButton(title, name) {
-  const sheet = await screen.findByLabelText(title, {}, POLLING);
-  fireEvent.press(await within(sheet).findByRole('button', { name, disabled: false }, POLLING));
+export function pressSheetButton(title, name) {
+  return fireWhenFound(async () => {
+    const sheet = await screen.findByLabelText(title, {}, POLLING);
+    return within(sheet).findByRole('button', { name, disabled: false }, POLLING);
+  }, 'press');
 }

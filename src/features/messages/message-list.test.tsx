@@ -11,6 +11,7 @@ import {
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
 import {
+  fireWhenFound,
   pickDay,
   pressButton,
   pressControl,
@@ -35,7 +36,9 @@ const renderMail = () => renderInbox((archive) => addMail(archive, MAIL));
 const findRow = (subject) => screen.findByLabelText(new RegExp(`, ${subject}, `));
 
 async function requestRowAction(subject, actionName) {
-  fireEvent(await findRow(subject), 'accessibilityAction', { nativeEvent: { actionName } });
+  await fireWhenFound(() => findRow(subject), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
 
 async function countByMailbox(app) {
@@ -131,7 +134,7 @@ describe('selection', () => {
   it('starts with a long press, which plays a haptic', async () => {
     const { device } = await renderMail();
 
-    fireEvent(await findRow('Lease'), 'longPress');
+    await fireWhenFound(() => findRow('Lease'), 'longPress');
 
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
     expect(await findRow('Lease')).toBeChecked();
