@@ -6,7 +6,7 @@ import { setAppState } from '../../../test/screens/fake-system';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
 import { pressBack, pressButton } from '../../../test/screens/user-actions';
-import { addServerMessages } from '../../../test/test-account';
+import { addServerMessages, addTestAccount } from '../../../test/test-account';
 
 /** Starts a run that has archived INBOX and stalls on the bodies in Clients. */
 async function startStalledRun() {
@@ -139,6 +139,20 @@ describe('the summary', () => {
 
     expect(await screen.findByText('Authentication failed')).toBeOnTheScreen();
     expect(await screen.findByText('Check account settings')).toBeOnTheScreen();
+  });
+
+  it('names the account that failed when the others finished', async () => {
+    await renderWithAccount({
+      async seed(archive) {
+        await addTestAccount(archive);
+        await addTestAccount(archive, { connection: { label: 'Work' }, secret: 'wrong-password' });
+      },
+    });
+
+    await pressButton('Archive now');
+
+    expect(await screen.findByText('1 account didn’t finish')).toBeOnTheScreen();
+    expect(screen.getByText('Authentication failed')).toBeOnTheScreen();
   });
 
   it('gives the reason for a message that server deletion retained', async () => {

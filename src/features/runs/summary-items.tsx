@@ -11,7 +11,7 @@ import { getErrorText, type ErrorCode } from '../../core/errors/archive-error';
 import { SERVER_ERROR_TEXTS } from '../../core/errors/server-errors';
 import type { Account } from '../../core/storage/accounts';
 import type { Action } from '../../ui/button';
-import { formatCount, NO_SUBJECT_TEXT } from '../../ui/format';
+import { formatCount, formatPlural, NO_SUBJECT_TEXT } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
@@ -53,6 +53,7 @@ export function createSummaryItems(
   return [
     ...(run.state === 'limitReached' ? [createItem('make-room', <MakeRoomSection />)] : []),
     ...createAccountItems(run, details.accounts),
+    ...createFailedAccountItems(run, details.accounts),
     ...(details.issues.length <= MAX_LEADING_ISSUE_COUNT
       ? [...issueItems, ...nextStepItems, ...sourceItems]
       : [...nextStepItems, ...sourceItems, ...issueItems]),
@@ -110,6 +111,33 @@ function createAccountItems({ state, accountId, errorCode }: Run, accounts: Acco
         icon={AtSign}
         title={errorCode === 'noMailboxesSelected' ? 'Choose mailboxes' : 'Check account settings'}
         subtitle={username}
+        hasChevron
+        onPress={() => openAccount(account, errorCode)}
+      />
+    )),
+  ];
+}
+
+/** A sync of several accounts completes although one fails, whose source may be far down. */
+function createFailedAccountItems(run: Run, accounts: Account[]): ListItem[] {
+  if (run.kind !== 'sync' || run.accountId !== null) return [];
+  // A mailbox that cannot be opened does not fail its account.
+  const failedSources = run.sources.filter(
+    ({ state, errorCode }) => state === 'failed' && errorCode !== 'mailboxUnavailable',
+  );
+  const failures = accounts.flatMap((account) => {
+    const errorCode = failedSources.find(({ accountId }) => accountId === account.id)?.errorCode;
+    return errorCode ? { account, errorCode } : [];
+  });
+  if (failures.length === 0) return [];
+  const title = `${formatPlural(failures.length, 'account')} didn’t finish`;
+  return [
+    createItem('failed-accounts-header', <SectionHeader title={title} />),
+    ...createGroupItems('failed-accounts', failures, ({ account, errorCode }) => (
+      <ListRow
+        leading={<Icon icon={CircleAlert} color="danger" />}
+        title={account.label}
+        subtitle={getErrorText(errorCode).title}
         hasChevron
         onPress={() => openAccount(account, errorCode)}
       />
