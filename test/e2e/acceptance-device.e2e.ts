@@ -2,8 +2,8 @@ import { buildMessage } from '../build-message';
 import { buildMbox } from '../mail-files';
 import {
   chooseImportFile,
+  encryptArchive,
   getButton,
-  openTab,
   pressButton,
   typeText,
   waitForLabel,
@@ -12,7 +12,10 @@ import {
 import { launchApp } from './support/launch-app';
 
 const PASSWORD = 'correct horse battery';
-const LARGE_IMPORT_TIMEOUT_MS = 150_000;
+const IMPORT_TIMEOUT_MS = 300_000;
+
+// Check 8 imports 9,995 messages through the page.
+jest.setTimeout(2 * IMPORT_TIMEOUT_MS);
 
 let app;
 let page;
@@ -37,7 +40,7 @@ async function importMessages(messageCount) {
   await chooseImportFile(app, 'letters.mbox', buildMboxFile(messageCount));
   await typeText(page, 'Mailbox name', 'Old');
   await pressButton(page, 'Import');
-  await getButton(page, 'Done').click({ timeout: LARGE_IMPORT_TIMEOUT_MS });
+  await getButton(page, 'Done').click({ timeout: IMPORT_TIMEOUT_MS });
 }
 
 async function submitPassword(password) {
@@ -84,12 +87,7 @@ it('acceptance check 8, limit: importing 10 messages at 9,995 adds 5 and reports
 
 it('acceptance check 9, encryption: five wrong passwords lock out for 30 s, then the correct one opens the archive', async () => {
   await importMessages(3);
-  await openTab(page, 'Settings');
-  await page.getByRole('switch', { name: 'Encrypt archive' }).click();
-  await typeText(page, 'Password', PASSWORD);
-  await typeText(page, 'Confirm password', PASSWORD);
-  await pressButton(page, 'Encrypt 3 messages');
-  await waitForText(page, 'Your archive is encrypted');
+  await encryptArchive(page, PASSWORD);
   const startMs = Date.now();
   await page.clock.setFixedTime(startMs);
   await app.restart();

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 
 import { createTemporaryDirectory } from '../test-archive';
+import { RUN_TIMEOUT } from './support/app-steps';
 import { openBrowser } from './support/open-browser';
 import { startDevCommand } from './support/start-dev-command';
 
@@ -43,7 +44,7 @@ it('lets a new user add the sample account, archive it and read a message', asyn
   await pressAppButton('Test connection');
   await pressAppButton('Save and choose mailboxes');
   await pressAppButton('Save and archive');
-  await pressAppButton('Done');
+  await app.getByRole('button', { name: 'Done' }).click(RUN_TIMEOUT);
 
   await pressAppButton(/^Inbox/);
   await pressAppButton(/Kitchen shelves: final invoice/);

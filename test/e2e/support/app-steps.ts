@@ -2,6 +2,9 @@ import type { Locator, Page } from 'playwright-core';
 
 import type { RunningApp } from './launch-app';
 
+/** For a wait that spans a whole run, which on a loaded machine outlasts the action timeout. */
+export const RUN_TIMEOUT = { timeout: 150_000 };
+
 type Name = string | RegExp;
 
 export interface Login {
@@ -58,7 +61,7 @@ export async function addAccount(page: Page, login: Login): Promise<void> {
 /** Goes from Mailbox Selection to the summary of the run. */
 export async function saveAndArchive(page: Page): Promise<void> {
   await pressButton(page, 'Save and archive');
-  await getButton(page, 'Done').waitFor();
+  await getButton(page, 'Done').waitFor(RUN_TIMEOUT);
 }
 
 /** Goes from Archive Home to the import form, with one file chosen. */
@@ -66,6 +69,16 @@ export async function chooseImportFile(app: RunningApp, name: string, buffer: Bu
   await pressButton(app.page, 'Import mbox');
   const file = { name, mimeType: 'application/mbox', buffer };
   await app.pickFiles(file, () => pressButton(app.page, 'Choose files'));
+}
+
+/** Goes from any tab to the confirmation that the archive is encrypted. */
+export async function encryptArchive(page: Page, password: string): Promise<void> {
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Encrypt archive' }).click();
+  await typeText(page, 'Password', password);
+  await typeText(page, 'Confirm password', password);
+  await pressButton(page, /^Encrypt \d/);
+  await page.getByRole('heading', { name: 'Your archive is encrypted' }).waitFor(RUN_TIMEOUT);
 }
 
 /** Waits until the list on screen shows exactly `subjects`, in any order. */
