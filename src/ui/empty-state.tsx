@@ -20,10 +20,11 @@ interface StatusHeadingProps {
 /** A centred icon, title and explanation, at the top of a summary or a form. */
 export function StatusHeading({ icon, tone, title, explanation }: StatusHeadingProps) {
   const { isLargeText, textScale } = useTheme();
+  const isProblem = tone === 'warning' || tone === 'danger';
   const textStyle = { width: '100%', maxWidth: MAX_LINE_WIDTH * textScale } as const;
   return (
     <View style={styles.heading}>
-      {icon && !isLargeText && (
+      {icon && (isProblem || !isLargeText) && (
         <View style={styles.icon}>
           <IconTile icon={icon} tone={tone} shape="circle" />
         </View>
