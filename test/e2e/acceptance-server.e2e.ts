@@ -113,7 +113,7 @@ it('acceptance check 4, exclude mode: no message from the chosen Spam mailbox is
   await addServerMessages('Spam', [{ subject: 'Prize' }]);
   await addAccount(page, login);
   await page.getByRole('radio', { name: 'Archive all except selected' }).click();
-  await pressButton(page, 'Select none');
+  await pressButton(page, 'Deselect all');
   await page.getByRole('checkbox', { name: 'Spam' }).check();
 
   await saveAndArchive(page);
