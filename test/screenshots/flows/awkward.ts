@@ -1,14 +1,19 @@
 import type { Flow } from '../flow';
-import { chooseAccountAction, getMessageRows, openInbox, openSearchResult } from '../steps';
+import { chooseAccountAction, getMessageRows, openInbox } from '../steps';
 
+/** Part of each subject, in the order of the inbox. */
 const SUBJECTS_BY_SCENE = {
   'long-subject': 'Minutes of the extraordinary',
+  'no-subject': 'No subject',
   'no-sender': 'No sender and no body',
+  'no-recipient': 'No recipient',
   emoji: 'invited',
-  'unbroken-text': 'WWWW',
-  'wide-table': 'A table wider',
-  'forty-attachments': 'Forty attachments',
   recipients: 'To all 200 members',
+  'unbroken-text': 'WWWW',
+  markup: 'Markup',
+  'forty-attachments': 'Forty attachments',
+  'wide-table': 'A table wider',
+  'long-text': 'Two thousand lines',
 };
 
 export const awkwardMailFlow: Flow = {
@@ -17,24 +22,16 @@ export const awkwardMailFlow: Flow = {
   async execute(driver) {
     await openInbox(driver);
     await driver.captureScene('list', 'No subject');
-    await getMessageRows(driver).filter({ hasText: 'This message has no subject' }).click();
-    await driver.captureScene('no-subject', driver.getControl('Show details'));
-    await driver.pressControl('Back to Inbox');
-
-    await driver.pressControl('Search', 'tab');
-    for (const [sceneName, subject] of Object.entries(SUBJECTS_BY_SCENE)) {
-      await openSearchResult(driver, subject);
-      await driver.captureScene(sceneName, driver.getControl('Show details'));
-      await driver.pressControl('Back to Search');
+    await getMessageRows(driver).first().click();
+    for (const [sceneName, name] of Object.entries(SUBJECTS_BY_SCENE)) {
+      await driver.captureScene(sceneName, driver.page.getByRole('heading', { name }));
+      if (sceneName === 'recipients') {
+        await driver.pressControl('Show details');
+        await driver.captureScene('recipient-details', 'Change text encoding');
+        await driver.closeSheet('Done');
+      }
+      await driver.pressControl('Next message');
     }
-    await openSearchResult(driver, SUBJECTS_BY_SCENE.recipients);
-    await driver.pressControl('Show details');
-    await driver.captureScene('recipient-details', 'Change text encoding');
-    await driver.closeSheet('Done');
-    await driver.pressControl('Back to Search');
-
-    await driver.fillField('Search all mail', 'from:oleg');
-    await getMessageRows(driver).filter({ hasText: 'Oleg' }).click();
     await driver.captureScene('undecodable', 'Some text couldn’t be read');
     await driver.pressControl('Choose encoding');
     await driver.captureScene('encodings', 'Automatic');
