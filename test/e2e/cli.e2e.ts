@@ -164,7 +164,9 @@ it('refuses to export over a directory', async () => {
 it('counts the checked and the corrupt messages', async () => {
   await run('import', writeMbox('a.mbox', [INVOICE, GREETING]));
   const relativePaths = fs.readdirSync(dataDirectory, { recursive: true });
-  const messagePath = relativePaths.find((relativePath) => /files\/\w+\/\w+$/.test(relativePath));
+  const messagePath = relativePaths.find((relativePath) =>
+    /files\/\w+\/[\w-]+$/.test(relativePath),
+  );
   fs.truncateSync(path.join(dataDirectory, messagePath), 10);
 
   expect(await run('verify')).toEqual([{ checkedCount: 2, corruptCount: 1 }]);
