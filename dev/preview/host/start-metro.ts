@@ -37,17 +37,18 @@ async function buildBundle(metroUrl: string): Promise<void> {
   if (!response.ok) throw new Error(`Metro failed to build the web bundle: ${body}`);
 }
 
-async function startMetro(): Promise<Metro> {
+export async function startMetro(mode: 'development' | 'production'): Promise<Metro> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const expoArguments = ['start', '--web', '--localhost', '--port', String(port)];
+  if (mode === 'production') expoArguments.push('--no-dev', '--minify');
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: PROJECT_DIRECTORY,
     // Expo's standard output advertises Metro's own URL, where the app has no host.
     stdio: ['ignore', 'ignore', 'pipe'],
     env: {
       ...process.env,
-      NODE_ENV: 'development',
+      NODE_ENV: mode,
       BROWSER: 'none',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
@@ -78,5 +79,5 @@ async function startMetro(): Promise<Metro> {
 /** Returns the Metro at PREVIEW_METRO_URL, which `stop` leaves running, or else starts one. */
 export async function attachOrStartMetro(): Promise<Metro> {
   const url = process.env.PREVIEW_METRO_URL;
-  return url ? { url, stop: () => undefined } : await startMetro();
+  return url ? { url, stop: () => undefined } : await startMetro('development');
 }

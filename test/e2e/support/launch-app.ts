@@ -9,7 +9,7 @@ import {
   type PreviewHost,
   type PreviewHostOptions,
 } from '../../../dev/preview/host/preview-host';
-import { attachOrStartMetro } from '../../../dev/preview/host/start-metro';
+import { attachOrStartMetro, startMetro } from '../../../dev/preview/host/start-metro';
 import type { SeedName } from '../../../dev/preview/protocol';
 import { openBrowser, type BrowserOptions, type BrowserSession } from './open-browser';
 
@@ -23,6 +23,8 @@ export interface LaunchOptions
   seed?: SeedName;
   /** The route to start on. */
   path?: string;
+  /** Builds a minified bundle without development checks, on a Metro of its own. */
+  isProduction?: boolean;
 }
 
 export interface RunningApp extends BrowserSession {
@@ -48,7 +50,7 @@ export async function launchApp(options: LaunchOptions = {}): Promise<RunningApp
   try {
     const dataDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'email-archive-e2e-'));
     cleanups.push(() => fs.rmSync(dataDirectory, { recursive: true, force: true }));
-    const metro = await attachOrStartMetro();
+    const metro = await (options.isProduction ? startMetro('production') : attachOrStartMetro());
     cleanups.push(() => metro.stop());
     const host = await startPreviewHost({
       dataDirectory,
