@@ -105,7 +105,7 @@ it('keeps its scroll position when a swiped row is moved', async () => {
   await page.mouse.move(60, 400, { steps: 10 });
   await page.mouse.up();
   await getButton('Move').click();
-  await getButton('Personal / Clients').click();
+  await getButton(/^Personal \/ Clients/).click();
   await page.getByText('Moved 1 message to Clients').waitFor();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
@@ -117,7 +117,7 @@ it('moves 10,000 messages', async () => {
   await selectAllMessages();
 
   await getButton('Move').click();
-  await getButton('Personal / Clients').click();
+  await getButton(/^Personal \/ Clients/).click();
   await page.getByText('Moved 10,000 messages to Clients').waitFor();
 
   await app.restart('/');

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MailboxNode } from '../../core/archive/mailboxes/mailbox-tree';
 import { ErrorBanner } from '../../ui/banner';
-import { formatCount } from '../../ui/format';
+import { formatCount, formatPlural } from '../../ui/format';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { getMailboxIcon } from '../../ui/mailbox-icon';
@@ -66,14 +66,20 @@ function MailboxPicker({
   function renderMailbox({ item: mailbox }: { item: MailboxNode }) {
     const { id, name, pathNames, role, children, messageCount } = mailbox;
     const parentPath = pathNames.slice(0, -1).join(' / ');
+    const hasCount = id !== currentId && messageCount > 0;
+    const labelParts = [
+      pathNames.join(' / '),
+      id === currentId && 'current',
+      hasCount && formatPlural(messageCount, 'message'),
+    ];
     return (
       <ListRow
-        aria-label={`${pathNames.join(' / ')}${id === currentId ? ', current' : ''}`}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         icon={getMailboxIcon(role, children.length > 0)}
         title={name}
         subtitle={term !== '' && parentPath !== '' ? parentPath : undefined}
         depth={term === '' ? pathNames.length - 1 : 0}
-        value={id === currentId || messageCount === 0 ? undefined : formatCount(messageCount)}
+        value={hasCount ? formatCount(messageCount) : undefined}
         numberOfLines={1}
         isEmphasized={id === currentId}
         accessory={id === currentId && <CurrentMark />}

@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Server from 'lucide-react-native/icons/server';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock-keyhole';
 
@@ -33,7 +33,7 @@ function listQuotaSteps({ id, label, quotaUsedBytes, quotaLimitBytes }: Account)
   if (!isUsageHigh(quotaUsedBytes, quotaLimitBytes)) return [];
   const subtitle = `${label} still uses ${formatBytes(quotaUsedBytes)} of ${formatBytes(quotaLimitBytes)}`;
   const href = `/account/${id}/free-up-space` as const;
-  return [{ icon: HardDrive, title: 'Free up space', subtitle, href }];
+  return [{ icon: Server, title: 'Free up space', subtitle, href }];
 }
 
 function listCredentialSteps(account: Account): NextStep[] {

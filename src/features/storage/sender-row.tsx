@@ -24,6 +24,7 @@ export function SenderRow({ sender, maxSizeBytes, onPress }: SenderRowProps) {
   return (
     <Touchable
       feedback="fill"
+      testID="sender-row"
       aria-label={`${name}, ${count}, ${size}`}
       onPress={onPress}
       style={styles.row}

@@ -68,7 +68,7 @@ export function AttachmentPanel({ reference, attachments, isCollapsed }: Attachm
         </View>
       )}
       <Touchable
-        aria-label={`Show ${title}`}
+        aria-label={`Show ${title}, ${totalSize}`}
         onPress={() => setIsSheetOpen(true)}
         style={styles.heading}
       >

@@ -94,7 +94,7 @@ describe('an attachment', () => {
     const attachments = ['a.pdf', 'b.pdf', 'c.pdf'].map((filename) => ({ ...PDF, filename }));
     const { device } = await renderMessage(buildMessage({ attachments }));
 
-    await pressButton('Show 3 attachments');
+    await pressButton(/^Show 3 attachments, /);
     await pressButton(/^c\.pdf/);
 
     await waitFor(() => expect(device.sharing.openFile).toHaveBeenCalled());

@@ -43,7 +43,7 @@ export const viewerFlow: Flow = {
     await driver.captureScene('right-to-left', body.getByText(/\S/));
     await driver.pressControl('Back to Search');
     await openSearchResult(driver, 'Fwd: Boiler repair');
-    await driver.pressControl('Show 1 attachment');
+    await driver.pressControl(/^Show 1 attachment/);
     await driver.closeSheet(/^Boiler repair\.eml/);
     await driver.captureScene('attached-message', body.getByText(/\S/));
     await driver.pressControl('Back to Message');
