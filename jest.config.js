@@ -49,7 +49,10 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       resolver: '<rootDir>/test/setup/phone-restrictions-resolver.js',
-      setupFiles: ['<rootDir>/dev/node/phone-restrictions.ts'],
+      setupFiles: [
+        '<rootDir>/dev/node/phone-restrictions.ts',
+        '<rootDir>/test/setup/default-locale.ts',
+      ],
       transformIgnorePatterns,
       sandboxInjectedGlobals,
     },

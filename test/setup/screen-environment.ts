@@ -1,4 +1,5 @@
 import '../../dev/node/phone-restrictions';
+import './default-locale';
 import 'react-native-gesture-handler/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
@@ -8,6 +9,17 @@ import { format } from 'node:util';
 
 import { waitUntilDatabasesClose } from '../screens/open-databases';
 
+// In development mode React captures a stack trace for every element, for `captureOwnerStack`.
+jest.mock('react', () =>
+  jest
+    .requireActual('./omit-stack-traces')
+    .omitStackTraces(jest.requireActual('react'), ['createElement']),
+);
+jest.mock('react/jsx-runtime', () =>
+  jest
+    .requireActual('./omit-stack-traces')
+    .omitStackTraces(jest.requireActual('react/jsx-runtime'), ['jsx', 'jsxs']),
+);
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
@@ -43,7 +55,7 @@ jest.mock('react-native-svg', () => ({
 
 // The preset's `now` is a `jest.fn`, which would record several calls for every rendered component.
 performance.now = () => nodePerformance.now();
-// React captures a stack trace for every element, and Jest raises Node's limit of 10 frames to 100.
+// Testing Library captures a stack trace for every failed poll. Jest raises Node's limit to 100.
 Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: 30_000 });
