@@ -124,7 +124,7 @@ describe('filters', () => {
 
     await pressButton('Has attachments');
     await pressButton('Mailbox');
-    await pressButton('Receipts');
+    await pressButton(/^Receipts/);
 
     expect(await screen.findByText(/There is 1 message without them/)).toBeOnTheScreen();
   });
@@ -194,7 +194,7 @@ describe('Select all on more messages than are loaded', () => {
     const app = await selectAllMessages();
 
     await pressButton('Move');
-    await pressButton('Receipts');
+    await pressButton(/^Receipts/);
 
     expect(await screen.findByText('Moved 120 messages to Receipts')).toBeOnTheScreen();
     expect(await countByMailbox(app)).toEqual({ Inbox: 0, Receipts: 121 });

@@ -107,7 +107,7 @@ it('includes the descendants of the chosen mailbox', async () => {
   await renderWithAccount({ archivedSubjects, url: '/search' });
 
   await pressButton('Mailbox');
-  await pressButton(/ \/ Receipts$/);
+  await pressButton(/ \/ Receipts, /);
 
   await expectListedSubjects(['Bicycle', 'Hotel']);
 });

@@ -102,7 +102,7 @@ export const selectionFlow: Flow = {
     await driver.pressControl('Accounts', 'tab');
     await driver.pressControl(/^Personal/);
     await driver.pressControl(/^Archive deleted messages again…/);
-    await driver.captureScene('archive-again', 'Archive 2 deleted messages again?');
+    await driver.captureScene('archive-again', 'deleted messages again?');
 
     await driver.app.restart('/run-history');
     await driver.pressControl(/3 exported/);
