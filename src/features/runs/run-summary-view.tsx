@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
@@ -23,25 +22,19 @@ import { OUTCOME_ICONS } from './outcome-icons';
 import { useRunDetails, type RunDetails, type RunSnapshot } from './queries';
 import { RUN_KIND_TEXTS } from './run-kinds';
 import { describeOutcome, getOutcomeStatus } from './run-outcome';
-import { getRunOrigin } from './start-run';
 import { createSummaryItems } from './summary-items';
 import { useRetry } from './use-retry';
 
 export function RunSummaryView({ run, time }: RunSnapshot) {
-  const archive = useArchive();
   const detailsQuery = useRunDetails(run.id);
   const details = detailsQuery.data;
   const retry = useRetry(run, details?.accounts ?? []);
-  const resultAction = getRunOrigin(archive, run.id)?.resultAction;
-  const result = useMutation({ mutationFn: async () => resultAction?.execute() });
 
-  const hasResultAction = resultAction !== undefined && run.state === 'completed';
   const isUnfinished =
     run.state === 'failed' ||
     run.state === 'cancelled' ||
     run.sources.some(({ state }) => state === 'failed');
   const footerRetry = isUnfinished ? retry.action : undefined;
-  const actionError = retry.error ?? result.error;
 
   function showNewMessages() {
     router.push(`/messages?runId=${run.id}`);
@@ -49,15 +42,12 @@ export function RunSummaryView({ run, time }: RunSnapshot) {
 
   const footer = (
     <>
-      {actionError !== null && <ErrorBanner error={actionError} />}
+      {retry.error !== null && <ErrorBanner error={retry.error} />}
       {!footerRetry && details !== undefined && details.keptAddedCount > 0 && (
         <Button label="View new messages" variant="text" isCompact onPress={showNewMessages} />
       )}
       {footerRetry && <Button {...footerRetry} variant="tonal" />}
-      {hasResultAction && (
-        <Button label={resultAction.label} isBusy={result.isPending} onPress={result.mutate} />
-      )}
-      <Button label="Done" variant={hasResultAction ? 'neutral' : 'primary'} onPress={goBack} />
+      <Button label="Done" onPress={goBack} />
     </>
   );
   return (

@@ -14,32 +14,21 @@ const END_HAPTICS: Partial<Record<RunState, HapticFeedback>> = {
   failed: 'error',
 };
 
-/** A RunHandle, optionally with the action that its summary offers on the result. */
-export interface StartedRun extends RunHandle {
-  /** Shown when the run has completed, such as "Share file". A rejection shows as a banner. */
-  resultAction?: { label: string; execute: () => Promise<unknown> };
-}
-
 export interface RunRequest {
-  startRun: (archive: Archive) => StartedRun | Promise<StartedRun>;
+  startRun: (archive: Archive) => RunHandle | Promise<RunHandle>;
   /** Run Progress takes the position of the current screen, or of the whole modal. */
   replacesScreen?: boolean;
   /** The summary's Retry calls `startRun` again. */
   isRetryable?: boolean;
 }
 
-interface RunOrigin extends Pick<StartedRun, 'resultAction'> {
-  runId: string;
-  request: RunRequest;
-}
+// Only the latest request is kept: it holds state that does not outlive the next run.
+const latestRequests = new WeakMap<Archive, { runId: string; request: RunRequest }>();
 
-// Only the latest run keeps its actions: they hold state that does not outlive the next run.
-const latestOrigins = new WeakMap<Archive, RunOrigin>();
-
-/** Returns how `runId` was started, if it is the latest run that a screen started. */
-export function getRunOrigin(archive: Archive, runId: string): RunOrigin | null {
-  const origin = latestOrigins.get(archive);
-  return origin?.runId === runId ? origin : null;
+/** Returns the request that started `runId`, if that is the latest run that a screen started. */
+export function findRunRequest(archive: Archive, runId: string): RunRequest | null {
+  const latest = latestRequests.get(archive);
+  return latest?.runId === runId ? latest.request : null;
 }
 
 export function showRun(runId: string): void {
@@ -52,8 +41,8 @@ export function useStartRun() {
   const { device } = useServices();
   return useMutation({
     async mutationFn(request: RunRequest) {
-      const { id, completion, resultAction } = await request.startRun(archive);
-      latestOrigins.set(archive, { runId: id, request, resultAction });
+      const { id, completion } = await request.startRun(archive);
+      latestRequests.set(archive, { runId: id, request });
       void completion.then(({ state }) => {
         const feedback = END_HAPTICS[state];
         if (feedback) {

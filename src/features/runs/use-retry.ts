@@ -4,7 +4,7 @@ import type { Run } from '../../core/archive/runs/run';
 import type { Account } from '../../core/storage/accounts';
 import type { Action } from '../../ui/button';
 import { useArchive } from '../session/archive-context';
-import { getRunOrigin, useStartRun, type RunRequest } from './start-run';
+import { findRunRequest, useStartRun, type RunRequest } from './start-run';
 import { createSyncRequest } from './sync-request';
 
 /** Returns the action that repeats `run`, where there is one, and the error of a refused start. */
@@ -26,7 +26,7 @@ export function useRetry(run: Run, accounts: Account[]): { action?: Action; erro
       ? createAction(createSyncRequest(retriedAccounts))
       : { error: null };
   }
-  const request = getRunOrigin(archive, run.id)?.request;
+  const request = findRunRequest(archive, run.id);
   if (request?.isRetryable) {
     return createAction(request);
   }
