@@ -58,10 +58,6 @@ export function formatRecentTime(time: number, currentTime: number): string {
   return `${day} at ${formatTime(time)}`;
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function isSameDay(firstTime: number, secondTime: number): boolean {
   return toDay(firstTime) === toDay(secondTime);
 }

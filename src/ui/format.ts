@@ -60,3 +60,7 @@ export function formatCountdown(remainingMs: number): string {
   const secondCount = Math.max(0, Math.ceil(remainingMs / 1000));
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,1 +1,1 @@
-export { ManageScreen as default } from '../../features/mailboxes/manage-screen';
+export { MailboxManageScreen as default } from '../../features/mailboxes/mailbox-manage-screen';

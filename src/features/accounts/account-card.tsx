@@ -14,8 +14,8 @@ import type { AccountOverview } from '../../core/archive/accounts/account-overvi
 import { getErrorText } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
 import type { Action } from '../../ui/button';
-import { formatBytes, formatCount } from '../../ui/format';
-import { capitalizeText, formatRecentTime, formatShortDate } from '../../ui/format-date';
+import { capitalizeText, formatBytes, formatCount } from '../../ui/format';
+import { formatRecentTime, formatShortDate } from '../../ui/format-date';
 import { Group, Separator } from '../../ui/group';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';

@@ -10,7 +10,7 @@ import { QueryView } from '../../ui/query-view';
 import { TabScreen } from '../../ui/screen/screen';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { Footnote } from '../../ui/section';
-import { ActiveRunButton } from '../home/active-run-button';
+import { ActiveRunButton } from '../runs/active-run-button';
 import { useActiveRunId } from '../session/archive-context';
 import { AccountItem } from './account-item';
 import { DeleteAccountSheet } from './delete-account-sheet';

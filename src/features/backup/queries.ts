@@ -5,5 +5,5 @@ import { useArchive } from '../session/archive-context';
 
 export function useBackupStatus() {
   const { database } = useArchive();
-  return useQuery({ queryKey: ['backup-status'], queryFn: () => getBackupStatus(database) });
+  return useQuery({ queryKey: ['backupStatus'], queryFn: () => getBackupStatus(database) });
 }

@@ -6,7 +6,7 @@ import { Banner } from '../../ui/banner';
 import { formatBytes } from '../../ui/format';
 import { QueryView } from '../../ui/query-view';
 import { AccountNotFound } from '../accounts/account-not-found';
-import { useAccounts } from '../runs/queries';
+import { useAccounts } from '../accounts/queries';
 import { FreeUpSpaceFrame } from './free-up-space-frame';
 import {
   LoadingState,

@@ -8,7 +8,7 @@ import { WITHOUT_REFRESH } from '../session/query-refresh';
 export function useRemovableMail(accountId: string) {
   const archive = useArchive();
   return useQuery({
-    queryKey: ['removable-mail', accountId],
+    queryKey: ['removableMail', accountId],
     async queryFn({ signal }) {
       const mail = await listRemovableMessages(archive, accountId, signal);
       return { ...mail, loadedAt: archive.ports.clock.getTime() };
@@ -22,7 +22,7 @@ export function useRemovableMail(accountId: string) {
 export function useLatestServerRun() {
   const { runs } = useArchive();
   return useQuery({
-    queryKey: ['latest-server-run'],
+    queryKey: ['latestServerRun'],
     async queryFn() {
       const [run] = await runs.listRuns({ kinds: ['sync', 'serverDeletion', 'restore'], limit: 1 });
       return run ? { id: run.id, isActive: run.state === 'running' } : null;

@@ -14,11 +14,11 @@ import { Text } from '../../ui/text';
 import { MIN_TARGET_SIZE, SPACING, TONES } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { UsageBar } from '../../ui/usage-bar';
+import { ActiveRunButton } from '../runs/active-run-button';
 import { OUTCOME_ICONS } from '../runs/outcome-icons';
 import { getOutcomeStatus, summarizeRun } from '../runs/run-outcome';
 import { showRun } from '../runs/start-run';
 import { useActiveRunId, useArchive } from '../session/archive-context';
-import { ActiveRunButton } from './active-run-button';
 import type { Overview } from './queries';
 import type { MainAction } from './use-main-action';
 

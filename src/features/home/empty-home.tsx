@@ -11,8 +11,8 @@ import { Footnote } from '../../ui/section';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { LabelledUsageBar } from '../../ui/usage-bar';
+import { ActiveRunButton } from '../runs/active-run-button';
 import { useActiveRunId, useArchive } from '../session/archive-context';
-import { ActiveRunButton } from './active-run-button';
 import { EmptyIllustration } from './empty-illustration';
 import type { MainAction } from './use-main-action';
 

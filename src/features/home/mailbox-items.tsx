@@ -22,7 +22,7 @@ import {
   listVisibleRows,
   type MailboxSection,
   type MailboxTreeRow,
-} from './mailbox-sections';
+} from '../mailboxes/mailbox-sections';
 import type { Overview } from './queries';
 
 /** In a larger tree, nested mailboxes start collapsed. */

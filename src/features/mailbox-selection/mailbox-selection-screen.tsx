@@ -6,7 +6,7 @@ import { QueryView } from '../../ui/query-view';
 import { CANCEL_ACTION, StackScreen } from '../../ui/screen/screen';
 import type { StackHeaderProps } from '../../ui/screen/stack-header';
 import { AccountNotFound } from '../accounts/account-not-found';
-import { useAccounts } from '../runs/queries';
+import { useAccounts } from '../accounts/queries';
 import { useSelectionSource } from './queries';
 import { SelectionForm } from './selection-form';
 import { SelectionPlaceholder } from './selection-placeholder';

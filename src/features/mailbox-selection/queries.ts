@@ -52,7 +52,7 @@ export function useSelectionSource(accountId: string) {
   const archive = useArchive();
   return useQuery({
     ...SERVER_QUERY_OPTIONS,
-    queryKey: ['selection-source', accountId],
+    queryKey: ['selectionSource', accountId],
     queryFn: ({ signal }) => readSelectionSource(archive, accountId, signal),
   });
 }
@@ -66,7 +66,7 @@ export function useNewMessageCounts(
   const archive = useArchive();
   return useQuery({
     ...SERVER_QUERY_OPTIONS,
-    queryKey: ['new-message-counts', accountId, dateRange],
+    queryKey: ['newMessageCounts', accountId, dateRange],
     queryFn:
       dateRange === null
         ? skipToken

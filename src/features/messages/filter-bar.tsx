@@ -3,9 +3,9 @@ import { Keyboard } from 'react-native';
 
 import type { SearchRequest } from '../../core/search/search-messages';
 import { ChipRow, FilterChip } from '../../ui/filter-chip';
+import { useAccounts } from '../accounts/queries';
 import { MailboxPickerSheet } from '../mailboxes/mailbox-picker-sheet';
 import { useMailboxesById } from '../mailboxes/queries';
-import { useAccounts } from '../runs/queries';
 import { AccountFilterSheet } from './account-filter-sheet';
 import { DateFilterSheet } from './date-filter-sheet';
 import { formatDateRange, type Filters } from './filters';

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenList } from '../../ui/screen/screen-scroll';
+import { useAccounts } from '../accounts/queries';
 import { useMailboxesById } from '../mailboxes/queries';
-import { useAccounts } from '../runs/queries';
 import { createListItems, getItemKey, type MessageListItem } from './list-items';
 import type { MessageActionRequest } from './message-actions';
 import { MessageCell } from './message-cell';

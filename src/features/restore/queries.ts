@@ -10,7 +10,7 @@ import { WITHOUT_REFRESH } from '../session/query-refresh';
 export function useDestinations(accountId: string) {
   const archive = useArchive();
   return useQuery({
-    queryKey: ['restore-destinations', accountId],
+    queryKey: ['restoreDestinations', accountId],
     async queryFn({ signal }) {
       await assertOnline(archive.ports.network);
       const { mailboxes } = await listServerMailboxes(archive, accountId, signal);
@@ -25,7 +25,7 @@ export function useDestinations(accountId: string) {
 export function useSourceAccountId(messageId: number | undefined) {
   const { database } = useArchive();
   return useQuery({
-    queryKey: ['restore-source-account', messageId],
+    queryKey: ['restoreSourceAccount', messageId],
     queryFn:
       messageId === undefined
         ? skipToken

@@ -10,7 +10,7 @@ import { ErrorBanner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
 import { useToast } from '../../ui/toast';
-import { useAccounts } from '../runs/queries';
+import { useAccounts } from '../accounts/queries';
 import { RunCountBar } from '../runs/run-count-bar';
 import { INBOX } from './destination';
 import { DestinationList } from './destination-list';

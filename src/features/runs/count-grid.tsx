@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sumCounts, type Run } from '../../core/archive/runs/run';
-import { formatCount } from '../../ui/format';
-import { capitalizeText } from '../../ui/format-date';
+import { capitalizeText, formatCount } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';

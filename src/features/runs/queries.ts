@@ -40,11 +40,6 @@ export function useRunSnapshot(runId: string) {
   return query;
 }
 
-export function useAccounts() {
-  const { database } = useArchive();
-  return useQuery({ queryKey: ['run-accounts'], queryFn: () => listAccounts(database) });
-}
-
 export interface RunDetails {
   issues: RunIssue[];
   accounts: Account[];
@@ -67,7 +62,7 @@ async function readRunDetails({ database, files }: Archive, runId: string): Prom
 export function useRunDetails(runId: string) {
   const archive = useArchive();
   return useQuery({
-    queryKey: ['run-details', runId],
+    queryKey: ['runDetails', runId],
     queryFn: () => readRunDetails(archive, runId),
   });
 }
@@ -75,7 +70,7 @@ export function useRunDetails(runId: string) {
 export function useRunHistory() {
   const { runs } = useArchive();
   return useInfiniteQuery({
-    queryKey: ['run-history'],
+    queryKey: ['runHistory'],
     queryFn: ({ pageParam }) => runs.listRuns({ limit: HISTORY_PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>

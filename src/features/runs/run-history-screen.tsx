@@ -12,12 +12,12 @@ import { QueryView } from '../../ui/query-view';
 import { createGroupItems, ItemList, type ListItem } from '../../ui/screen/item-list';
 import { StackScreen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/section';
+import { Spinner } from '../../ui/spinner';
 import { TONES } from '../../ui/tokens';
 import { OUTCOME_ICONS } from './outcome-icons';
 import { useRunHistory } from './queries';
 import { RUN_KIND_TEXTS } from './run-kinds';
 import { getOutcomeStatus, summarizeRun } from './run-outcome';
-import { Spinner } from './source-rows';
 import { showRun } from './start-run';
 
 export function RunHistoryScreen() {

@@ -1,8 +1,7 @@
 import { sumCounts, type Run, type RunKind, type RunSource } from '../../core/archive/runs/run';
 import { getErrorText } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
-import { formatCount, formatDuration, formatPlural } from '../../ui/format';
-import { capitalizeText } from '../../ui/format-date';
+import { capitalizeText, formatCount, formatDuration, formatPlural } from '../../ui/format';
 import { RUN_KIND_TEXTS } from './run-kinds';
 
 /** `partial`: the run reached its end, but a message or a source failed. */

@@ -2,14 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
-import { ActivityIndicator } from 'react-native';
 
 import type { RunKind, RunSource } from '../../core/archive/runs/run';
 import { getErrorText } from '../../core/errors/archive-error';
 import { formatBytes, formatCount } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
-import { useTheme } from '../../ui/theme';
+import { Spinner } from '../../ui/spinner';
 import { describeSourceCounts } from './run-outcome';
 
 const STATE_ICONS = {
@@ -30,11 +29,6 @@ const STATE_LABELS = {
 interface SourceRowProps {
   name: string;
   source: RunSource;
-}
-
-export function Spinner() {
-  const { colors } = useTheme();
-  return <ActivityIndicator aria-hidden color={colors.accent} style={{ width: 22, height: 22 }} />;
 }
 
 export function SourceProgressRow({ name, source }: SourceRowProps) {

@@ -22,8 +22,8 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { StackScreen } from '../../ui/screen/screen';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { Footnote } from '../../ui/section';
+import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
-import { Spinner } from '../runs/source-rows';
 import type { ConversionKind } from './session-context';
 import type { Conversion } from './use-conversion';
 

@@ -6,14 +6,14 @@ import { useArchive } from '../session/archive-context';
 
 export function useArchiveTotals() {
   const { database } = useArchive();
-  return useQuery({ queryKey: ['archive-totals'], queryFn: () => getMessageTotals(database, {}) });
+  return useQuery({ queryKey: ['archiveTotals'], queryFn: () => getMessageTotals(database, {}) });
 }
 
 /** Resolves to how much more free space turning encryption on or off needs, or 0. */
 export function useMissingBytes() {
   const archive = useArchive();
   return useQuery({
-    queryKey: ['conversion-missing-bytes'],
+    queryKey: ['conversionMissingBytes'],
     async queryFn() {
       const freeBytes = await archive.ports.fileSystem.getFreeBytes();
       return Math.max(0, (await getRequiredFreeBytes(archive)) - freeBytes);

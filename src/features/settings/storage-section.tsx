@@ -8,7 +8,7 @@ import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
-import { useAccounts } from '../runs/queries';
+import { useAccounts } from '../accounts/queries';
 import { StorageUsedCard } from '../storage/storage-used-card';
 
 export function StorageSection() {

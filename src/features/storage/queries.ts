@@ -12,7 +12,7 @@ const SENDER_COUNT = 10;
 
 export function useStorageUsage() {
   const archive = useArchive();
-  return useQuery({ queryKey: ['storage-usage'], queryFn: () => getStorageUsage(archive) });
+  return useQuery({ queryKey: ['storageUsage'], queryFn: () => getStorageUsage(archive) });
 }
 
 async function readInsights(archive: Archive) {
@@ -26,5 +26,5 @@ async function readInsights(archive: Archive) {
 
 export function useStorageInsights() {
   const archive = useArchive();
-  return useQuery({ queryKey: ['storage-insights'], queryFn: () => readInsights(archive) });
+  return useQuery({ queryKey: ['storageInsights'], queryFn: () => readInsights(archive) });
 }

@@ -8,7 +8,7 @@ export function useBiometricMethodName(): string | null {
   const { biometrics } = useServices().device;
   const query = useQuery({
     ...WITHOUT_REFRESH,
-    queryKey: ['biometric-method'],
+    queryKey: ['biometricMethod'],
     queryFn: () => biometrics.getMethodName(),
   });
   return query.data ?? null;

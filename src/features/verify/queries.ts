@@ -6,7 +6,7 @@ import { useArchive } from '../session/archive-context';
 export function useLastVerification() {
   const { runs } = useArchive();
   return useQuery({
-    queryKey: ['last-verification'],
+    queryKey: ['lastVerification'],
     async queryFn() {
       const [run = null] = await runs.listRuns({ kinds: ['verify'], limit: 1 });
       return run;

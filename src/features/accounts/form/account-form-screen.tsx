@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { QueryView } from '../../../ui/query-view';
 import { CANCEL_ACTION, StackScreen } from '../../../ui/screen/screen';
-import { useAccounts } from '../../runs/queries';
 import { AccountNotFound } from '../account-not-found';
+import { useAccounts } from '../queries';
 import { AccountForm } from './account-form';
 
 /** Edits the account that the route's `id` names, or adds one if the route has none. */

@@ -19,8 +19,8 @@ import { createGroupItems, ItemList } from '../../ui/screen/item-list';
 import { StackScreen } from '../../ui/screen/screen';
 import { SectionTitle } from '../../ui/section';
 import { IS_ANDROID, MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
-import { groupMailboxes, listVisibleRows, type MailboxSection } from '../home/mailbox-sections';
 import { useOverview } from '../home/queries';
+import { groupMailboxes, listVisibleRows, type MailboxSection } from './mailbox-sections';
 import { MailboxSheets, type MailboxSheetRequest } from './mailbox-sheets';
 
 const CREATE_REQUEST: MailboxSheetRequest = { name: 'create', mailbox: null };
@@ -31,7 +31,7 @@ const DONE_ACTION: HeaderAction = {
   onPress: goBack,
 };
 
-export function ManageScreen() {
+export function MailboxManageScreen() {
   const { create } = useLocalSearchParams<{ create?: string }>();
   const [request, setRequest] = useState(create === undefined ? null : CREATE_REQUEST);
   const query = useOverview();

@@ -1,9 +1,9 @@
 import { Button } from '../../ui/button';
 import { formatPercent } from '../../ui/format';
-import { useRunSnapshot } from '../runs/queries';
-import { RUN_KIND_TEXTS } from '../runs/run-kinds';
-import { computeProgress } from '../runs/run-progress';
-import { showRun } from '../runs/start-run';
+import { useRunSnapshot } from './queries';
+import { RUN_KIND_TEXTS } from './run-kinds';
+import { computeProgress } from './run-progress';
+import { showRun } from './start-run';
 
 /** Leads back to Run Progress. */
 export function ActiveRunButton({ runId }: { runId: string }) {
