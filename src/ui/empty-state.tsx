@@ -39,6 +39,15 @@ export function StatusHeading({ icon, tone, title, explanation }: StatusHeadingP
   );
 }
 
+/** A StatusHeading that starts a scrolling screen, with the spacing that this needs. */
+export function ScreenHeading(props: StatusHeadingProps) {
+  return (
+    <View style={styles.screenHeading}>
+      <StatusHeading {...props} />
+    </View>
+  );
+}
+
 /** Fills the free space of a screen. `children` are the next actions. */
 export function EmptyState({ children, ...heading }: PropsWithChildren<StatusHeadingProps>) {
   const { bottomInset } = useContext(ScreenBodyContext);
@@ -55,6 +64,7 @@ export function EmptyState({ children, ...heading }: PropsWithChildren<StatusHea
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
+  screenHeading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
   icon: { marginBottom: SPACING.sm },
   emptyState: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xxl },
   actions: { alignSelf: 'center', minWidth: 132, maxWidth: '100%', gap: SPACING.sm },

@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Server from 'lucide-react-native/icons/server';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef } from 'react';
 
 import type { AccountOverview } from '../../core/archive/accounts/account-overview';
 import { getErrorText } from '../../core/errors/archive-error';
@@ -13,6 +12,7 @@ import { formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
+import { useDeferredSelection } from '../../ui/sheet/use-deferred-selection';
 import { getErrorTone } from './account-errors';
 
 export type AccountAction =
@@ -22,7 +22,7 @@ interface AccountActionsSheetProps {
   account: AccountOverview;
   isOpen: boolean;
   onClose: () => void;
-  /** Called once the sheet has left the screen, because iOS presents one modal at a time. */
+  /** Called once the sheet has left the screen. */
   onAction: (action: AccountAction) => void;
 }
 
@@ -33,21 +33,13 @@ export function AccountActionsSheet({
   onAction,
 }: AccountActionsSheetProps) {
   const { lastErrorCode } = account;
-  const chosenAction = useRef<AccountAction | null>(null);
-  function chooseAction(action: AccountAction): void {
-    chosenAction.current = action;
-    onClose();
-  }
-  function reportAction(): void {
-    if (chosenAction.current !== null) onAction(chosenAction.current);
-    chosenAction.current = null;
-  }
+  const { selectValue: selectAction, onClosed } = useDeferredSelection(onClose, onAction);
 
   return (
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
-      onClosed={reportAction}
+      onClosed={onClosed}
       title={account.label}
       explanation={account.username}
     >
@@ -59,29 +51,29 @@ export function AccountActionsSheet({
           <ListRow
             icon={ArrowDownToLine}
             title="Archive now"
-            onPress={() => chooseAction('archive')}
+            onPress={() => selectAction('archive')}
           />
         )}
         <ListRow
           icon={ListChecks}
           title="Choose mailboxes"
-          onPress={() => chooseAction('chooseMailboxes')}
+          onPress={() => selectAction('chooseMailboxes')}
         />
-        <ListRow icon={Server} title="Free up space" onPress={() => chooseAction('freeUpSpace')} />
+        <ListRow icon={Server} title="Free up space" onPress={() => selectAction('freeUpSpace')} />
         {account.deletedByUserCount > 0 && (
           <ListRow
             icon={RotateCcw}
             title="Archive deleted messages again…"
             subtitle={`${formatPlural(account.deletedByUserCount, 'message')} still on the server`}
-            onPress={() => chooseAction('archiveDeleted')}
+            onPress={() => selectAction('archiveDeleted')}
           />
         )}
-        <ListRow icon={Pencil} title="Edit account" onPress={() => chooseAction('edit')} />
+        <ListRow icon={Pencil} title="Edit account" onPress={() => selectAction('edit')} />
         <ListRow
           icon={Trash}
           color="danger"
           title="Delete account…"
-          onPress={() => chooseAction('delete')}
+          onPress={() => selectAction('delete')}
         />
       </Group>
     </BottomSheet>

@@ -1,18 +1,13 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { goBack } from '../../ui/navigation';
+import { NotFoundState } from '../../ui/not-found-state';
 
 export function AccountNotFound() {
   return (
-    <EmptyState
+    <NotFoundState
       icon={AtSign}
-      tone="neutral"
       title="Account not found"
       explanation="It was deleted. Its archived mail is kept."
-    >
-      <Button label="Go back" variant="tonal" onPress={goBack} />
-    </EmptyState>
+    />
   );
 }

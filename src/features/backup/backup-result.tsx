@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
-import { StyleSheet, View } from 'react-native';
 
 import { getBackupTitle } from '../../core/archive/backup/backup-file';
 import type { PreparedBackup } from '../../core/archive/backup/start-backup';
@@ -11,13 +10,12 @@ import { getErrorText } from '../../core/errors/archive-error';
 import { useAnnouncement } from '../../ui/announce';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { StatusHeading } from '../../ui/empty-state';
+import { ScreenHeading } from '../../ui/empty-state';
 import { formatPlural } from '../../ui/format';
 import { goBack } from '../../ui/navigation';
 import { StackScreen } from '../../ui/screen/screen';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { Footnote } from '../../ui/section';
-import { SPACING } from '../../ui/tokens';
 import { FileCard } from '../file-picker/file-card';
 import { useRunSnapshot } from '../runs/queries';
 import { showRun } from '../runs/start-run';
@@ -60,9 +58,7 @@ export function BackupResult(props: BackupResultProps) {
   return (
     <StackScreen title="Back up" footer={footer}>
       <ScreenScroll>
-        <View style={styles.heading}>
-          <StatusHeading {...heading} />
-        </View>
+        <ScreenHeading {...heading} />
         <FileCard
           icon={hasPassword ? FileLock : FileArchive}
           title={getBackupTitle(backup)}
@@ -93,7 +89,3 @@ function DamageBanners({ runId }: { runId: string }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
-});

@@ -7,11 +7,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet, View } from 'react-native';
 
 import type { BackupRestorePlan } from '../../core/archive/backup/plan-backup-restore';
 import { Banner } from '../../ui/banner';
-import { StatusHeading } from '../../ui/empty-state';
+import { ScreenHeading } from '../../ui/empty-state';
 import { formatCount, formatPercent, formatPlural } from '../../ui/format';
 import { formatDate, formatTime } from '../../ui/format-date';
 import { Group, GroupContent } from '../../ui/group';
@@ -20,7 +19,6 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Section } from '../../ui/section';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
 import { useArchive } from '../session/archive-context';
 
 const STEPS = [
@@ -44,13 +42,11 @@ const STEPS = [
 export function RestoreIntroduction() {
   return (
     <>
-      <View style={styles.heading}>
-        <StatusHeading
-          icon={ArchiveRestore}
-          title="Bring your archive back"
-          explanation="Choose the .emailarchive file that you saved with Back up, on this phone or another."
-        />
-      </View>
+      <ScreenHeading
+        icon={ArchiveRestore}
+        title="Bring your archive back"
+        explanation="Choose the .emailarchive file that you saved with Back up, on this phone or another."
+      />
       <Section title="What happens">
         <Group>
           {STEPS.map((step) => (
@@ -142,7 +138,3 @@ export function PlanSummary({ plan, hasPassword }: PlanSummaryProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
-});

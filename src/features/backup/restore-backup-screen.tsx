@@ -22,14 +22,12 @@ import { useRestorePlan } from './use-restore-plan';
 const HEADER = { title: 'Restore a backup', leadingAction: CANCEL_ACTION };
 
 export function RestoreBackupScreen() {
-  const { pickedBackup, pickMutation, planMutation, percentage, releaseAfter } = useRestorePlan();
+  const { pickedBackup, pickFile, pickMutation, planMutation, percentage, releaseAfter } =
+    useRestorePlan();
   const startRun = useStartRun();
   const [password, setPassword] = useState('');
 
   const pickError = pickMutation.isError && <ErrorBanner error={pickMutation.error} />;
-  const pickFile = () => {
-    if (!pickMutation.isPending) pickMutation.mutate();
-  };
   const renderPickButton = (label: string) => (
     <Button label={label} isBusy={pickMutation.isPending} onPress={pickFile} />
   );

@@ -10,6 +10,7 @@ import {
 } from '../../core/archive/backup/start-backup';
 import { ArchiveError } from '../../core/errors/archive-error';
 import { useServices } from '../../services/services';
+import { cancelRunIfActive } from '../runs/cancel-run';
 import { useArchive } from '../session/archive-context';
 
 const BACKUP_MIME_TYPE = 'application/octet-stream';
@@ -23,7 +24,7 @@ export function useBackup() {
   useEffect(() => {
     if (backupRun === null) return;
     return () => {
-      if (archive.runs.getActiveRunId() === backupRun.id) archive.runs.cancelActiveRun();
+      cancelRunIfActive(archive, backupRun.id);
       void backupRun.result.then((backup) => backup && discardBackup(archive, backup));
     };
   }, [archive, backupRun]);

@@ -45,7 +45,7 @@ export function useRestorePlan() {
     },
   });
 
-  const { pickedFiles, pickMutation, releaseAfter } = useFilePicker({
+  const { pickedFiles, pickFiles, pickMutation, releaseAfter } = useFilePicker({
     allowsMultiple: false,
     inspectFiles: ([file]) => inspectBackup(archive.ports, file),
     onPick({ file, hasPassword, errorCode }) {
@@ -54,5 +54,12 @@ export function useRestorePlan() {
     },
   });
 
-  return { pickedBackup: pickedFiles, pickMutation, planMutation, percentage, releaseAfter };
+  return {
+    pickedBackup: pickedFiles,
+    pickFile: pickFiles,
+    pickMutation,
+    planMutation,
+    percentage,
+    releaseAfter,
+  };
 }

@@ -9,6 +9,7 @@ import { ArchiveError } from '../../core/errors/archive-error';
 import { listRunIssues } from '../../core/storage/runs';
 import type { OutgoingFile } from '../../services/device';
 import { useServices } from '../../services/services';
+import { cancelRunIfActive } from '../runs/cancel-run';
 import { useArchive } from '../session/archive-context';
 
 const MIME_TYPES = { mbox: 'application/mbox', eml: 'message/rfc822' };
@@ -70,9 +71,7 @@ export function useExport(isOpen: boolean) {
   }
 
   const discardExport = useEffectEvent(() => {
-    if (runId !== null && archive.runs.getActiveRunId() === runId) {
-      archive.runs.cancelActiveRun();
-    }
+    cancelRunIfActive(archive, runId);
     writeMutation.reset();
     handOverMutation.reset();
   });

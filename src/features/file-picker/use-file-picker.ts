@@ -57,11 +57,15 @@ export function useFilePicker<Inspection>(options: FilePickerOptions<Inspection>
     },
   });
 
+  function pickFiles(): void {
+    if (!pickMutation.isPending) pickMutation.mutate();
+  }
+
   function releaseAfter(completion: Promise<unknown>): void {
     const files = ownedFiles.current ?? [];
     ownedFiles.current = [];
     void completion.then(() => releaseFiles(filePicker, files));
   }
 
-  return { pickedFiles, pickMutation, releaseAfter };
+  return { pickedFiles, pickFiles, pickMutation, releaseAfter };
 }

@@ -1,11 +1,9 @@
 import FileInput from 'lucide-react-native/icons/file-input';
-import { StyleSheet, View } from 'react-native';
 
-import { StatusHeading } from '../../ui/empty-state';
+import { ScreenHeading } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { SPACING } from '../../ui/tokens';
 
 const SOURCES = [
   { title: 'Gmail', subtitle: 'Download your mail from Google Takeout.' },
@@ -18,13 +16,11 @@ export function ImportIntroduction({ hasHeading }: { hasHeading: boolean }) {
   return (
     <>
       {hasHeading && (
-        <View style={styles.heading}>
-          <StatusHeading
-            icon={FileInput}
-            title="Bring in your old mail"
-            explanation="Choose mbox or .eml files, or a zip that holds them. Your files aren’t changed."
-          />
-        </View>
+        <ScreenHeading
+          icon={FileInput}
+          title="Bring in your old mail"
+          explanation="Choose mbox or .eml files, or a zip that holds them. Your files aren’t changed."
+        />
       )}
       <Section title="Where to get your mail">
         <Group>
@@ -36,7 +32,3 @@ export function ImportIntroduction({ hasHeading }: { hasHeading: boolean }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
-});

@@ -50,17 +50,16 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
     resolver: joiResolver(createImportSchema(mailboxTree.map(({ name }) => name))),
   });
   const { dirtyFields, isDirty } = form.formState;
-  const { pickedFiles, pickMutation, releaseAfter } = usePickedFiles(({ suggestedName }) => {
-    if (!dirtyFields.name && !dirtyFields.mailboxId) {
-      // A file that is named after a mailbox, such as an earlier export, most likely belongs there.
-      const mailboxId = mailboxTree.find(({ name }) => name === suggestedName)?.id ?? null;
-      const values = { ...DEFAULT_VALUES, name: suggestedName, mailboxId };
-      form.reset(values, { keepDirtyValues: true });
-    }
-  });
-  const pickFiles = () => {
-    if (!pickMutation.isPending) pickMutation.mutate();
-  };
+  const { pickedFiles, pickFiles, pickMutation, releaseAfter } = usePickedFiles(
+    ({ suggestedName }) => {
+      if (!dirtyFields.name && !dirtyFields.mailboxId) {
+        // A file that is named after a mailbox, such as an earlier export, most likely belongs there.
+        const mailboxId = mailboxTree.find(({ name }) => name === suggestedName)?.id ?? null;
+        const values = { ...DEFAULT_VALUES, name: suggestedName, mailboxId };
+        form.reset(values, { keepDirtyValues: true });
+      }
+    },
+  );
 
   const mailboxes = flattenMailboxTree(mailboxTree);
   const roomCount = mailboxes.reduce((count, node) => count - node.messageCount, messageLimit);

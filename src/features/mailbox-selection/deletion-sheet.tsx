@@ -1,7 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMailboxName, type ServerMailbox } from '../../core/archive/server/server-mailbox';
@@ -9,6 +8,7 @@ import { Button } from '../../ui/button';
 import { formatCount, formatPlural } from '../../ui/format';
 import { IconTile } from '../../ui/icon-tile';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
+import { useDeferredSelection } from '../../ui/sheet/use-deferred-selection';
 import { Strong, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
@@ -58,15 +58,7 @@ export function DeletionSheet(props: DeletionSheetProps) {
   const { isOpen, accountLabel, mailboxes, newMessageCount, isExtension, onClose, onAnswer } =
     props;
   const { isLargeText } = useTheme();
-  const chosenAnswer = useRef<DeletionAnswer | null>(null);
-  function chooseAnswer(answer: DeletionAnswer): void {
-    chosenAnswer.current = answer;
-    onClose();
-  }
-  function reportAnswer(): void {
-    if (chosenAnswer.current !== null) onAnswer(chosenAnswer.current);
-    chosenAnswer.current = null;
-  }
+  const { selectValue: selectAnswer, onClosed } = useDeferredSelection(onClose, onAnswer);
 
   const more = isExtension ? 'more ' : '';
   const mailboxCount = formatPlural(mailboxes.length, `${more}mailbox`, `${more}mailboxes`);
@@ -74,7 +66,7 @@ export function DeletionSheet(props: DeletionSheetProps) {
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
-      onClosed={reportAnswer}
+      onClosed={onClosed}
       title={
         isExtension ? `Delete from ${mailboxCount}?` : 'Delete from the server after archiving?'
       }
@@ -97,12 +89,12 @@ export function DeletionSheet(props: DeletionSheetProps) {
           <Button
             label="Delete after archiving"
             variant="destructive"
-            onPress={() => chooseAnswer('delete')}
+            onPress={() => selectAnswer('delete')}
           />
           <Button
             label="Keep mail on the server"
             variant="neutral"
-            onPress={() => chooseAnswer('keep')}
+            onPress={() => selectAnswer('keep')}
           />
         </>
       }

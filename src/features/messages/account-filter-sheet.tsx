@@ -2,6 +2,7 @@ import type { Account } from '../../core/storage/accounts';
 import { RadioRow } from '../../ui/choice-rows';
 import { Group } from '../../ui/group';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
+import { AccountRadioRows } from '../accounts/account-radio-rows';
 
 interface AccountFilterSheetProps {
   isOpen: boolean;
@@ -27,16 +28,7 @@ export function AccountFilterSheet({
           isChecked={accountId === undefined}
           onSelect={() => onApply(undefined)}
         />
-        {accounts.map(({ id, label, username }) => (
-          <RadioRow
-            key={id}
-            title={label}
-            subtitle={username}
-            numberOfLines={1}
-            isChecked={id === accountId}
-            onSelect={() => onApply(id)}
-          />
-        ))}
+        <AccountRadioRows accounts={accounts} selectedId={accountId} onSelect={onApply} />
       </Group>
     </BottomSheet>
   );

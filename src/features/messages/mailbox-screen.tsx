@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatPlural } from '../../ui/format';
 import { getMailboxIcon } from '../../ui/mailbox-icon';
-import { goBack } from '../../ui/navigation';
+import { NotFoundState } from '../../ui/not-found-state';
 import { QueryView } from '../../ui/query-view';
 import { StackScreen } from '../../ui/screen/screen';
 import { useMailboxesById, useMailboxTree } from '../mailboxes/queries';
@@ -27,14 +27,11 @@ export function MailboxScreen() {
       <StackScreen background="surface" backLabel="Archive">
         <QueryView query={query} skeleton="message">
           {() => (
-            <EmptyState
+            <NotFoundState
               icon={FolderX}
-              tone="neutral"
               title="Mailbox not found"
               explanation="It is no longer in your archive."
-            >
-              <Button label="Go back" variant="tonal" onPress={goBack} />
-            </EmptyState>
+            />
           )}
         </QueryView>
       </StackScreen>

@@ -7,11 +7,11 @@ import { formatMailboxName } from '../../core/archive/server/server-mailbox';
 import { getErrorText, type ErrorCode } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
 import { Banner, ErrorBanner } from '../../ui/banner';
-import { RadioRow } from '../../ui/choice-rows';
 import { formatCount, formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { ListRow } from '../../ui/list-row';
 import { Strong, Text } from '../../ui/text';
+import { AccountRadioRows } from '../accounts/account-radio-rows';
 import { INBOX, type Destination } from './destination';
 import { explainFailure } from './restore-text';
 import type { RestoreResult } from './use-restore';
@@ -30,17 +30,12 @@ export function RestoreForm(props: RestoreFormProps) {
   return (
     <Group variant="plain">
       <View role="radiogroup" aria-label="Account">
-        {accounts.map(({ id, label, username }) => (
-          <RadioRow
-            key={id}
-            title={label}
-            subtitle={username}
-            numberOfLines={1}
-            isDisabled={isDisabled}
-            isChecked={id === accountId}
-            onSelect={() => props.onSelectAccount(id)}
-          />
-        ))}
+        <AccountRadioRows
+          accounts={accounts}
+          selectedId={accountId}
+          isDisabled={isDisabled}
+          onSelect={props.onSelectAccount}
+        />
       </View>
       <ListRow
         icon={destination.path === INBOX.path ? Inbox : Folder}

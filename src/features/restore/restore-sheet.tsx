@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { Account } from '../../core/storage/accounts';
 import { useServices } from '../../services/services';
 import { ErrorBanner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
+import { useDeferredSelection } from '../../ui/sheet/use-deferred-selection';
 import { useToast } from '../../ui/toast';
 import { useAccounts } from '../accounts/queries';
 import { RunCountBar } from '../runs/run-count-bar';
@@ -37,7 +38,9 @@ export function RestoreSheet({ messageIds, onClose, onRestored }: RestoreSheetPr
   const accounts = useAccounts().data;
   const sourceAccountQuery = useSourceAccountId(messageIds?.[0]);
   const { runId, mutation, cancelRestore } = useRestore(isOpen);
-  const opensAccountForm = useRef(false);
+  const { selectValue: openRoute, onClosed } = useDeferredSelection<Href>(onClose, (href) =>
+    router.push(href),
+  );
   const [choice, setChoice] = useState(INITIAL_CHOICE);
   if (!isOpen && choice !== INITIAL_CHOICE) setChoice(INITIAL_CHOICE);
   const { destination } = choice;
@@ -127,10 +130,6 @@ export function RestoreSheet({ messageIds, onClose, onRestored }: RestoreSheetPr
   }
 
   function getNoAccountContent(): SheetContentProps {
-    const addAccount = () => {
-      opensAccountForm.current = true;
-      onClose();
-    };
     return {
       icon: AtSign,
       title: 'Add an account to restore to',
@@ -138,7 +137,7 @@ export function RestoreSheet({ messageIds, onClose, onRestored }: RestoreSheetPr
       footer: (
         <ButtonRow>
           <Button label="Cancel" variant="neutral" onPress={onClose} />
-          <Button label="Add account" onPress={addAccount} />
+          <Button label="Add account" onPress={() => openRoute('/account/new')} />
         </ButtonRow>
       ),
     };
@@ -160,16 +159,11 @@ export function RestoreSheet({ messageIds, onClose, onRestored }: RestoreSheetPr
     else if (!mutation.isPending) onClose();
   }
 
-  function handleClosed(): void {
-    if (opensAccountForm.current) router.push('/account/new');
-    opensAccountForm.current = false;
-  }
-
   return (
     <BottomSheet
       isOpen={isOpen && accounts !== undefined && !sourceAccountQuery.isPending}
       onClose={handleDismissal}
-      onClosed={handleClosed}
+      onClosed={onClosed}
       {...getContent()}
     />
   );

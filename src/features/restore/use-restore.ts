@@ -5,6 +5,7 @@ import { startRestore, type RestoreOptions } from '../../core/archive/restore/st
 import { sumCounts, type RunCounts, type RunIssue } from '../../core/archive/runs/run';
 import type { ErrorCode } from '../../core/errors/archive-error';
 import { listRunIssues } from '../../core/storage/runs';
+import { cancelRunIfActive } from '../runs/cancel-run';
 import { useArchive } from '../session/archive-context';
 
 export interface RestoreResult {
@@ -31,9 +32,7 @@ export function useRestore(isOpen: boolean) {
     },
   });
 
-  function cancelRestore(): void {
-    if (runId !== null && archive.runs.getActiveRunId() === runId) archive.runs.cancelActiveRun();
-  }
+  const cancelRestore = () => cancelRunIfActive(archive, runId);
 
   const discardRestore = useEffectEvent(() => {
     cancelRestore();

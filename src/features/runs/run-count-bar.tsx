@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../ui/announce';
+import { useProgressAnnouncement } from '../../ui/announce';
 import { formatCount, formatPercent, formatPlural } from '../../ui/format';
 import { ProgressBar } from '../../ui/progress-bar';
 import { SplitRow } from '../../ui/split-row';
@@ -25,8 +25,7 @@ function PolledCountBar({ runId, totalCount }: { runId: string; totalCount: numb
 function CountBar({ completedCount, totalCount }: { completedCount: number; totalCount: number }) {
   const ratio = completedCount / Math.max(totalCount, 1);
   const label = `${formatCount(completedCount)} of ${formatPlural(totalCount, 'message')}`;
-  const tenthCount = Math.floor(ratio * 10);
-  useAnnouncement(tenthCount > 0 ? formatPercent(tenthCount / 10) : null);
+  useProgressAnnouncement(ratio);
   return (
     <View style={styles.progress}>
       <ProgressBar label={label} segments={[{ value: completedCount }]} total={totalCount} />

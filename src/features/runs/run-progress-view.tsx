@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../ui/announce';
+import { useAnnouncement, useProgressAnnouncement } from '../../ui/announce';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { formatCount, formatCountdown, formatPercent, formatPlural } from '../../ui/format';
@@ -90,8 +90,7 @@ function ProgressPanel({ run, time }: RunSnapshot) {
   const value = formatCount(completedCount);
   const caption =
     totalCount === null ? 'messages so far' : `of ${formatPlural(totalCount, 'message')}`;
-  const tenthCount = Math.floor(ratio * 10);
-  useAnnouncement(tenthCount > 0 ? formatPercent(tenthCount / 10) : null);
+  useProgressAnnouncement(ratio);
 
   return (
     <Panel>

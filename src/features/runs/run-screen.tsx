@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { goBack } from '../../ui/navigation';
+import { NotFoundState } from '../../ui/not-found-state';
 import { QueryView } from '../../ui/query-view';
 import { StackScreen } from '../../ui/screen/screen';
 import { useRunSnapshot } from './queries';
@@ -22,14 +20,11 @@ export function RunScreen() {
     <StackScreen>
       <QueryView query={query}>
         {() => (
-          <EmptyState
+          <NotFoundState
             icon={History}
-            tone="neutral"
             title="Run not found"
             explanation="This run isn’t in your history."
-          >
-            <Button label="Go back" variant="tonal" onPress={goBack} />
-          </EmptyState>
+          />
         )}
       </QueryView>
     </StackScreen>

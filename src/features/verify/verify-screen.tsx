@@ -2,13 +2,12 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import DatabaseSearch from 'lucide-react-native/icons/database-search';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../core/archive/runs/run';
 import { startVerify } from '../../core/archive/verify/start-verify';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { StatusHeading } from '../../ui/empty-state';
+import { ScreenHeading } from '../../ui/empty-state';
 import { capitalizeText } from '../../ui/format';
 import { formatRecentTime } from '../../ui/format-date';
 import { Group } from '../../ui/group';
@@ -17,7 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { StackScreen } from '../../ui/screen/screen';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { Section } from '../../ui/section';
-import { SPACING, TONES } from '../../ui/tokens';
+import { TONES } from '../../ui/tokens';
 import { OUTCOME_ICONS } from '../runs/outcome-icons';
 import { getOutcomeStatus, summarizeRun } from '../runs/run-outcome';
 import { showRun, useStartRun } from '../runs/start-run';
@@ -61,13 +60,11 @@ export function VerifyScreen() {
   return (
     <StackScreen title="Verify archive" backLabel="Settings" footer={footer}>
       <ScreenScroll>
-        <View style={styles.heading}>
-          <StatusHeading
-            icon={BadgeCheck}
-            title="Check every message"
-            explanation="It works offline and deletes no mail."
-          />
-        </View>
+        <ScreenHeading
+          icon={BadgeCheck}
+          title="Check every message"
+          explanation="It works offline and deletes no mail."
+        />
         {lastRun && lastRun.state !== 'running' && <LastRunSection run={lastRun} />}
         <Section title="What it does">
           <Group>
@@ -98,7 +95,3 @@ function LastRunSection({ run }: { run: Run }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
-});

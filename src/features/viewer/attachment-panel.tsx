@@ -1,5 +1,5 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -10,6 +10,7 @@ import { formatBytes, formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { Icon } from '../../ui/icon';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
+import { useDeferredSelection } from '../../ui/sheet/use-deferred-selection';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { DURATION_MS, HAIRLINE_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
@@ -118,20 +119,11 @@ interface AttachmentsSheetProps {
 }
 
 function AttachmentsSheet({ attachments, onCommand, ...sheet }: AttachmentsSheetProps) {
-  // The system cannot present its share sheet while this one is on screen.
-  const pendingCommand = useRef<AttachmentCommand | null>(null);
-  function deferCommand(command: AttachmentCommand) {
-    pendingCommand.current = command;
-    sheet.onClose();
-  }
-  function executePendingCommand() {
-    if (pendingCommand.current) onCommand(pendingCommand.current);
-    pendingCommand.current = null;
-  }
+  const { selectValue: selectCommand, onClosed } = useDeferredSelection(sheet.onClose, onCommand);
 
   const hasList = attachments.length > MAX_UNVIRTUALIZED_ROW_COUNT;
   const renderRow = (attachment: Attachment) => (
-    <AttachmentRow key={attachment.partIndex} attachment={attachment} onCommand={deferCommand} />
+    <AttachmentRow key={attachment.partIndex} attachment={attachment} onCommand={selectCommand} />
   );
 
   return (
@@ -139,7 +131,7 @@ function AttachmentsSheet({ attachments, onCommand, ...sheet }: AttachmentsSheet
       {...sheet}
       hasList={hasList}
       action={{ label: 'Done', onPress: sheet.onClose }}
-      onClosed={executePendingCommand}
+      onClosed={onClosed}
     >
       {hasList ? (
         <FlatList

@@ -5,10 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MessageStatus } from '../../core/archive/viewer/message-status';
 import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
 import { ErrorBanner } from '../../ui/banner';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-screen';
-import { goBack } from '../../ui/navigation';
+import { NotFoundState } from '../../ui/not-found-state';
 import { SPACING } from '../../ui/tokens';
 import { MessageHeader } from './message-header';
 
@@ -27,11 +25,7 @@ interface UnreadableMessageProps {
 /** A message whose file cannot be read still shows what the database knows about it. */
 export function UnreadableMessage({ error, status, onRetry }: UnreadableMessageProps) {
   if (getErrorCode(error) === 'messageMissing') {
-    return (
-      <EmptyState icon={MailQuestion} tone="neutral" {...getErrorText('messageMissing')}>
-        <Button variant="tonal" label="Go back" onPress={goBack} />
-      </EmptyState>
-    );
+    return <NotFoundState icon={MailQuestion} {...getErrorText('messageMissing')} />;
   }
   if (!status) return <ErrorState error={error} onRetry={onRetry} />;
 
