@@ -1,33 +1,22 @@
 import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AccountOverview } from '../../core/archive/accounts/account-overview';
-import { getErrorText } from '../../core/errors/archive-error';
-import type { Account } from '../../core/storage/accounts';
 import type { Action } from '../../ui/button';
-import { capitalizeText, formatBytes, formatCount } from '../../ui/format';
-import { formatRecentTime, formatShortDate } from '../../ui/format-date';
+import { formatBytes } from '../../ui/format';
 import { Group, Separator } from '../../ui/group';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { Icon } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';
 import { Chevron } from '../../ui/list-row';
 import { isUsageHigh, ProgressBar } from '../../ui/progress-bar';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { MIN_TARGET_SIZE, SPACING, type TextColorName } from '../../ui/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useArchive } from '../session/archive-context';
-import { getCredentialFixLabel, getErrorTone } from './account-errors';
+import { getCredentialFixLabel } from './account-errors';
+import { AccountStatus } from './account-status';
 import { PROVIDER_ICONS } from './provider-icons';
 
 const TEXT_INSET = 68;
@@ -57,12 +46,7 @@ export function AccountCard({
           <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
             {account.username}
           </Text>
-          <RunStatus account={account} />
-          {account.deleteAfterArchive && (
-            <StatusLine icon={Trash} color="textSecondary">
-              Deletes from server after archiving
-            </StatusLine>
-          )}
+          <AccountStatus account={account} />
         </View>
       </Touchable>
       {requiredAction && (
@@ -99,58 +83,6 @@ function getRequiredAction(account: AccountOverview): Action | null {
     return { label: 'Choose mailboxes', onPress };
   }
   return null;
-}
-
-function RunStatus({ account }: { account: Account }) {
-  const currentTime = useArchive().ports.clock.getTime();
-  const { status, lastRunAt, lastErrorCode, lastAddedCount } = account;
-  if (status === 'running') {
-    return <StatusLine icon={RefreshCw}>Archiving…</StatusLine>;
-  }
-  if (lastErrorCode !== null) {
-    const color = getErrorTone(lastErrorCode);
-    return (
-      <StatusLine icon={color === 'warning' ? TriangleAlert : CircleAlert} color={color}>
-        <Text variant="footnote" weight="semibold" color={color}>
-          {getErrorText(lastErrorCode).title}
-        </Text>
-        {lastRunAt !== null && ` · ${formatShortDate(lastRunAt, currentTime)}`}
-      </StatusLine>
-    );
-  }
-  if (lastRunAt === null) {
-    return (
-      <StatusLine icon={CircleDashed} color="textSecondary">
-        Not archived yet
-      </StatusLine>
-    );
-  }
-  const time = capitalizeText(formatRecentTime(lastRunAt, currentTime));
-  return status === 'ok' ? (
-    <StatusLine icon={CircleCheck}>
-      {time} · {lastAddedCount > 0 ? `${formatCount(lastAddedCount)} added` : 'Nothing new'}
-    </StatusLine>
-  ) : (
-    <StatusLine icon={CircleStop} color="textSecondary">
-      {time} · Didn’t finish
-    </StatusLine>
-  );
-}
-
-interface StatusLineProps extends PropsWithChildren {
-  icon: IconComponent;
-  color?: TextColorName;
-}
-
-function StatusLine({ icon, color, children }: StatusLineProps) {
-  return (
-    <View style={[styles.row, styles.status]}>
-      <Icon icon={icon} size={15} color={color} />
-      <Text variant="footnote" color="textSecondary" style={styles.flexible}>
-        {children}
-      </Text>
-    </View>
-  );
 }
 
 function Quota({ usedBytes, limitBytes }: { usedBytes: number; limitBytes: number }) {
@@ -195,7 +127,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg },
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  status: { marginTop: SPACING.sm },
   quota: { gap: SPACING.sm, paddingTop: SPACING.md, paddingRight: SPACING.lg },
   action: {
     minHeight: MIN_TARGET_SIZE + SPACING.xs,

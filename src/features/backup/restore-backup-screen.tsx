@@ -16,7 +16,9 @@ import { TextField } from '../../ui/text-field';
 import { FileCard } from '../file-picker/file-card';
 import { useStartRun } from '../runs/start-run';
 import { describeBackupFile } from './backup-text';
-import { CheckProgress, PlanSummary, RestoreIntroduction } from './restore-backup-parts';
+import { CheckProgress } from './check-progress';
+import { PlanSummary } from './plan-summary';
+import { RestoreIntroduction } from './restore-introduction';
 import { useRestorePlan } from './use-restore-plan';
 
 const HEADER = { title: 'Restore a backup', leadingAction: CANCEL_ACTION };

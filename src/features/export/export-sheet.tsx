@@ -12,7 +12,8 @@ import { Button, ButtonRow } from '../../ui/button';
 import { formatBytes, formatPlural } from '../../ui/format';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
 import { RunCountBar } from '../runs/run-count-bar';
-import { FormatChoice, HandOverStatus, LeftOutBanner, PlaintextNote } from './export-sheet-parts';
+import { HandOverStatus, LeftOutBanner, PlaintextNote } from './export-notices';
+import { FormatRadioGroup } from './format-radio-group';
 import { useExportPlan } from './queries';
 import { type ExportResult, useExport } from './use-export';
 
@@ -45,7 +46,9 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
       explanation: plan ? describePlan(plan, isSingleMessage) : 'Counting messages…',
       children: (
         <>
-          {isSingleMessage && <FormatChoice format={format} onChange={setSingleMessageFormat} />}
+          {isSingleMessage && (
+            <FormatRadioGroup format={format} onChange={setSingleMessageFormat} />
+          )}
           {error === null ? (
             <PlaintextNote />
           ) : (

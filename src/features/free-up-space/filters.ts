@@ -43,7 +43,3 @@ export function filterMessages(
     ({ date, sizeBytes }) => date < endTime && sizeBytes > (size?.value ?? -1),
   );
 }
-
-export function sumBytes(messages: readonly RemovableMessage[]): number {
-  return messages.reduce((byteCount, { sizeBytes }) => byteCount + sizeBytes, 0);
-}

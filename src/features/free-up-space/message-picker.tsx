@@ -20,8 +20,9 @@ import { Footnote, SectionHeader } from '../../ui/section';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { FilterChips } from './filter-chips';
-import { filterMessages, NO_FILTERS, sumBytes } from './filters';
+import { filterMessages, NO_FILTERS } from './filters';
 import { FreeUpSpaceFrame } from './free-up-space-frame';
+import { sumBytes } from './removable-messages';
 import { RemovalSheet } from './removal-sheet';
 import { SpacePanel } from './space-panel';
 

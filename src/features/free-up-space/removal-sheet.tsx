@@ -15,32 +15,13 @@ import { ListRow } from '../../ui/list-row';
 import { ConfirmationSheet } from '../../ui/sheet/confirmation-sheet';
 import { ExportSheet } from '../export/export-sheet';
 import { useStartRun, type RunRequest } from '../runs/start-run';
-import { sumBytes } from './filters';
-
-const MAX_MAILBOX_ROW_COUNT = 3;
+import { groupByMailbox, sumBytes } from './removable-messages';
 
 interface RemovalSheetProps {
   account: Account;
   /** Null while the sheet is closed. */
   messages: RemovableMessage[] | null;
   onClose: () => void;
-}
-
-/** Returns the largest mailboxes by name, and the rest under one name. */
-function groupByMailbox(messages: readonly RemovableMessage[]): [string, RemovableMessage[]][] {
-  const messagesByName = new Map<string, RemovableMessage[]>();
-  for (const message of messages) {
-    const group = messagesByName.get(message.mailboxName) ?? [];
-    messagesByName.set(message.mailboxName, group);
-    group.push(message);
-  }
-  const groups = [...messagesByName].sort(
-    ([, left], [, right]) => sumBytes(right) - sumBytes(left),
-  );
-  if (groups.length <= MAX_MAILBOX_ROW_COUNT) return groups;
-  const otherGroups = groups.splice(MAX_MAILBOX_ROW_COUNT - 1);
-  const otherName = formatPlural(otherGroups.length, 'other mailbox', 'other mailboxes');
-  return [...groups, [otherName, otherGroups.flatMap(([, group]) => group)]];
 }
 
 /** Previews what goes, offers an export, and starts the run. */

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { SplitRow } from '../../ui/split-row';
 import { Strong, Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { sumBytes } from './filters';
+import { sumBytes } from './removable-messages';
 
 const QUOTA_UNIT_BYTES = 1024;
 

@@ -15,8 +15,9 @@ import { useAccounts } from '../accounts/queries';
 import { RunCountBar } from '../runs/run-count-bar';
 import { INBOX } from './destination';
 import { DestinationList } from './destination-list';
+import { FailureBanner } from './failure-banner';
 import { useSourceAccountId } from './queries';
-import { FailureBanner, RestoreForm } from './restore-form';
+import { RestoreForm } from './restore-form';
 import { describeSuccess, explainRestore, getRestoreTitle } from './restore-text';
 import { useRestore } from './use-restore';
 

@@ -1,6 +1,6 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import type { Attachment } from '../../core/archive/viewer/attachments';
@@ -9,19 +9,16 @@ import { ErrorBanner } from '../../ui/banner';
 import { formatBytes, formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { Icon } from '../../ui/icon';
-import { BottomSheet } from '../../ui/sheet/bottom-sheet';
-import { useDeferredSelection } from '../../ui/sheet/use-deferred-selection';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { DURATION_MS, HAIRLINE_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { type AttachmentCommand, AttachmentRow } from './attachment-row';
+import { AttachmentsSheet } from './attachments-sheet';
 import { openAttachedMessage, openImage, toAttachmentReference } from './navigation';
 import { useAttachmentTransfer } from './queries';
 
 const MAX_ROW_COUNT = 2;
-/** Up to this many rows, the sheet takes the height of its content. */
-const MAX_UNVIRTUALIZED_ROW_COUNT = 8;
 /** On a shorter screen the rows would leave too little of the body. */
 const MIN_WINDOW_HEIGHT_FOR_ROWS = 700;
 
@@ -107,42 +104,6 @@ export function AttachmentPanel({ reference, attachments, isCollapsed }: Attachm
         onCommand={executeCommand}
       />
     </Animated.View>
-  );
-}
-
-interface AttachmentsSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-  title: string;
-  attachments: Attachment[];
-  onCommand: (command: AttachmentCommand) => void;
-}
-
-function AttachmentsSheet({ attachments, onCommand, ...sheet }: AttachmentsSheetProps) {
-  const { selectValue: selectCommand, onClosed } = useDeferredSelection(sheet.onClose, onCommand);
-
-  const hasList = attachments.length > MAX_UNVIRTUALIZED_ROW_COUNT;
-  const renderRow = (attachment: Attachment) => (
-    <AttachmentRow key={attachment.partIndex} attachment={attachment} onCommand={selectCommand} />
-  );
-
-  return (
-    <BottomSheet
-      {...sheet}
-      hasList={hasList}
-      action={{ label: 'Done', onPress: sheet.onClose }}
-      onClosed={onClosed}
-    >
-      {hasList ? (
-        <FlatList
-          data={attachments}
-          keyExtractor={(attachment) => String(attachment.partIndex)}
-          renderItem={({ item }) => renderRow(item)}
-        />
-      ) : (
-        <Group variant="plain">{attachments.map(renderRow)}</Group>
-      )}
-    </BottomSheet>
   );
 }
 

@@ -1,39 +1,11 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 
-import type { ExportFormat } from '../../core/archive/export/start-export';
 import type { RunIssue } from '../../core/archive/runs/run';
 import { Banner, ErrorBanner } from '../../ui/banner';
-import { RadioRow } from '../../ui/choice-rows';
 import { formatCount, formatPlural, NO_SUBJECT_TEXT } from '../../ui/format';
-import { Group } from '../../ui/group';
 import { Text } from '../../ui/text';
 
 const MAX_LISTED_ISSUE_COUNT = 5;
-
-const FORMAT_ROWS = [
-  { format: 'mbox', title: 'Mailbox file (.mbox)', subtitle: 'For importing into a mail app' },
-  { format: 'eml', title: 'Message file (.eml)', subtitle: 'Opens directly in most mail apps' },
-] as const;
-
-interface FormatChoiceProps {
-  format: ExportFormat;
-  onChange: (format: ExportFormat) => void;
-}
-
-export function FormatChoice({ format: selectedFormat, onChange }: FormatChoiceProps) {
-  return (
-    <Group variant="plain" role="radiogroup" aria-label="File format">
-      {FORMAT_ROWS.map(({ format, ...row }) => (
-        <RadioRow
-          key={format}
-          {...row}
-          isChecked={format === selectedFormat}
-          onSelect={() => onChange(format)}
-        />
-      ))}
-    </Group>
-  );
-}
 
 export function PlaintextNote() {
   return (
