@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { formatPercent } from './format';
 
-/** Has the screen reader speak `text` on mount and whenever it changes. */
+/** Announces `text` to screen readers on mount and whenever it changes. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
     if (text) {

@@ -10,7 +10,7 @@ const CREDENTIAL_ERROR_CODES: ErrorCode[] = [
   'microsoftSignInRequired',
 ];
 
-/** These are no fault of the account. */
+/** These are not caused by the account's settings. */
 const WARNING_CODES: ErrorCode[] = [
   'limitReached',
   'bandwidthExceeded',

@@ -76,12 +76,14 @@ export function RestoreBackupScreen() {
         />
       );
     }
-    const fittingCount = plan.newCount - plan.overLimitCount;
+    const restorableCount = plan.newCount - plan.overLimitCount;
     return (
       <>
         {startRun.isError && <ErrorBanner error={startRun.error} />}
         <Button
-          label={fittingCount > 0 ? `Restore ${formatPlural(fittingCount, 'message')}` : 'Restore'}
+          label={
+            restorableCount > 0 ? `Restore ${formatPlural(restorableCount, 'message')}` : 'Restore'
+          }
           isBusy={startRun.isPending}
           onPress={() => restoreBackup(plan)}
         />

@@ -18,7 +18,7 @@ export function PlaintextNote() {
   );
 }
 
-export function LeftOutBanner({ issues }: { issues: RunIssue[] }) {
+export function SkippedMessagesBanner({ issues }: { issues: RunIssue[] }) {
   const unlistedCount = issues.length - MAX_LISTED_ISSUE_COUNT;
   return (
     <Banner
@@ -37,7 +37,7 @@ export function LeftOutBanner({ issues }: { issues: RunIssue[] }) {
   );
 }
 
-export function HandOverStatus({ isSaved, hasFailed }: { isSaved?: boolean; hasFailed: boolean }) {
+export function TransferStatus({ isSaved, hasFailed }: { isSaved?: boolean; hasFailed: boolean }) {
   if (hasFailed) {
     return <ErrorBanner code="handOverFailed" />;
   }

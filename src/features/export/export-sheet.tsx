@@ -12,7 +12,7 @@ import { Button, ButtonRow } from '../../ui/button';
 import { formatBytes, formatPlural } from '../../ui/format';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
 import { RunCountBar } from '../runs/run-count-bar';
-import { HandOverStatus, LeftOutBanner, PlaintextNote } from './export-notices';
+import { PlaintextNote, SkippedMessagesBanner, TransferStatus } from './export-notices';
 import { FormatRadioGroup } from './format-radio-group';
 import { useExportPlan } from './queries';
 import { type ExportResult, useExport } from './use-export';
@@ -32,7 +32,7 @@ interface ExportSheetProps {
 
 export function ExportSheet({ scope, onClose }: ExportSheetProps) {
   const planQuery = useExportPlan(scope);
-  const { runId, writeMutation, handOverMutation, exportScope } = useExport(scope !== null);
+  const { runId, writeMutation, transferMutation, exportScope } = useExport(scope !== null);
   const [singleMessageFormat, setSingleMessageFormat] = useState<ExportFormat>('mbox');
   const plan = planQuery.data;
   const isSingleMessage = scope?.type === 'messages' && scope.messageIds.length === 1;
@@ -91,7 +91,7 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
 
   function getResultContent(result: ExportResult): SheetContentProps {
     const { file, sizeBytes, exportedCount, issues } = result;
-    const handOver = (method: 'share' | 'save') => handOverMutation.mutate({ file, method });
+    const transferFile = (method: 'share' | 'save') => transferMutation.mutate({ file, method });
     return {
       icon: issues.length === 0 ? Check : TriangleAlert,
       tone: issues.length === 0 ? 'accent' : 'warning',
@@ -100,8 +100,8 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
       action: { label: 'Done', onPress: onClose },
       children: (
         <>
-          {issues.length > 0 && <LeftOutBanner issues={issues} />}
-          <HandOverStatus isSaved={handOverMutation.data} hasFailed={handOverMutation.isError} />
+          {issues.length > 0 && <SkippedMessagesBanner issues={issues} />}
+          <TransferStatus isSaved={transferMutation.data} hasFailed={transferMutation.isError} />
         </>
       ),
       footer: (
@@ -110,10 +110,10 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
             label="Save to Files"
             variant="tonal"
             icon={Download}
-            isBusy={handOverMutation.isPending && handOverMutation.variables.method === 'save'}
-            onPress={() => handOver('save')}
+            isBusy={transferMutation.isPending && transferMutation.variables.method === 'save'}
+            onPress={() => transferFile('save')}
           />
-          <Button label="Share" icon={Share} onPress={() => handOver('share')} />
+          <Button label="Share" icon={Share} onPress={() => transferFile('share')} />
         </ButtonRow>
       ),
     };

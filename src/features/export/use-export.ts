@@ -22,7 +22,7 @@ export interface ExportResult {
   issues: RunIssue[];
 }
 
-/** Writes an export and hands it over. When `isOpen` turns false, it cancels and starts afresh. */
+/** Writes an export, then shares or saves it. When `isOpen` turns false, it cancels and resets. */
 export function useExport(isOpen: boolean) {
   const archive = useArchive();
   const { device } = useServices();
@@ -49,7 +49,7 @@ export function useExport(isOpen: boolean) {
   });
 
   /** Resolves to whether a copy was saved. A share sheet does not say what the user did. */
-  const handOverMutation = useMutation({
+  const transferMutation = useMutation({
     mutationFn: ({ file, method }: { file: OutgoingFile; method: 'share' | 'save' }) =>
       method === 'save' ? sharing.saveFile(file) : sharing.shareFile(file).then(() => false),
   });
@@ -63,7 +63,7 @@ export function useExport(isOpen: boolean) {
           device.playHaptic(issues.length === 0 ? 'success' : 'warning');
           // The share sheet would hide the notice about messages that were left out.
           if (issues.length === 0) {
-            handOverMutation.mutate({ file, method: 'share' });
+            transferMutation.mutate({ file, method: 'share' });
           }
         },
       },
@@ -73,9 +73,9 @@ export function useExport(isOpen: boolean) {
   const discardExport = useEffectEvent(() => {
     cancelRunIfActive(archive, runId);
     writeMutation.reset();
-    handOverMutation.reset();
+    transferMutation.reset();
   });
   useEffect(() => (isOpen ? () => discardExport() : undefined), [isOpen]);
 
-  return { runId, writeMutation, handOverMutation, exportScope };
+  return { runId, writeMutation, transferMutation, exportScope };
 }

@@ -24,7 +24,7 @@ interface RemovalSheetProps {
   onClose: () => void;
 }
 
-/** Previews what goes, offers an export, and starts the run. */
+/** Summarizes the messages to remove, offers an export, and starts the run. */
 export function RemovalSheet({ account, messages, onClose }: RemovalSheetProps) {
   const start = useStartRun();
   const [isExporting, setIsExporting] = useState(false);

@@ -33,7 +33,7 @@ export function ArchivePanel({
 }: ArchivePanelProps) {
   const { messageLimit } = useArchive().settings;
   const activeRunId = useActiveRunId();
-  const freeCount = messageLimit - messageCount;
+  const remainingCapacity = messageLimit - messageCount;
   return (
     <Panel>
       <SplitRow>
@@ -47,7 +47,9 @@ export function ArchivePanel({
           color={isUsageHigh(messageCount, messageLimit) ? 'warning' : 'textSecondary'}
           isTabular
         >
-          {freeCount > 0 ? `Room for ${formatCount(freeCount)} more` : 'Archive full'}
+          {remainingCapacity > 0
+            ? `Room for ${formatCount(remainingCapacity)} more`
+            : 'Archive full'}
         </Text>
       </SplitRow>
       <UsageBar messageCount={messageCount} messageLimit={messageLimit} />

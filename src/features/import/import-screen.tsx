@@ -62,7 +62,8 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
   );
 
   const mailboxes = flattenMailboxTree(mailboxTree);
-  const roomCount = mailboxes.reduce((count, node) => count - node.messageCount, messageLimit);
+  const messageCount = mailboxes.reduce((count, node) => count + node.messageCount, 0);
+  const remainingCapacity = messageLimit - messageCount;
   const canImport = pickedFiles !== null && listImportableFiles(pickedFiles).length > 0;
 
   function submitImport(values: ImportFormValues): void {
@@ -80,7 +81,7 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
   const footer = canImport ? (
     <>
       {startRun.isError && <ErrorBanner error={startRun.error} />}
-      {!isLargeText && <RoomNote count={roomCount} />}
+      {!isLargeText && <CapacityNote count={remainingCapacity} />}
       <Button
         label="Import"
         isBusy={startRun.isPending || pickMutation.isPending}
@@ -101,7 +102,7 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
       {pickedFiles && <FileSummary pickedFiles={pickedFiles} onChange={pickFiles} />}
       {canImport ? (
         <>
-          {isLargeText && <RoomNote count={roomCount} />}
+          {isLargeText && <CapacityNote count={remainingCapacity} />}
           <TargetFields form={form} mailboxes={mailboxes} />
           <ImportOptionFields form={form} pickedFiles={pickedFiles} />
         </>
@@ -113,7 +114,7 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
   );
 }
 
-function RoomNote({ count }: { count: number }) {
+function CapacityNote({ count }: { count: number }) {
   return count > 0 ? (
     <Footnote isCentered>
       Duplicates are skipped. Room for {formatPlural(count, 'more message')}.

@@ -13,9 +13,9 @@ import { Strong, Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 
-/** A longer list is cut to its first few names, so that the consequences stay in view. */
+/** A longer list is truncated, so that the consequences stay in view. */
 const MAX_FULL_LIST_LENGTH = 8;
-const CUT_LIST_LENGTH = 3;
+const TRUNCATED_LIST_LENGTH = 3;
 
 const FACTS = [
   {
@@ -61,18 +61,18 @@ export function DeletionSheet(props: DeletionSheetProps) {
   const { selectValue: selectAnswer, onClosed } = useDeferredSelection(onClose, onAnswer);
 
   const more = isExtension ? 'more ' : '';
-  const mailboxCount = formatPlural(mailboxes.length, `${more}mailbox`, `${more}mailboxes`);
+  const mailboxCountText = formatPlural(mailboxes.length, `${more}mailbox`, `${more}mailboxes`);
   return (
     <BottomSheet
       isOpen={isOpen}
       onClose={onClose}
       onClosed={onClosed}
       title={
-        isExtension ? `Delete from ${mailboxCount}?` : 'Delete from the server after archiving?'
+        isExtension ? `Delete from ${mailboxCountText}?` : 'Delete from the server after archiving?'
       }
       explanation={
         <>
-          This applies to every run for {accountLabel}, in <Strong>{mailboxCount}</Strong>:{' '}
+          This applies to every run for {accountLabel}, in <Strong>{mailboxCountText}</Strong>:{' '}
           {formatNames(mailboxes)}.
           {newMessageCount !== null && newMessageCount > 0 && (
             <>
@@ -119,8 +119,8 @@ export function DeletionSheet(props: DeletionSheetProps) {
 function formatNames(mailboxes: readonly ServerMailbox[]): string {
   const names = mailboxes.map(formatMailboxName);
   if (names.length <= MAX_FULL_LIST_LENGTH) return names.join(', ');
-  const firstNames = names.slice(0, CUT_LIST_LENGTH).join(', ');
-  return `${firstNames} and ${formatCount(names.length - CUT_LIST_LENGTH)} more`;
+  const firstNames = names.slice(0, TRUNCATED_LIST_LENGTH).join(', ');
+  return `${firstNames} and ${formatCount(names.length - TRUNCATED_LIST_LENGTH)} more`;
 }
 
 const styles = StyleSheet.create({

@@ -13,8 +13,8 @@ import { DiscardSheet } from '../../ui/sheet/discard-sheet';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useArchive } from '../session/archive-context';
+import { CapacityEstimate } from './capacity-estimate';
 import { DeletionSheet, type DeletionAnswer } from './deletion-sheet';
-import { FitEstimate } from './fit-estimate';
 import { createMailboxItems } from './mailbox-items';
 import { createMailboxRows } from './mailbox-rows';
 import type { SelectionSource } from './queries';
@@ -54,13 +54,13 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [actionAfterSheet, setActionAfterSheet] = useState<SaveAction | null>(null);
 
-  function askAboutDeletion(nextAction: SaveAction | null): void {
+  function openDeletionSheet(nextAction: SaveAction | null): void {
     setActionAfterSheet(nextAction);
     setIsSheetOpen(true);
   }
 
   function requestSave(action: SaveAction): void {
-    if (selection.deleteAfterArchive && unconfirmed.length > 0) askAboutDeletion(action);
+    if (selection.deleteAfterArchive && unconfirmed.length > 0) openDeletionSheet(action);
     else saveSelection(pruneConfirmation(mailboxes, selection), action);
   }
 
@@ -77,7 +77,7 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
   }
 
   const estimateView = (
-    <FitEstimate
+    <CapacityEstimate
       estimate={estimate}
       archivedCount={archivedCount}
       archiveOrder={selection.archiveOrder}
@@ -92,7 +92,7 @@ export function SelectionForm({ account, source, header, onFinish }: SelectionFo
       selection={selection}
       rangeErrorText={rangeErrorText}
       onChange={changeSelection}
-      onRequestDeletion={() => askAboutDeletion(null)}
+      onRequestDeletion={() => openDeletionSheet(null)}
     />,
   );
   const items =

@@ -25,7 +25,7 @@ type MailboxNameSheetProps = NameFormProps &
 
 export function MailboxNameSheet({ isOpen, title, explanation, ...form }: MailboxNameSheetProps) {
   return (
-    <BottomSheet {...{ isOpen, title, explanation }} onClose={form.onClose}>
+    <BottomSheet isOpen={isOpen} title={title} explanation={explanation} onClose={form.onClose}>
       <NameForm {...form} />
     </BottomSheet>
   );

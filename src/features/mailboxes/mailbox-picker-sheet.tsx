@@ -17,7 +17,7 @@ import { SPACING } from '../../ui/tokens';
 import { useMailboxesById, useMailboxTree } from './queries';
 
 /** A longer list gets a search field. */
-const MAX_UNSEARCHED_COUNT = 15;
+const MAX_COUNT_WITHOUT_SEARCH = 15;
 
 interface MailboxPickerProps {
   onSelect: (mailbox: MailboxNode) => void;
@@ -39,7 +39,9 @@ export function MailboxPickerSheet({ isOpen, onClose, title, ...picker }: Mailbo
   return (
     <BottomSheet
       hasList
-      {...{ isOpen, onClose, title }}
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
       action={{ label: 'Cancel', onPress: onClose }}
     >
       <QueryView query={treeQuery}>{() => <MailboxPicker {...picker} />}</QueryView>
@@ -90,7 +92,7 @@ function MailboxPicker({
 
   return (
     <>
-      {mailboxesById.size > MAX_UNSEARCHED_COUNT && (
+      {mailboxesById.size > MAX_COUNT_WITHOUT_SEARCH && (
         <View style={styles.inset}>
           <SearchField label="Find a mailbox" value={searchText} onChangeText={setSearchText} />
         </View>

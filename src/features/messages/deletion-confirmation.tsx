@@ -31,7 +31,8 @@ export function DeletionConfirmation({
   requiredText,
   onDelete,
   onClose,
-  ...texts
+  title,
+  confirmLabel,
 }: DeletionConfirmationProps) {
   const [isExporting, setIsExporting] = useState(false);
   const deletion = useMutation({ mutationFn: onDelete });
@@ -43,8 +44,8 @@ export function DeletionConfirmation({
   return (
     <>
       <ConfirmationSheet
-        {...texts}
-        {...(totals === null && { confirmLabel: 'Retry' })}
+        title={title}
+        confirmLabel={totals === null ? 'Retry' : confirmLabel}
         isOpen={scope !== null && !totalsQuery.isPending && !isExporting}
         isDestructive
         icon={Trash}

@@ -52,7 +52,9 @@ export function MessageListView(props: MessageListViewProps) {
       listingQuery={listingQuery}
       filterControls={isScopeEmpty ? null : { filters, onChange: setFilters, mailboxSwitch }}
       showsMailboxPath={scope.mailboxIds === undefined}
-      renderHeader={(actions) => <StackHeader {...{ title, subtitle, backLabel, actions }} />}
+      renderHeader={(actions) => (
+        <StackHeader title={title} subtitle={subtitle} backLabel={backLabel} actions={actions} />
+      )}
       renderEmpty={renderEmpty}
     />
   );

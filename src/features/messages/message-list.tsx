@@ -45,7 +45,11 @@ export function MessageList(props: MessageListProps) {
     setSwipedId(null);
   }
   const changeSwipe = useCallback((messageId: number, isOpen: boolean) => {
-    setSwipedId((openId) => (isOpen ? messageId : openId === messageId ? null : openId));
+    if (isOpen) {
+      setSwipedId(messageId);
+    } else {
+      setSwipedId((openId) => (openId === messageId ? null : openId));
+    }
   }, []);
   const requestAction = useCallback(
     (request: MessageActionRequest) => {

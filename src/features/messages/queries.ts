@@ -20,6 +20,7 @@ import { useArchive } from '../session/archive-context';
 import { groupDates, type Period } from './periods';
 
 const PAGE_SIZE = 25;
+const PREFETCH_DISTANCE = Math.floor(PAGE_SIZE / 2);
 const PAGE_CACHE_DURATION_MS = 30_000;
 
 /** Every match of a request, without the rows, which load by page as they scroll into view. */
@@ -80,7 +81,7 @@ export function useMessageRow(listing: Listing, messageIndex: number) {
     ...createPageQuery(database, listing, messageIndex),
     placeholderData: keepPreviousData,
   });
-  const lookaheadIndex = Math.min(messageIndex + (PAGE_SIZE >> 1), listing.messageIds.length - 1);
+  const lookaheadIndex = Math.min(messageIndex + PREFETCH_DISTANCE, listing.messageIds.length - 1);
   usePrefetchQuery(createPageQuery(database, listing, lookaheadIndex));
   const messageId = listing.messageIds[messageIndex];
   return { result: data?.find(({ message }) => message.id === messageId), isError, refetch };

@@ -37,7 +37,7 @@ export function SwipeableRow({
   children,
 }: SwipeableRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // Only a row that has been dragged pays for its buttons.
+  // Only a row that has been dragged renders its buttons.
   const [isRevealed, setIsRevealed] = useState(false);
   useEffect(() => {
     if (isRevealed && !isOpen) swipeableRef.current?.close();

@@ -8,7 +8,7 @@ const CHECK_CONNECTION = 'Check your connection and try again.';
 const RETRY_IS_SAFE = 'Retry won’t create a second copy.';
 const CHOOSE_ANOTHER = 'Choose another mailbox.';
 
-/** The general texts of these codes speak of archiving. */
+/** The default explanations of these codes refer to archiving. */
 const ADVICE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   offline: 'Connect to the internet and try again.',
   serverUnreachable: CHECK_CONNECTION,

@@ -15,7 +15,7 @@ export interface RestoreResult {
   issues: RunIssue[];
 }
 
-/** Runs a restore. When `isOpen` turns false, it cancels the run and forgets the result. */
+/** Runs a restore. When `isOpen` turns false, it cancels the run and resets the result. */
 export function useRestore(isOpen: boolean) {
   const archive = useArchive();
   const [runId, setRunId] = useState<string | null>(null);

@@ -45,7 +45,7 @@ export interface RunDetails {
   accounts: Account[];
   messageCount: number;
   /** The messages that the run added and that are still in the archive. */
-  keptAddedCount: number;
+  remainingAddedCount: number;
   isEncrypted: boolean;
 }
 
@@ -54,7 +54,7 @@ async function readRunDetails({ database, files }: Archive, runId: string): Prom
     issues: await listRunIssues(database, runId),
     accounts: await listAccounts(database),
     messageCount: await countMessages(database),
-    keptAddedCount: await countMessages(database, { runId }),
+    remainingAddedCount: await countMessages(database, { runId }),
     isEncrypted: files.isEncrypted,
   };
 }

@@ -44,7 +44,7 @@ export function RunSummaryView({ run, time }: RunSnapshot) {
   const footer = (
     <>
       {retry.error !== null && <ErrorBanner error={retry.error} />}
-      {!footerRetry && details !== undefined && details.keptAddedCount > 0 && (
+      {!footerRetry && details !== undefined && details.remainingAddedCount > 0 && (
         <Button label="View new messages" variant="text" isCompact onPress={showNewMessages} />
       )}
       {footerRetry && <Button {...footerRetry} variant="tonal" />}
@@ -103,7 +103,7 @@ function SummaryHeader({ run, details }: { run: Run; details: RunDetails }) {
               label="Archive"
               messageCount={details.messageCount}
               messageLimit={messageLimit}
-              addedCount={details.keptAddedCount}
+              addedCount={details.remainingAddedCount}
             />
           </GroupContent>
         </Group>

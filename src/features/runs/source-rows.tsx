@@ -80,7 +80,11 @@ export function SourceResultRow({
       title={name}
       subtitle={error ? `${counts}\n${error.title}. ${error.explanation}` : counts}
       leading={
-        hasWarning ? <Icon icon={CircleAlert} color="warning" /> : <Icon {...{ icon, color }} />
+        hasWarning ? (
+          <Icon icon={CircleAlert} color="warning" />
+        ) : (
+          <Icon icon={icon} color={color} />
+        )
       }
       hasChevron={onPress !== undefined}
       onPress={onPress}

@@ -23,7 +23,7 @@ import { RUN_KIND_TEXTS } from './run-kinds';
 import { getSourceName } from './run-outcome';
 import { SourceResultRow } from './source-rows';
 
-/** Up to this many issues come before the per-source counts. More would bury them. */
+/** Up to this many issues come before the per-source counts. More would push those off the screen. */
 const MAX_LEADING_ISSUE_COUNT = 10;
 const SYNC_SCOPE_NOTE = 'Only the mailboxes and dates that you chose are archived.';
 
@@ -50,7 +50,7 @@ export function createSummaryItems(
   const nextStepItems = createNextStepItems(run, details);
   const sourceItems = createSourceItems(run, details.accounts);
   return [
-    ...(run.state === 'limitReached' ? [createItem('make-room', <MakeRoomSection />)] : []),
+    ...(run.state === 'limitReached' ? [createItem('limit-actions', <LimitActionsSection />)] : []),
     ...createAccountItems(run, details.accounts),
     ...createFailedAccountItems(run, details.accounts),
     ...(details.issues.length <= MAX_LEADING_ISSUE_COUNT
@@ -139,7 +139,7 @@ function IssueRow({ run, issue, accounts }: { run: Run; issue: RunIssue; account
   );
 }
 
-function MakeRoomSection() {
+function LimitActionsSection() {
   return (
     <>
       <SectionHeader title="Make room" />

@@ -18,7 +18,7 @@ it('reports a dialog whose call is pending', () => {
   expect(isDialogOpen()).toBe(true);
 });
 
-it('forgets a dialog that a later one replaced', async () => {
+it('stops tracking a dialog that a later one replaced', async () => {
   const { device, isDialogOpen } = createTracker();
   device.sharing.shareFile(FILE);
 
@@ -27,7 +27,7 @@ it('forgets a dialog that a later one replaced', async () => {
   expect(isDialogOpen()).toBe(false);
 });
 
-it('forgets a dialog that the app dismissed', () => {
+it('stops tracking a dialog that the app dismissed', () => {
   const { device, isDialogOpen } = createTracker();
   device.sharing.shareFile(FILE);
 

@@ -12,34 +12,35 @@ export function useAutoLock(session: Session, isDialogOpen: () => boolean): void
   const { clock } = useServices().ports;
 
   useEffect(() => {
-    let absence: { startTime: number; delayMs: number; cancelTimer: () => void } | null = null;
+    let backgroundPeriod: { startTime: number; delayMs: number; cancelTimer: () => void } | null =
+      null;
     const lockSession = () => void session.lock('timeout');
 
-    function startAbsence() {
+    function handleBackground() {
       const minDelayMinutes = isDialogOpen() ? MIN_DELAY_IN_DIALOG_MINUTES : 0;
       const delayMs =
         Math.max(session.getPreferences().autoLockDelayMinutes, minDelayMinutes) * 60_000;
       const cancelTimer = clock.startTimer(delayMs, lockSession);
-      absence = { startTime: clock.getTime(), delayMs, cancelTimer };
+      backgroundPeriod = { startTime: clock.getTime(), delayMs, cancelTimer };
       if (delayMs === 0) lockSession();
     }
 
     // A suspended app fires no timer, so the time decides too. A clock that was set back locks.
-    function endAbsence() {
-      if (absence === null) return;
-      const elapsedMs = clock.getTime() - absence.startTime;
-      if (elapsedMs < 0 || elapsedMs >= absence.delayMs) lockSession();
-      absence.cancelTimer();
-      absence = null;
+    function handleForeground() {
+      if (backgroundPeriod === null) return;
+      const elapsedMs = clock.getTime() - backgroundPeriod.startTime;
+      if (elapsedMs < 0 || elapsedMs >= backgroundPeriod.delayMs) lockSession();
+      backgroundPeriod.cancelTimer();
+      backgroundPeriod = null;
     }
 
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background' && absence === null) startAbsence();
-      if (appState === 'active') endAbsence();
+      if (appState === 'background' && backgroundPeriod === null) handleBackground();
+      if (appState === 'active') handleForeground();
     });
     return () => {
       subscription.remove();
-      absence?.cancelTimer();
+      backgroundPeriod?.cancelTimer();
     };
   }, [clock, session, isDialogOpen]);
 }

@@ -27,7 +27,7 @@ export function BiometricRow() {
     await session.updatePreferences({ isBiometricUnlockEnabled: true });
   }
 
-  const disabling = useMutation({
+  const disableMutation = useMutation({
     async mutationFn() {
       await biometrics.deleteSecret();
       await session.updatePreferences({ isBiometricUnlockEnabled: false });
@@ -42,11 +42,11 @@ export function BiometricRow() {
         icon={icon}
         title={`Unlock with ${methodName}`}
         isChecked={isBiometricUnlockEnabled}
-        onChange={(isChecked) => (isChecked ? setIsOpen(true) : disabling.mutate())}
+        onChange={(isChecked) => (isChecked ? setIsOpen(true) : disableMutation.mutate())}
       />
-      {disabling.error && (
+      {disableMutation.error && (
         <GroupContent>
-          <ErrorBanner error={disabling.error} />
+          <ErrorBanner error={disableMutation.error} />
         </GroupContent>
       )}
       <PasswordSheet

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTheme } from '../../ui/theme';
 import { ToastProvider } from '../../ui/toast';
 
-// Each screen draws its own header, through the scaffolds in ui/screen.
+// Each screen draws its own header, through the components of ui/screen.
 const SCREEN_OPTIONS = { headerShown: false };
 /** Before iOS 26, a modal shows the status bar on black in both themes. */
 const HAS_BLACK_MODAL_BACKDROP = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 26;

@@ -21,7 +21,7 @@ const TALL_WINDOW_HEIGHT = 760;
 
 export function UnlockScreen({ lockReason }: { lockReason: LockReason }) {
   const { colors, isLargeText } = useTheme();
-  const hasSpareHeight = useWindowDimensions().height >= TALL_WINDOW_HEIGHT && !isLargeText;
+  const hasExtraHeight = useWindowDimensions().height >= TALL_WINDOW_HEIGHT && !isLargeText;
   const [isEraseOpen, setIsEraseOpen] = useState(false);
 
   return (
@@ -34,7 +34,7 @@ export function UnlockScreen({ lockReason }: { lockReason: LockReason }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <View style={[styles.heading, hasSpareHeight && styles.loweredHeading]}>
+          <View style={[styles.heading, hasExtraHeight && styles.loweredHeading]}>
             {!isLargeText && (
               <View style={[styles.mark, { backgroundColor: colors.panelAccent }]}>
                 <Icon icon={Archive} size={42} color="panel" />

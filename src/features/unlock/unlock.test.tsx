@@ -132,7 +132,7 @@ describe('locking', () => {
     expect(screen.queryByText(SUBJECT)).toBeNull();
   });
 
-  it('stays open after a shorter absence', async () => {
+  it('stays open after a shorter time in the background', async () => {
     const app = await renderUnlockedApp();
 
     await leaveApp(app, 5 * MINUTE_MS - 1);

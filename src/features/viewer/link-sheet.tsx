@@ -34,7 +34,7 @@ interface LinkSheetProps {
 export function LinkSheet({ url, onClose }: LinkSheetProps) {
   const { colors } = useTheme();
   const { sharing } = useServices().device;
-  const opening = useMutation({
+  const openMutation = useMutation({
     mutationFn: (href: string) => sharing.openUrl(href),
     onSuccess: onClose,
   });
@@ -47,11 +47,11 @@ export function LinkSheet({ url, onClose }: LinkSheetProps) {
       {...heading}
       isOpen={url !== null}
       onClose={onClose}
-      onClosed={opening.reset}
+      onClosed={openMutation.reset}
       footer={
         <ButtonRow>
           <Button variant="neutral" label="Cancel" onPress={onClose} />
-          <Button label={buttonLabel} onPress={() => opening.mutate(href)} />
+          <Button label={buttonLabel} onPress={() => openMutation.mutate(href)} />
         </ButtonRow>
       }
     >
@@ -61,7 +61,7 @@ export function LinkSheet({ url, onClose }: LinkSheetProps) {
           {href}
         </Text>
       </View>
-      {opening.isError && (
+      {openMutation.isError && (
         <Banner
           isAnnounced
           tone="danger"

@@ -87,5 +87,12 @@ function MessageLoader({ reference }: { reference: MessageReference }) {
     );
   }
   if (!status || !contentQuery.data) return <SkeletonMessage />;
-  return <MessageView {...{ reference, status, charsetChoice }} content={contentQuery.data} />;
+  return (
+    <MessageView
+      reference={reference}
+      status={status}
+      charsetChoice={charsetChoice}
+      content={contentQuery.data}
+    />
+  );
 }

@@ -20,7 +20,15 @@ export function HeaderButton({ action }: { action: HeaderAction }) {
   const icon = action.icon ?? (IS_ANDROID ? action.androidIcon : undefined);
   if (icon) {
     const color = IS_ANDROID ? 'textPrimary' : 'accent';
-    return <IconButton {...{ label, onPress, icon, color, isDisabled }} />;
+    return (
+      <IconButton
+        label={label}
+        onPress={onPress}
+        icon={icon}
+        color={color}
+        isDisabled={isDisabled}
+      />
+    );
   }
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.textButton}>

@@ -59,7 +59,7 @@ function NavigationBar({
 }: StackHeaderProps) {
   const [leadingWidth, setLeadingWidth] = useState(0);
   const [trailingWidth, setTrailingWidth] = useState(0);
-  // The spacers centre the title on the screen, and give way to a title that needs their room.
+  // The spacers centre the title on the screen, and shrink when the title needs their width.
   const imbalance = leadingWidth - trailingWidth;
   return (
     <View style={styles.navigationBar}>

@@ -13,7 +13,7 @@ const SheetQueueContext = createContext<[string[], Dispatch<SetStateAction<strin
   null,
 );
 
-/** An iOS view controller presents one modal at a time, so sibling sheets take turns. */
+/** An iOS view controller presents one modal at a time, so sibling sheets are queued. */
 export function SheetQueueProvider({ children }: PropsWithChildren) {
   return <SheetQueueContext value={useState<string[]>([])}>{children}</SheetQueueContext>;
 }

@@ -13,7 +13,7 @@ import { isCredentialError } from '../account-errors';
 import type { AccountFormValues } from './form-values';
 import { PasswordHelpSheet } from './password-help-sheet';
 
-/** The stock explanations of these errors speak of a run, or of reading mail. */
+/** The default explanations of these errors refer to a run, or to reading mail. */
 const FORM_EXPLANATIONS: Partial<Record<ErrorCode, string>> = {
   offline: 'Connect to the internet, then try again. What you entered is kept.',
   keychainUnavailable:
@@ -45,8 +45,11 @@ export function FormNotice({ values, errorCode, onChooseMicrosoft }: FormNoticeP
     if (code === 'microsoftSignInRequired') {
       return { label: 'Use Sign in with Microsoft', onPress: onChooseMicrosoft };
     }
-    const isHelpful = usesPassword && preset.provider !== 'exchange' && isCredentialError(code);
-    return isHelpful ? { label: 'How to get an app password', onPress: openHelp } : undefined;
+    const needsAppPassword =
+      usesPassword && preset.provider !== 'exchange' && isCredentialError(code);
+    return needsAppPassword
+      ? { label: 'How to get an app password', onPress: openHelp }
+      : undefined;
   }
 
   function renderNotice() {

@@ -30,7 +30,7 @@ const PENDING_TITLES = {
   failed: 'Couldn’t count the messages',
 };
 
-interface FitEstimateProps {
+interface CapacityEstimateProps {
   estimate: Estimate;
   archivedCount: number;
   archiveOrder: ArchiveOrder;
@@ -38,14 +38,14 @@ interface FitEstimateProps {
 }
 
 /** Says whether the selection fits under the message limit, and offers an order if it does not. */
-export function FitEstimate({
+export function CapacityEstimate({
   estimate,
   archivedCount,
   archiveOrder,
   onChangeOrder,
-}: FitEstimateProps) {
+}: CapacityEstimateProps) {
   const { messageLimit } = useArchive().settings;
-  const roomCount = Math.max(0, messageLimit - archivedCount);
+  const remainingCapacity = Math.max(0, messageLimit - archivedCount);
   const archivedSegment: ProgressSegment = {
     value: archivedCount,
     color: 'accentMuted',
@@ -75,14 +75,14 @@ export function FitEstimate({
   }
 
   const { newCount } = estimate;
-  if (newCount <= roomCount) {
+  if (newCount <= remainingCapacity) {
     return (
       <View style={styles.estimate}>
         <Heading
           icon={CircleCheck}
           color="accent"
-          title={describeFit(newCount)}
-          detail={<Detail>{`About ${formatCount(roomCount - newCount)} to spare`}</Detail>}
+          title={describeNewCount(newCount)}
+          detail={<Detail>{`About ${formatCount(remainingCapacity - newCount)} to spare`}</Detail>}
         />
         {renderBar([archivedSegment, { value: newCount, legend: `${formatCount(newCount)} new` }])}
       </View>
@@ -95,21 +95,21 @@ export function FitEstimate({
         icon={TriangleAlert}
         color="warning"
         title={
-          roomCount === 0
+          remainingCapacity === 0
             ? 'Your archive is full'
-            : `Only ${formatCount(roomCount)} of ${formatCount(newCount)} messages fit`
+            : `Only ${formatCount(remainingCapacity)} of ${formatCount(newCount)} messages fit`
         }
       />
       {renderBar([
         { ...archivedSegment, legend: undefined },
-        { value: roomCount, color: 'warningFill' },
+        { value: remainingCapacity, color: 'warningFill' },
       ])}
       <Detail>
-        {roomCount === 0
+        {remainingCapacity === 0
           ? `Delete some archived mail to make room for ${formatPlural(newCount, 'new message')}.`
           : `The limit is ${formatCount(messageLimit)}. The rest stay on the server.`}
       </Detail>
-      {roomCount > 0 && (
+      {remainingCapacity > 0 && (
         <SegmentedControl
           label="Which messages to archive first"
           options={ORDER_OPTIONS}
@@ -121,7 +121,7 @@ export function FitEstimate({
   );
 }
 
-function describeFit(newCount: number): string {
+function describeNewCount(newCount: number): string {
   if (newCount === 0) return 'Nothing new to archive';
   return newCount === 1 ? '1 message fits' : `All ${formatCount(newCount)} messages fit`;
 }
