@@ -4,9 +4,8 @@ import { countMessages } from '../../src/core/storage/messages';
 import { queryColumn } from '../../src/core/storage/sql';
 import { buildMessage } from '../build-message';
 import { buildMbox, writeImportFile } from '../mail-files';
-import { pickFiles } from '../screens/import-actions';
 import { renderApp } from '../screens/render-app';
-import { pressButton } from '../screens/user-actions';
+import { pickFiles, pressButton } from '../screens/user-actions';
 import { addMessages } from '../test-archive';
 
 /** Copies the row of one message, which is much faster than ingesting `messageCount` of them. */

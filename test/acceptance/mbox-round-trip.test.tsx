@@ -5,9 +5,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMessage } from '../build-message';
 import { buildMbox, writeImportFile } from '../mail-files';
-import { pickFiles } from '../screens/import-actions';
 import { renderApp } from '../screens/render-app';
-import { pressButton, typeText } from '../screens/user-actions';
+import { pickFiles, pressButton, typeText } from '../screens/user-actions';
 
 it('acceptance check 6, mbox round trip: importing an export again gives 20 duplicates and 0 added', async () => {
   const app = await renderApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addMail, expectListedSubjects, PDF_ATTACHMENT } from '../screens/message-steps';
+import { addMail, waitForListedSubjects, PDF_ATTACHMENT } from '../screens/message-steps';
 import { renderApp } from '../screens/render-app';
 import { renderWithAccount } from '../screens/render-with-account';
 import { pressBack, pressButton, pressControl, typeText } from '../screens/user-actions';
@@ -18,10 +18,10 @@ it('acceptance check 11, search: "invoice" with the has-attachments filter lists
   await renderApp({ url: '/search', seed: (archive) => addMail(archive, mail) });
 
   await typeText('Search all mail', 'invoice');
-  await expectListedSubjects(['Shelves', 'Printing', 'Boiler']);
+  await waitForListedSubjects(['Shelves', 'Printing', 'Boiler']);
   await pressButton('Has attachments');
 
-  await expectListedSubjects(['Shelves', 'Printing']);
+  await waitForListedSubjects(['Shelves', 'Printing']);
 });
 
 it('acceptance check 12, offline: browsing and search work, and Archive now shows "No connection"', async () => {
@@ -37,7 +37,7 @@ it('acceptance check 12, offline: browsing and search work, and Archive now show
 
   await pressControl('tab', 'Search');
   await typeText('Search all mail', 'recipe');
-  await expectListedSubjects(['Recipe']);
+  await waitForListedSubjects(['Recipe']);
 
   await pressControl('tab', 'Archive');
   await pressButton('Archive now');

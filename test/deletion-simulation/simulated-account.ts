@@ -13,7 +13,7 @@ export const PROFILE_FACTORIES = {
   yahoo: () => createYahooProfile({ windowSize: 5 }),
 };
 
-export const ARCHIVED_MAILBOXES = ['INBOX', 'Work'];
+const ARCHIVED_MAILBOXES = ['INBOX', 'Work'];
 
 export const toContent = (rawMessage) => Buffer.from(rawMessage).toString('latin1');
 

@@ -19,7 +19,7 @@ beforeEach(() => {
   dataDirectory = createTemporaryDirectory();
 });
 
-const run = (...args) => runCli(dataDirectory, args);
+const runCommand = (...args) => runCli(dataDirectory, args);
 
 function writeMbox(subjects) {
   const rawMessages = subjects.map((subject) => buildMessage({ subject }));
@@ -27,22 +27,22 @@ function writeMbox(subjects) {
 }
 
 describe('encrypt', () => {
-  beforeEach(() => run('import', writeMbox(['Hello'])));
+  beforeEach(() => runCommand('import', writeMbox(['Hello'])));
 
   it('keeps the mail readable with the password', async () => {
-    const summaries = await run(...PASSWORD_ARGUMENTS, 'encrypt');
+    const summaries = await runCommand(...PASSWORD_ARGUMENTS, 'encrypt');
 
     expect(summaries).toMatchObject([{ state: 'completed', fetchedCount: 1, failedCount: 0 }]);
-    expect(await run(...PASSWORD_ARGUMENTS, 'list')).toMatchObject([{ subject: 'Hello' }]);
+    expect(await runCommand(...PASSWORD_ARGUMENTS, 'list')).toMatchObject([{ subject: 'Hello' }]);
   });
 
   it.each([
     ['no password', [], '--password is required'],
     ['a wrong password', ['--password', 'wrong'], 'password does not unwrap the key'],
   ])('makes a command with %s fail', async (_case, args, expectedText) => {
-    await run(...PASSWORD_ARGUMENTS, 'encrypt');
+    await runCommand(...PASSWORD_ARGUMENTS, 'encrypt');
 
-    await expect(run(...args, 'list')).rejects.toMatchObject({
+    await expect(runCommand(...args, 'list')).rejects.toMatchObject({
       code: 1,
       stdout: '',
       stderr: expect.stringContaining(expectedText),
@@ -50,7 +50,7 @@ describe('encrypt', () => {
   });
 
   it('refuses a short password', async () => {
-    await expect(run('--password', 'short', 'encrypt')).rejects.toMatchObject({
+    await expect(runCommand('--password', 'short', 'encrypt')).rejects.toMatchObject({
       stderr: expect.stringContaining('shorter than 8 characters'),
     });
   });
@@ -86,7 +86,7 @@ it('loses no file when a second process starts during an import', async () => {
   first.kill('SIGCONT');
   await Promise.all([firstExit, secondExit]);
 
-  expect(await run('verify')).toEqual([{ checkedCount: 3000, corruptCount: 0 }]);
+  expect(await runCommand('verify')).toEqual([{ checkedCount: 3000, corruptCount: 0 }]);
 }, 120_000);
 
 describe.each([
@@ -109,19 +109,19 @@ describe.each([
 
   it('loses nothing, and importing again completes the set', async () => {
     const mboxPath = writeMbox(SUBJECTS);
-    if (globalArguments.length > 0) await run(...globalArguments, 'encrypt');
+    if (globalArguments.length > 0) await runCommand(...globalArguments, 'encrypt');
 
     const signals = [];
     for (const fileCount of KILL_FILE_COUNTS) signals.push(await killImport(mboxPath, fileCount));
-    const [summary] = await run(...globalArguments, 'import', mboxPath);
+    const [summary] = await runCommand(...globalArguments, 'import', mboxPath);
 
     expect(signals).toContain('SIGKILL');
     expect(summary).toMatchObject({ state: 'completed', fetchedCount: 3000, failedCount: 0 });
-    const messages = await run(...globalArguments, 'list');
+    const messages = await runCommand(...globalArguments, 'list');
     expect(messages.map(({ subject }) => subject).sort()).toEqual([...SUBJECTS].sort());
     expect(countMessageFiles()).toBe(3000);
     // An export reads every file against its hash.
-    const [exportSummary] = await run(...globalArguments, 'export', `${mboxPath}.out`);
+    const [exportSummary] = await runCommand(...globalArguments, 'export', `${mboxPath}.out`);
     expect(exportSummary).toMatchObject({ state: 'completed', failedCount: 0 });
   }, 180_000);
 });

@@ -32,9 +32,9 @@ function writeTemporaryFile(name, content) {
   return filePath;
 }
 
-const run = (...args) => runCli(dataDirectory, args);
+const runCommand = (...args) => runCli(dataDirectory, args);
 const writeMbox = (name, rawMessages) => writeTemporaryFile(name, buildMbox(rawMessages));
-const listSubjects = async () => (await run('list')).map(({ subject }) => subject);
+const listSubjects = async () => (await runCommand('list')).map(({ subject }) => subject);
 
 describe('sync', () => {
   const server = new FakeImapServer();
@@ -115,7 +115,11 @@ describe('sync', () => {
 });
 
 it('prints an import summary for each file', async () => {
-  const summaries = await run('import', writeMbox('a.mbox', [INVOICE]), writeMbox('b.mbox', []));
+  const summaries = await runCommand(
+    'import',
+    writeMbox('a.mbox', [INVOICE]),
+    writeMbox('b.mbox', []),
+  );
 
   expect(summaries).toMatchObject([
     { state: 'completed', addedCount: 1 },
@@ -124,9 +128,9 @@ it('prints an import summary for each file', async () => {
 });
 
 it('lists a message with the hash of its decoded attachment', async () => {
-  await run('import', writeMbox('Receipts.mbox', [INVOICE]));
+  await runCommand('import', writeMbox('Receipts.mbox', [INVOICE]));
 
-  expect(await run('list')).toEqual([
+  expect(await runCommand('list')).toEqual([
     {
       subject: 'Invoice 42',
       fromAddress: 'mara@example.com',
@@ -140,9 +144,9 @@ it('lists a message with the hash of its decoded attachment', async () => {
 });
 
 it('prints the matching subjects of each query', async () => {
-  await run('import', writeMbox('a.mbox', [INVOICE, GREETING]));
+  await runCommand('import', writeMbox('a.mbox', [INVOICE, GREETING]));
 
-  expect(await run('search', 'invoice', '-invoice')).toEqual([
+  expect(await runCommand('search', 'invoice', '-invoice')).toEqual([
     { query: 'invoice', subjects: ['Invoice 42'] },
     { query: '-invoice', subjects: ['Hello'] },
   ]);
@@ -150,24 +154,28 @@ it('prints the matching subjects of each query', async () => {
 
 it('exports a file that imports as duplicates', async () => {
   const outputPath = path.join(createTemporaryDirectory(), 'all.mbox');
-  await run('import', writeMbox('a.mbox', [INVOICE, GREETING]));
+  await runCommand('import', writeMbox('a.mbox', [INVOICE, GREETING]));
 
-  await run('export', outputPath);
+  await runCommand('export', outputPath);
 
-  expect(await run('import', outputPath)).toMatchObject([{ addedCount: 0, duplicateCount: 2 }]);
+  expect(await runCommand('import', outputPath)).toMatchObject([
+    { addedCount: 0, duplicateCount: 2 },
+  ]);
 });
 
 it('refuses to export over a directory', async () => {
-  await expect(run('export', createTemporaryDirectory())).rejects.toThrow('not a regular file');
+  await expect(runCommand('export', createTemporaryDirectory())).rejects.toThrow(
+    'not a regular file',
+  );
 });
 
 it('counts the checked and the corrupt messages', async () => {
-  await run('import', writeMbox('a.mbox', [INVOICE, GREETING]));
+  await runCommand('import', writeMbox('a.mbox', [INVOICE, GREETING]));
   const relativePaths = fs.readdirSync(dataDirectory, { recursive: true });
   const messagePath = relativePaths.find((relativePath) =>
     /files\/\w+\/[\w-]+$/.test(relativePath),
   );
   fs.truncateSync(path.join(dataDirectory, messagePath), 10);
 
-  expect(await run('verify')).toEqual([{ checkedCount: 2, corruptCount: 1 }]);
+  expect(await runCommand('verify')).toEqual([{ checkedCount: 2, corruptCount: 1 }]);
 });

@@ -1,3 +1,4 @@
+import { getButton, pressButton } from './support/app-steps';
 import { launchApp } from './support/launch-app';
 
 const DELETION_TIMEOUT_MS = 120_000;
@@ -14,7 +15,6 @@ afterEach(() => expect(app.consoleProblems).toEqual([]));
 
 afterAll(() => app.close());
 
-const getButton = (name) => page.getByRole('button', { name, exact: true });
 const getRows = () => page.getByTestId('message-row');
 
 /** Prints the page's main-thread CPU time for `action`. Timings vary, so no test asserts one. */
@@ -30,8 +30,8 @@ async function reportDuration(label, action) {
 
 async function selectAllMessages() {
   await app.restart('/messages');
-  await getButton('Select').click();
-  await getButton('Select all').click();
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all');
   await page.getByText('10,000 selected').waitFor();
 }
 
@@ -55,10 +55,10 @@ it('jumps to the oldest of 10,000 messages and renders only the rows near it', a
 
 it('opens and scrolls a mailbox with a bounded number of rows', async () => {
   await app.restart('/');
-  await getButton(/^Inbox, /).waitFor();
+  await getButton(page, /^Inbox, /).waitFor();
 
   await reportDuration('Open a mailbox', async () => {
-    await getButton(/^Inbox, /).click();
+    await pressButton(page, /^Inbox, /);
     await getRows().first().waitFor();
   });
   await page.getByTestId('message-list').hover();
@@ -91,7 +91,7 @@ it('narrows the results with a keystroke', async () => {
 
 it('keeps its scroll position when a swiped row is moved', async () => {
   await app.restart('/');
-  await getButton(/^Inbox, /).click();
+  await pressButton(page, /^Inbox, /);
   await getRows().first().waitFor();
   await page.mouse.move(340, 400);
   await page.mouse.wheel(0, 3000);
@@ -104,8 +104,8 @@ it('keeps its scroll position when a swiped row is moved', async () => {
   await page.mouse.down();
   await page.mouse.move(60, 400, { steps: 10 });
   await page.mouse.up();
-  await getButton('Move').click();
-  await getButton(/^Personal \/ Clients/).click();
+  await pressButton(page, 'Move');
+  await pressButton(page, /^Personal \/ Clients/);
   await page.getByText('Moved 1 message to Clients').waitFor();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
@@ -116,20 +116,20 @@ it('keeps its scroll position when a swiped row is moved', async () => {
 it('moves 10,000 messages', async () => {
   await selectAllMessages();
 
-  await getButton('Move').click();
-  await getButton(/^Personal \/ Clients/).click();
+  await pressButton(page, 'Move');
+  await pressButton(page, /^Personal \/ Clients/);
   await page.getByText('Moved 10,000 messages to Clients').waitFor();
 
   await app.restart('/');
-  await getButton('Clients, 10,000 messages').waitFor();
+  await getButton(page, 'Clients, 10,000 messages').waitFor();
 });
 
 // Last, because it empties the archive that the tests share.
 it('deletes 10,000 messages', async () => {
   await selectAllMessages();
 
-  await getButton('Delete').click();
-  await getButton('Delete messages').click();
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete messages');
   await page.getByText('Deleted 10,000 messages').waitFor({ timeout: DELETION_TIMEOUT_MS });
 
   await app.restart('/');

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-export const PNG_BASE64 =
+const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 export const PNG_BYTES = new Uint8Array(Buffer.from(PNG_BASE64, 'base64'));
 export const PNG_DATA_URI = `data:image/png;base64,${PNG_BASE64}`;

@@ -35,7 +35,7 @@ export function renderInbox(seed, options = {}) {
 }
 
 /** Waits until the rows of the message list have exactly these subjects, in any order. */
-export function expectListedSubjects(expectedSubjects) {
+export function waitForListedSubjects(expectedSubjects) {
   const listSubjects = () =>
     screen
       .queryAllByTestId('message-row')

@@ -55,3 +55,9 @@ export function pressSheetButton(title, name) {
     return within(sheet).findByRole('button', { name, disabled: false }, POLLING);
   }, 'press');
 }
+
+/** Answers the next file picker with `files`, and opens it with the button `buttonName`. */
+export async function pickFiles({ device }, files, buttonName = 'Choose files') {
+  device.filePicker.pickFiles.mockResolvedValueOnce(files);
+  await pressButton(buttonName);
+}

@@ -11,9 +11,9 @@ import {
 } from '../../../test/backup/backup-steps';
 import { recoverRecords } from '../../../test/backup/recover-backup';
 import { buildMessage } from '../../../test/build-message';
-import { pickFiles } from '../../../test/screens/import-actions';
 import { renderApp } from '../../../test/screens/render-app';
 import {
+  pickFiles,
   pressBack,
   pressButton,
   typeText,

@@ -2,9 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMessage } from '../../../test/build-message';
 import { buildMbox, readDialectFixture, writeImportFile } from '../../../test/mail-files';
-import { pickFiles } from '../../../test/screens/import-actions';
 import { renderApp } from '../../../test/screens/render-app';
-import { pickDay, pressButton, pressControl, typeText } from '../../../test/screens/user-actions';
+import {
+  pickDay,
+  pickFiles,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../../test/screens/user-actions';
 import { createMailbox } from '../../core/archive/mailboxes/create-mailbox';
 import { flattenMailboxTree, getMailboxTree } from '../../core/archive/mailboxes/mailbox-tree';
 
@@ -21,7 +26,7 @@ function renderImport(mailboxNames = []) {
   });
 }
 
-async function listFilledMailboxes(app) {
+async function listNonEmptyMailboxes(app) {
   return flattenMailboxTree(await getMailboxTree(await app.getArchive()))
     .filter(({ messageCount }) => messageCount > 0)
     .map(({ pathNames }) => pathNames.join('/'));
@@ -34,7 +39,7 @@ it('imports into a new mailbox that is named after the file', async () => {
   await pressButton('Import');
 
   await screen.findByText('2 messages added');
-  expect(await listFilledMailboxes(app)).toEqual(['Letters 2014']);
+  expect(await listNonEmptyMailboxes(app)).toEqual(['Letters 2014']);
 });
 
 it('stops with "Device storage low" below 200 MB of free space', async () => {
@@ -56,7 +61,7 @@ it('imports into a mailbox from the expanded list', async () => {
   await pressButton('Import');
 
   await screen.findByText('2 messages added');
-  expect(await listFilledMailboxes(app)).toEqual(['F']);
+  expect(await listNonEmptyMailboxes(app)).toEqual(['F']);
 });
 
 it('refuses a new name that a mailbox already has', async () => {
@@ -118,7 +123,7 @@ it('keeps Takeout mail in one mailbox when labels are turned off', async () => {
   await pressButton('Import');
 
   await screen.findByText('6 messages added');
-  expect(await listFilledMailboxes(app)).toEqual(['Takeout']);
+  expect(await listNonEmptyMailboxes(app)).toEqual(['Takeout']);
 });
 
 it('imports only the chosen date range', async () => {

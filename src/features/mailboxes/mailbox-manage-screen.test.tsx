@@ -10,7 +10,7 @@ import { addMessages } from '../../../test/test-archive';
 import { createMailbox, findOrCreateMailbox } from '../../core/archive/mailboxes/create-mailbox';
 import { flattenMailboxTree, getMailboxTree } from '../../core/archive/mailboxes/mailbox-tree';
 
-async function seed(archive) {
+async function seedMailboxes(archive) {
   await addMail(archive, { Inbox: [{ subject: 'Lease' }], Receipts: [{ subject: 'Bicycle' }] });
   const parentId = await findOrCreateMailbox(archive, { parentId: null, name: 'Receipts' });
   const travelId = await createMailbox(archive, { parentId, name: 'Travel' });
@@ -26,7 +26,7 @@ async function chooseAction(mailboxName, actionTitle) {
 }
 
 async function renderAction(mailboxName, actionTitle) {
-  const app = await renderApp({ url: '/mailboxes', seed });
+  const app = await renderApp({ url: '/mailboxes', seed: seedMailboxes });
   await chooseAction(mailboxName, actionTitle);
   return app;
 }

@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { pressAndroidBack } from '../../../test/screens/fake-system';
 import {
   addMail,
-  expectListedSubjects,
   PDF_ATTACHMENT,
   renderInbox,
+  waitForListedSubjects,
 } from '../../../test/screens/message-steps';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
@@ -50,7 +50,7 @@ describe('listing', () => {
   it('shows the messages of one mailbox below month headers with counts', async () => {
     await renderMail();
 
-    await expectListedSubjects(['Lease', 'Recipe', 'Cabin']);
+    await waitForListedSubjects(['Lease', 'Recipe', 'Cabin']);
     expect(screen.getByLabelText('March 2024, 2 messages')).toBeOnTheScreen();
     expect(screen.getByLabelText('November 2023, 1 message')).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('listing', () => {
   ])('lists /messages?%s across mailboxes', async (parameters, expectedSubjects) => {
     await renderApp({ url: `/messages?${parameters}`, seed: (archive) => addMail(archive, MAIL) });
 
-    await expectListedSubjects(expectedSubjects);
+    await waitForListedSubjects(expectedSubjects);
   });
 
   it('marks a damaged message', async () => {
@@ -93,7 +93,7 @@ describe('listing', () => {
     await pressButton('Has attachments');
     await pressButton('Try again');
 
-    await expectListedSubjects(['Lease']);
+    await waitForListedSubjects(['Lease']);
   });
 });
 
@@ -105,7 +105,7 @@ describe('filters', () => {
     await pressControl('radio', /^2023/);
     await pressButton('Show 1 message');
 
-    await expectListedSubjects(['Cabin']);
+    await waitForListedSubjects(['Cabin']);
   });
 
   it('refuses a From date that is later than the To date', async () => {
@@ -147,7 +147,7 @@ describe('selection', () => {
     await pressButton('Select all');
 
     await pressButton('Has attachments');
-    await expectListedSubjects(['Lease']);
+    await waitForListedSubjects(['Lease']);
     await pressButton('Clear Has attachments');
 
     expect(await findRow('Recipe')).not.toBeChecked();
@@ -231,7 +231,7 @@ describe('actions', () => {
     await typeText('Name', 'House');
     await pressButton('Create and move');
 
-    await expectListedSubjects(['Recipe', 'Cabin']);
+    await waitForListedSubjects(['Recipe', 'Cabin']);
     expect(await countByMailbox(app)).toEqual({ Inbox: 2, Receipts: 1, House: 1 });
   });
 

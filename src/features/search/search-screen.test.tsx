@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { addMail, expectListedSubjects } from '../../../test/screens/message-steps';
+import { addMail, waitForListedSubjects } from '../../../test/screens/message-steps';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
 import {
@@ -46,7 +46,7 @@ it('announces the count', async () => {
   await renderSearch();
 
   await typeQuery('invoice');
-  await expectListedSubjects(['Boiler', 'Invoice 2291']);
+  await waitForListedSubjects(['Boiler', 'Invoice 2291']);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 messages found');
 });
@@ -54,12 +54,12 @@ it('announces the count', async () => {
 it('keeps the previous results until the next ones arrive', async () => {
   await renderSearch();
   await typeQuery('lemon');
-  await expectListedSubjects(['Recipe']);
+  await waitForListedSubjects(['Recipe']);
 
   fireEvent.changeText(screen.getByLabelText('Search all mail'), 'chain');
 
   expect(screen.getByLabelText(/, Recipe, /)).toBeOnTheScreen();
-  await expectListedSubjects(['Invoice 2291']);
+  await waitForListedSubjects(['Invoice 2291']);
 });
 
 it('opens the viewer on results in best-match order', async () => {
@@ -95,7 +95,7 @@ it('counts the matches without the filters, and clears the filters', async () =>
   ).toBeOnTheScreen();
   await pressButton('Clear filters');
 
-  await expectListedSubjects(['Boiler', 'Invoice 2291']);
+  await waitForListedSubjects(['Boiler', 'Invoice 2291']);
 });
 
 it('includes the descendants of the chosen mailbox', async () => {
@@ -109,19 +109,19 @@ it('includes the descendants of the chosen mailbox', async () => {
   await pressButton('Mailbox');
   await pressButton(/ \/ Receipts, /);
 
-  await expectListedSubjects(['Bicycle', 'Hotel']);
+  await waitForListedSubjects(['Bicycle', 'Hotel']);
 });
 
 it('leaves imported mail out when an account is chosen', async () => {
   const app = await renderWithAccount({ archivedSubjects: { INBOX: ['Lease A'] }, url: '/search' });
   await addMail(await app.getArchive(), { Old: [{ subject: 'Lease B' }] });
   await typeQuery('lease');
-  await expectListedSubjects(['Lease A', 'Lease B']);
+  await waitForListedSubjects(['Lease A', 'Lease B']);
 
   await pressButton('Account');
   await pressControl('radio', /nora@example\.com/);
 
-  await expectListedSubjects(['Lease A']);
+  await waitForListedSubjects(['Lease A']);
 });
 
 it('saves the query of an opened result, and not its prefixes', async () => {
@@ -140,7 +140,7 @@ it('repeats a recent search', async () => {
 
   await pressButton('lemon');
 
-  await expectListedSubjects(['Recipe']);
+  await waitForListedSubjects(['Recipe']);
 });
 
 it('removes one recent search', async () => {

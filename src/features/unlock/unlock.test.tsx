@@ -30,7 +30,7 @@ async function eraseArchive() {
 }
 
 /** Moves the time as a suspended app sees it, with no timer firing. */
-async function leaveApp({ ports: { clock } }, durationMs) {
+async function moveAppToBackground({ ports: { clock } }, durationMs) {
   setAppState('background');
   jest.spyOn(clock, 'getTime').mockReturnValue(clock.getTime() + durationMs);
   setAppState('active');
@@ -126,7 +126,7 @@ describe('locking', () => {
     const app = await renderUnlockedApp({ url: '/message/1' });
     await screen.findByText(SUBJECT);
 
-    await leaveApp(app, durationMs);
+    await moveAppToBackground(app, durationMs);
 
     expect(screen.getByText(UNLOCK_PROMPT)).toBeOnTheScreen();
     expect(screen.queryByText(SUBJECT)).toBeNull();
@@ -135,7 +135,7 @@ describe('locking', () => {
   it('stays open after a shorter time in the background', async () => {
     const app = await renderUnlockedApp();
 
-    await leaveApp(app, 5 * MINUTE_MS - 1);
+    await moveAppToBackground(app, 5 * MINUTE_MS - 1);
 
     expect(screen.queryByText(UNLOCK_PROMPT)).toBeNull();
   });
@@ -162,7 +162,7 @@ describe('locking', () => {
       await pressButton(/^Choose/);
       await waitFor(() => expect(app.device.filePicker.pickFiles).toHaveBeenCalled());
 
-      await leaveApp(app, MINUTE_MS);
+      await moveAppToBackground(app, MINUTE_MS);
 
       expect(screen.queryByText(UNLOCK_PROMPT)).toBeNull();
     });

@@ -1,7 +1,7 @@
 import { createDovecotProfile } from './dovecot';
 import type { ServerProfile } from './server-profile';
 
-export const OTHER_USER_MAILBOX = 'Other Users/colleague/INBOX';
+const OTHER_USER_MAILBOX = 'Other Users/colleague/INBOX';
 export const SHARED_MAILBOX = 'Shared/Team';
 
 /** Each user also sees writable mailboxes that belong to someone else. */
