@@ -37,9 +37,17 @@ export function filterMessages(
   { age, size }: Filters,
   currentTime: number,
 ): RemovableMessage[] {
-  const cutoff = new Date(currentTime);
-  const endTime = age ? cutoff.setMonth(cutoff.getMonth() - age.value) : Infinity;
+  const endTime = age ? subtractMonths(currentTime, age.value) : Infinity;
   return messages.filter(
     ({ date, sizeBytes }) => date < endTime && sizeBytes > (size?.value ?? -1),
   );
+}
+
+function subtractMonths(time: number, monthCount: number): number {
+  const date = new Date(time);
+  const dayOfMonth = date.getDate();
+  date.setMonth(date.getMonth() - monthCount);
+  // A day that the month lacks overflows into the next one. Day 0 is the last day before that.
+  if (date.getDate() !== dayOfMonth) date.setDate(0);
+  return date.getTime();
 }
