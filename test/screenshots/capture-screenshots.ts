@@ -18,8 +18,11 @@ const README_IMAGES_BY_SCENE: Record<string, string> = {
   'free-up-space-selected': 'free-up-space',
 };
 
-/** Hides the status bar and the home indicator that the preview draws. */
-const WITHOUT_DEVICE_CHROME = 'html::before, html::after { display: none }';
+/** Removes the status bar and the home indicator that the preview draws, and most of their insets. */
+const WITHOUT_DEVICE_CHROME = `
+  html:root { --top-inset: 12px; --bottom-inset: 8px }
+  html::before, html::after { display: none }
+`;
 
 type SceneSaver = (page: Page, sceneName: string, variant: Variant) => Promise<unknown>;
 
@@ -31,10 +34,9 @@ const saveScreenshot: SceneSaver = (page, sceneName, variant) =>
 const saveReadmeImage: SceneSaver = async (page, sceneName) => {
   const imageName = README_IMAGES_BY_SCENE[sceneName];
   if (imageName === undefined) return;
-  await page.screenshot({
-    path: path.join(PROJECT_DIRECTORY, 'docs/images', `${imageName}.png`),
-    style: WITHOUT_DEVICE_CHROME,
-  });
+  await page.addStyleTag({ content: WITHOUT_DEVICE_CHROME });
+  await waitForStableLayout(page);
+  await page.screenshot({ path: path.join(PROJECT_DIRECTORY, 'docs/images', `${imageName}.png`) });
 };
 
 async function applyVariant(page: Page, variant: Pick<Variant, 'colorScheme' | 'viewport'>) {
