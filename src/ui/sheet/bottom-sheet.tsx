@@ -6,7 +6,7 @@ import type { IconComponent } from '../icon';
 import { IconTile } from '../icon-tile';
 import { Text } from '../text';
 import { useTheme } from '../theme';
-import { SPACING, type Tone } from '../tokens';
+import { HAIRLINE_WIDTH, SPACING, type Tone } from '../tokens';
 import { SheetModal } from './sheet-modal';
 
 const LIST_HEIGHT_RATIO = 0.55;
@@ -71,7 +71,10 @@ const RetainedContent = memo<SheetContentProps & { isOpen: boolean }>(
 );
 
 function SheetContent({ header, footer, hasList, children, ...heading }: SheetContentProps) {
-  const { isLargeText } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - SPACING.md > viewportHeight;
   const windowHeight = useWindowDimensions().height;
   const headerContent = header ?? <SheetHeading {...heading} />;
   if (hasList) {
@@ -88,6 +91,8 @@ function SheetContent({ header, footer, hasList, children, ...heading }: SheetCo
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={styles.shrinking}
         contentContainerStyle={styles.content}
       >
@@ -95,7 +100,16 @@ function SheetContent({ header, footer, hasList, children, ...heading }: SheetCo
         {children}
         {isLargeText && footer}
       </ScrollView>
-      {!isLargeText && Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      {!isLargeText && Boolean(footer) && (
+        <View
+          style={[
+            styles.footer,
+            isOverflowing && [styles.dividedFooter, { borderColor: colors.separator }],
+          ]}
+        >
+          {footer}
+        </View>
+      )}
     </>
   );
 }
@@ -143,6 +157,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  dividedFooter: { paddingTop: SPACING.md, borderTopWidth: HAIRLINE_WIDTH },
   heading: { gap: 6 },
   headingRow: {
     flexDirection: 'row',
