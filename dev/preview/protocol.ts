@@ -73,7 +73,7 @@ export interface SampleAccount {
   password: string;
 }
 
-export type SeedName = 'typical' | 'full' | 'awkward';
+export type SeedName = 'typical' | 'full' | 'edgeCases';
 
 /** What the panel and the end-to-end harness call on the host. */
 export interface PanelFunctions {

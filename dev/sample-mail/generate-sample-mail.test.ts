@@ -1,5 +1,5 @@
 import { toBinaryString } from '../../test/imap-server/wire-format';
-import { generateAwkwardMail } from './generate-awkward-mail';
+import { generateEdgeCaseMail } from './generate-edge-case-mail';
 import { generateSampleMail } from './generate-sample-mail';
 
 it('generates count messages with distinct Message-IDs', () => {
@@ -10,7 +10,7 @@ it('generates count messages with distinct Message-IDs', () => {
 });
 
 it('generates 300 mailboxes nested up to six deep', () => {
-  const depths = [...generateAwkwardMail()]
+  const depths = [...generateEdgeCaseMail()]
     .filter(({ mailboxName }) => mailboxName.startsWith('Projects'))
     .map(({ mailboxName }) => mailboxName.split('/').length);
   expect([depths.length, Math.max(...depths)]).toEqual([300, 6]);

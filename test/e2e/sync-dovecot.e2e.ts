@@ -133,14 +133,14 @@ describe('signing in to Dovecot', () => {
 describe('mailboxes on Dovecot', () => {
   const NAMES = ['Entwürfe', 'R&D', '2023', 'NIL', 'a "b" \\c', '{3}', '(x) [y', '日本語/旅行 ✈️'];
 
-  async function openWithAwkwardNames() {
+  async function openWithSpecialCharacterNames() {
     const fixture = await openAccount();
     for (const name of NAMES) await fixture.user.addMessages(name, createMessages([name]));
     return fixture;
   }
 
-  it('mirrors awkward names', async () => {
-    const { archive, sync } = await openWithAwkwardNames();
+  it('mirrors names with special characters', async () => {
+    const { archive, sync } = await openWithSpecialCharacterNames();
     await sync();
     const names = flattenMailboxTree(await getMailboxTree(archive))
       .filter(({ messageCount }) => messageCount === 1)
@@ -148,8 +148,8 @@ describe('mailboxes on Dovecot', () => {
     expect(names.sort()).toEqual([...NAMES].sort());
   });
 
-  it('counts the messages under awkward names', async () => {
-    const { archive, account } = await openWithAwkwardNames();
+  it('counts the messages under names with special characters', async () => {
+    const { archive, account } = await openWithSpecialCharacterNames();
     const { mailboxes } = await listServerMailboxes(archive, account.id);
     expect(mailboxes.filter(({ messageCount }) => messageCount === 1)).toHaveLength(NAMES.length);
   });

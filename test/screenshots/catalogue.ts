@@ -1,7 +1,7 @@
 import type { Flow } from './flow';
 import { accountFormFlow, accountsFlow } from './flows/accounts';
-import { awkwardMailboxesFlow, awkwardMailFlow } from './flows/awkward';
 import { backupFlow } from './flows/backup';
+import { edgeCaseMailboxesFlow, edgeCaseMailFlow } from './flows/edge-cases';
 import { emptyFlow, notFoundFlow } from './flows/empty';
 import { encryptionFlow, openingFlow } from './flows/encryption';
 import { freeUpSpaceFlow } from './flows/free-up-space';
@@ -31,8 +31,8 @@ export const FLOWS: Flow[] = [
   backupFlow,
   encryptionFlow,
   limitFlow,
-  awkwardMailFlow,
-  awkwardMailboxesFlow,
+  edgeCaseMailFlow,
+  edgeCaseMailboxesFlow,
   openingFlow,
   notFoundFlow,
 ];

@@ -15,11 +15,7 @@ import {
 } from '../protocol';
 import { startAppSession, type CallHook, type HostFunctions } from './app-session';
 import { archiveSampleAccount } from './archive-sample-account';
-import {
-  MICROSOFT_IMAP_HOST,
-  startMicrosoftStandIn,
-  type MicrosoftStandIn,
-} from './microsoft-stand-in';
+import { MICROSOFT_IMAP_HOST, startFakeMicrosoft, type FakeMicrosoft } from './fake-microsoft';
 import { createSampleMbox } from './sample-mbox';
 import { addSampleUser, SAMPLE_LOGIN } from './sample-users';
 import { serveRpc } from './serve-rpc';
@@ -48,7 +44,7 @@ export interface PreviewHost extends PanelFunctions {
   origin: string;
   listeningPorts: ListeningPorts;
   sampleServer: FakeImapServer;
-  microsoft: MicrosoftStandIn;
+  microsoft: FakeMicrosoft;
   /** Null removes the hook. */
   setCallHook(hook: CallHook | null): void;
   stop(): Promise<void>;
@@ -65,7 +61,7 @@ export async function startPreviewHost(options: PreviewHostOptions): Promise<Pre
   addSampleUser(sampleServer, (savedSeedName ?? 'typical') as SeedName);
   const sampleAddress = await sampleServer.listen(listeningPorts.imap);
   const sampleAccount = { host: sampleAddress.host, port: sampleAddress.port, ...SAMPLE_LOGIN };
-  const microsoft = await startMicrosoftStandIn();
+  const microsoft = await startFakeMicrosoft();
 
   const servers = [sampleAddress, ...loopbackServers];
   const settings = { ...DEFAULT_SETTINGS, ...microsoft.settings, ...options.settings };
@@ -84,7 +80,7 @@ export async function startPreviewHost(options: PreviewHostOptions): Promise<Pre
       networkPolicy: {
         hasInternetAccess: options.hasInternetAccess,
         allowedPorts: [...servers.map(({ port }) => port), microsoft.imapPort, microsoft.tokenPort],
-        standInPortsByHost: new Map([[MICROSOFT_IMAP_HOST, microsoft.imapPort]]),
+        fakePortsByHost: new Map([[MICROSOFT_IMAP_HOST, microsoft.imapPort]]),
       },
     });
 

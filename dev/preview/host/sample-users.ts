@@ -1,7 +1,7 @@
 import type { FakeImapServer } from '../../../test/imap-server/fake-imap-server';
 import type { FakeUser } from '../../../test/imap-server/fake-user';
 import { MESSAGE_LIMIT } from '../../../src/core/limits';
-import { generateAwkwardMail } from '../../sample-mail/generate-awkward-mail';
+import { generateEdgeCaseMail } from '../../sample-mail/generate-edge-case-mail';
 import { generateSampleMail } from '../../sample-mail/generate-sample-mail';
 import { SAMPLE_OWNER, type SampleMessage } from '../../sample-mail/sample-message';
 import type { SeedName } from '../protocol';
@@ -14,7 +14,7 @@ const USED_QUOTA_FRACTION = 0.92;
 const SAMPLE_SETS: Record<SeedName, () => Iterable<SampleMessage>> = {
   typical: () => generateSampleMail(),
   full: () => generateSampleMail({ count: MESSAGE_LIMIT }),
-  awkward: () => generateAwkwardMail(),
+  edgeCases: () => generateEdgeCaseMail(),
 };
 
 function addMessages(user: FakeUser, messages: Iterable<SampleMessage>): void {

@@ -12,7 +12,7 @@ function createNetwork(conditions = { isOffline: false }) {
   const policy = {
     hasInternetAccess: false,
     allowedPorts: [ALLOWED_PORT],
-    standInPortsByHost: new Map([['stand-in.example.com', ALLOWED_PORT]]),
+    fakePortsByHost: new Map([['fake.example.com', ALLOWED_PORT]]),
   };
   return { innerPorts, ...simulateNetwork(innerPorts, conditions, policy) };
 }
@@ -27,10 +27,10 @@ it.each([
   expect(innerPorts.tls.connect).not.toHaveBeenCalled();
 });
 
-it('connects a host name that has a stand-in to its loopback port', async () => {
+it('connects a host name that has a fake server to its loopback port', async () => {
   const { tls, innerPorts } = createNetwork();
 
-  await tls.connect({ host: 'stand-in.example.com', port: 993 }, {});
+  await tls.connect({ host: 'fake.example.com', port: 993 }, {});
 
   expect(innerPorts.tls.connect).toHaveBeenCalledWith(
     { host: '127.0.0.1', port: ALLOWED_PORT },

@@ -15,7 +15,7 @@ export interface NetworkPolicy {
   /** Without internet access, the app reaches these loopback ports only. */
   allowedPorts: readonly number[];
   /** A TLS connection to one of these host names goes to that loopback port instead. */
-  standInPortsByHost: ReadonlyMap<string, number>;
+  fakePortsByHost: ReadonlyMap<string, number>;
 }
 
 function getSampleImageResponse(url: string): HttpResponse {
@@ -29,7 +29,7 @@ function getSampleImageResponse(url: string): HttpResponse {
 export function simulateNetwork(
   ports: NetworkPorts,
   conditions: DeviceConditions,
-  { hasInternetAccess, allowedPorts, standInPortsByHost }: NetworkPolicy,
+  { hasInternetAccess, allowedPorts, fakePortsByHost }: NetworkPolicy,
 ): NetworkPorts {
   function isReachable(host: string, port: number): boolean {
     if (conditions.isOffline) return false;
@@ -38,8 +38,8 @@ export function simulateNetwork(
 
   const tls: Tls = {
     async connect(options, listener) {
-      const standInPort = standInPortsByHost.get(options.host);
-      const { host, port } = standInPort ? { host: '127.0.0.1', port: standInPort } : options;
+      const fakePort = fakePortsByHost.get(options.host);
+      const { host, port } = fakePort ? { host: '127.0.0.1', port: fakePort } : options;
       if (!isReachable(host, port)) {
         throw new TlsConnectError('unreachable', `The preview host blocks ${host}:${port}`);
       }

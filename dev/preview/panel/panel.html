@@ -36,7 +36,7 @@
           <h2>Replace the archive with</h2>
           <button data-seed="typical">A few hundred messages</button>
           <button data-seed="full">10,000 messages</button>
-          <button data-seed="awkward">Awkward mail</button>
+          <button data-seed="edgeCases">Awkward mail</button>
         </section>
 
         <section>

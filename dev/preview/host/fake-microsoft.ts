@@ -13,7 +13,7 @@ import { addWorkUser, WORK_USERNAME } from './sample-users';
 
 export const MICROSOFT_IMAP_HOST = 'outlook.office365.com';
 
-export interface MicrosoftStandIn {
+export interface FakeMicrosoft {
   imapServer: FakeImapServer;
   tokenServer: FakeTokenServer;
   imapPort: number;
@@ -24,7 +24,7 @@ export interface MicrosoftStandIn {
   stop(): Promise<void>;
 }
 
-export async function startMicrosoftStandIn(): Promise<MicrosoftStandIn> {
+export async function startFakeMicrosoft(): Promise<FakeMicrosoft> {
   const tokenServer = new FakeTokenServer();
   const imapServer = new FakeImapServer({ profile: createExchangeProfile({ tokenServer }) });
   const tokenUrl = await tokenServer.listen();

@@ -14,7 +14,7 @@ const HOUR_MS = 3_600_000;
 const createList = <Item>(length: number, createItem: (number: number) => Item) =>
   Array.from({ length }, (_, index) => createItem(index + 1));
 
-const AWKWARD_CONTENTS: Content[] = [
+const EDGE_CASE_CONTENTS: Content[] = [
   {
     from: 'Dr. Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh, Deputy Chair of the Standing Committee on Footpaths <maximiliana.wolfeschlegelsteinhausen@standing-committee.footpaths.example.org>',
     subject: `${'Re: Fwd: '.repeat(5)}Minutes of the extraordinary general meeting about the minutes of the previous extraordinary general meeting, with amendments, corrections to the amendments and a revised seating plan`,
@@ -85,13 +85,13 @@ function getNestedMailboxName(index: number): string {
 }
 
 /** Yields mail that strains layouts, and one message in each of 300 mailboxes nested six deep. */
-export function* generateAwkwardMail(): Iterable<SampleMessage> {
+export function* generateEdgeCaseMail(): Iterable<SampleMessage> {
   const mailboxNames = [
     LONG_MAILBOX_NAME,
     ...Array.from({ length: MAILBOX_COUNT }, (_, index) => getNestedMailboxName(index)),
   ];
   const drafts = [
-    ...AWKWARD_CONTENTS.map((content) => ({ ...content, mailboxName: 'INBOX' })),
+    ...EDGE_CASE_CONTENTS.map((content) => ({ ...content, mailboxName: 'INBOX' })),
     ...mailboxNames.map((mailboxName, index) => ({
       mailboxName,
       subject: `Filed note ${index + 1}`,
@@ -101,6 +101,6 @@ export function* generateAwkwardMail(): Iterable<SampleMessage> {
   yield createUndecodableMessage();
   for (const [index, draft] of drafts.entries()) {
     const date = new Date(NEWEST_DATE_MS - index * HOUR_MS);
-    yield buildSampleMessage({ ...draft, date }, `awkward.${index}@mail.example.com`);
+    yield buildSampleMessage({ ...draft, date }, `edge-case.${index}@mail.example.com`);
   }
 }

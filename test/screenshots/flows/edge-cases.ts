@@ -16,9 +16,9 @@ const SUBJECTS_BY_SCENE = {
   'long-text': 'Two thousand lines',
 };
 
-export const awkwardMailFlow: Flow = {
-  name: 'awkward-mail',
-  seed: 'awkward',
+export const edgeCaseMailFlow: Flow = {
+  name: 'edge-case-mail',
+  seed: 'edgeCases',
   async execute(driver) {
     await openInbox(driver);
     await driver.captureScene('list', 'No subject');
@@ -38,9 +38,9 @@ export const awkwardMailFlow: Flow = {
   },
 };
 
-export const awkwardMailboxesFlow: Flow = {
-  name: 'awkward-mailboxes',
-  seed: 'awkward',
+export const edgeCaseMailboxesFlow: Flow = {
+  name: 'edge-case-mailboxes',
+  seed: 'edgeCases',
   async execute(driver) {
     for (const name of ['Projects', 'Région', 'Client', 'Year & quarter', '資料']) {
       await driver.pressControl(`Expand ${name} 1`);
