@@ -8,7 +8,7 @@ export interface AttachmentOptions {
   content: Uint8Array | string;
 }
 
-export interface InlineImageOptions {
+interface InlineImageOptions {
   /** Without angle brackets, as in a cid: URL. */
   contentId: string;
   /** Default: image/png. */

@@ -36,11 +36,11 @@ class UnflushedChanges {
     this.changes.push({ type: 'removal', path, flushPath: dirname(path), undo });
   }
 
-  flush(paths) {
+  markFlushed(paths) {
     this.changes = this.changes.filter(({ flushPath }) => !paths.includes(flushPath));
   }
 
-  lose(isLost) {
+  undoChanges(isLost) {
     for (const change of this.changes.splice(0).reverse()) {
       if (isLost(change)) change.undo();
     }
@@ -85,7 +85,7 @@ export class CrashSimulator {
   /** Also undoes each unflushed `{type: 'creation' | 'write' | 'removal', path}` that `isLost`. */
   async restartAfterPowerLoss(isLost = (_change) => true) {
     const ports = await this.restartProcess();
-    this.unflushed.lose(isLost);
+    this.unflushed.undoChanges(isLost);
     return ports;
   }
 
@@ -156,7 +156,7 @@ export class CrashSimulator {
       // A missing path fails, as it does in a real fsync.
       fsyncPaths: guardWrite((paths) => {
         paths.forEach((path) => fs.statSync(path));
-        unflushed.flush(paths);
+        unflushed.markFlushed(paths);
       }),
     };
   }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-export interface CorpusMessage {
+interface CorpusMessage {
   /** The path within the data set, such as `spam-1/00001.….txt`. */
   name: string;
   rawMessage: Uint8Array;

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { Clock } from '../src/core/ports/clock';
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Moves the time forward and fires the timers that become due, in order. */
   advanceTime(durationMs: number): void;
   getTimerCount(): number;

@@ -4,11 +4,10 @@ import {
   updateAccount,
 } from '../../src/core/archive/accounts/edit-account';
 import type { Archive } from '../../src/core/archive/archive';
+import { DEFAULT_IMAP_PORT } from '../../src/core/archive/server/providers';
 import { MAX_MAILBOX_NAME_LENGTH } from '../../src/core/limits';
 import { listAccounts, type AccountConnection } from '../../src/core/storage/accounts';
 import { UsageError } from './command';
-
-const DEFAULT_PORT = 993;
 
 interface AccountLogin {
   connection: AccountConnection;
@@ -28,7 +27,7 @@ export function parseAccountUrl(text: string): AccountLogin {
       authMethod: 'password',
       // A URL encloses an IPv6 address in brackets.
       host: url.hostname.toLowerCase().replace(/^\[|\]$/g, ''),
-      port: url.port === '' ? DEFAULT_PORT : Number(url.port),
+      port: url.port === '' ? DEFAULT_IMAP_PORT : Number(url.port),
       username,
     },
     password: decodeURIComponent(url.password),

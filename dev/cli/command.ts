@@ -5,7 +5,7 @@ import type { Session } from '../../src/core/vault/session';
 
 export type OptionValues = Record<string, string | boolean | (string | boolean)[] | undefined>;
 
-export interface Invocation {
+interface Invocation {
   session: Session;
   archive: Archive;
   operands: string[];

@@ -8,7 +8,7 @@ import { nodeHttp } from './http';
 import { createMemorySecrets } from './secrets';
 import { createNodeTls } from './tls';
 
-export interface NodePortsOptions {
+interface NodePortsOptions {
   dataDirectory: string;
   cacheDirectory: string;
   /** PEM certificates that replace Node's trust store. */

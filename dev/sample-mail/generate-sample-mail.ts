@@ -6,7 +6,7 @@ import { Random } from './random';
 import { createShopReceipt, createTravelReceipt } from './receipts';
 import { buildSampleMessage, type Draft, type SampleMessage } from './sample-message';
 
-export interface SampleMailOptions {
+interface SampleMailOptions {
   /** Subjects and bodies repeat above the default, but every message stays unique. */
   count?: number;
   seed?: number;

@@ -62,7 +62,7 @@ function createRidgeHeights(random: Random, width: number, baseHeight: number): 
   });
 }
 
-export interface LandscapeOptions {
+interface LandscapeOptions {
   seed: number;
   width: number;
   height: number;

@@ -2,7 +2,7 @@ import { BottomBar, BottomBarItem } from './bottom-bar';
 import type { Action } from './button';
 import type { IconComponent } from './icon';
 
-export interface BarAction extends Action {
+interface BarAction extends Action {
   icon: IconComponent;
   isDestructive?: boolean;
   isDisabled?: boolean;

@@ -14,7 +14,8 @@ import { SimulatedAccount, toContent } from './simulated-account';
 const MAX_CLEAN_RUN_COUNT = 10;
 
 /** Names each message by its body, which is unique. */
-const toNames = (contents) => [...contents].map((content) => /Message \d+/.exec(content)?.[0]);
+const getMessageNames = (contents) =>
+  [...contents].map((content) => /Message \d+/.exec(content)?.[0]);
 
 /** One phone and one account. The seed decides the mail, the faults and the restarts. */
 class Simulation {
@@ -91,10 +92,10 @@ class Simulation {
     const lostContents = [...deliveredContents].filter(
       (content) => !keptContents.includes(content),
     );
-    expect({ lost: toNames(lostContents) }).toEqual({ lost: [] });
-    expect(toNames(this.account.listServerContents([user.getMailbox(excludedMailbox)]))).toEqual(
-      expect.arrayContaining(toNames(excludedContents)),
-    );
+    expect({ lost: getMessageNames(lostContents) }).toEqual({ lost: [] });
+    expect(
+      getMessageNames(this.account.listServerContents([user.getMailbox(excludedMailbox)])),
+    ).toEqual(expect.arrayContaining(getMessageNames(excludedContents)));
   }
 
   /** Several, because Yahoo shows older mail only after newer mail has gone. */
@@ -128,13 +129,15 @@ class Simulation {
       const remaining = this.listRemainingContents().filter(
         (content) => !account.duplicatedContents.has(content),
       );
-      expect({ remainingAfterSync: toNames(remaining) }).toEqual({ remainingAfterSync: [] });
+      expect({ remainingAfterSync: getMessageNames(remaining) }).toEqual({
+        remainingAfterSync: [],
+      });
     }
     await this.repeatCleanRuns(async () => {
       await sync();
       return runServerDeletion(archive, archiveAccount);
     });
-    expect({ remaining: toNames(this.listRemainingContents()) }).toEqual({ remaining: [] });
+    expect({ remaining: getMessageNames(this.listRemainingContents()) }).toEqual({ remaining: [] });
   }
 }
 

@@ -13,7 +13,7 @@ export interface DovecotOptions {
   extraConfiguration?: string;
 }
 
-export interface DovecotEnvironment {
+interface DovecotEnvironment {
   dataDirectory: string;
   port: number;
   password: string;

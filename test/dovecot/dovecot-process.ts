@@ -10,7 +10,7 @@ import { getCertificate } from '../imap-server/certificates';
 import { listenOnLoopback, LOOPBACK_HOST } from '../imap-server/loopback-server';
 import { formatConfiguration, type DovecotOptions } from './configuration';
 
-export interface DovecotProcess {
+interface DovecotProcess {
   port: number;
   stop(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import type { DovecotOptions } from './configuration';
 import { startDovecotProcess } from './dovecot-process';
 import { DovecotUser } from './dovecot-user';
 
-export interface DovecotServer extends ServerAddress {
+interface DovecotServer extends ServerAddress {
   /** Every user name exists, with empty INBOX, Drafts, Junk, Sent and Trash mailboxes. */
   getUser(username: string): DovecotUser;
   /** Also deletes the stored mail. */

@@ -15,7 +15,7 @@ export interface NewMessage {
   internalDate?: Date;
 }
 
-export interface ServedMessage {
+interface ServedMessage {
   uid: number;
   /** As served by BODY[], which has CRLF line endings. */
   rawMessage: Uint8Array;

@@ -1,6 +1,6 @@
 import type { HttpRequest, HttpResponse } from '../../src/core/ports/http';
 
-export type FakeResponse =
+type FakeResponse =
   Uint8Array | Partial<HttpResponse> | ((request: HttpRequest) => Promise<Partial<HttpResponse>>);
 
 /** An Http port that opens no connection. A URL that `responses` lacks fails like a network error. */

@@ -3,7 +3,7 @@ import { LOOPBACK_HOST } from './loopback-server';
 /** `trusted` is signed by the test CA for localhost and 127.0.0.1. Each other kind has one defect. */
 export type CertificateKind = 'trusted' | 'wrongName' | 'untrusted' | 'expired';
 
-export interface KeyAndCertificate {
+interface KeyAndCertificate {
   key: string;
   cert: string;
 }

@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-export type ReaderEvent =
+type ReaderEvent =
   | { type: 'command'; line: string; literals: string[] }
   /** The client waits for a continuation before it sends the literal. */
   | { type: 'synchronizingLiteral' };

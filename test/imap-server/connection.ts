@@ -18,7 +18,7 @@ interface Exchange {
   faults: Fault[];
 }
 
-/** Runs the commands of one client in order and applies faults. It knows nothing of sockets. */
+/** Runs the commands of one client in order and applies faults. It is independent of the transport. */
 export class Connection {
   private readonly session: Session;
   private readonly reader = new CommandReader();

@@ -8,7 +8,7 @@ import { listenOnLoopback, type LoopbackServer } from './loopback-server';
 import { createDovecotProfile } from './profiles/dovecot';
 import type { ServerProfile } from './profiles/server-profile';
 
-export interface FakeImapServerOptions {
+interface FakeImapServerOptions {
   /** Default: Dovecot's behaviour. */
   profile?: ServerProfile;
   /** Default: `trusted`. */

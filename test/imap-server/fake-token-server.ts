@@ -15,7 +15,7 @@ export interface Authorization {
   codeChallenge: string;
 }
 
-export interface TokenResponse {
+interface TokenResponse {
   status: number;
   body: Record<string, string | number>;
 }

@@ -1,7 +1,7 @@
 import { FakeMailbox, type BodyFault, type FakeMessage, type MailboxOptions } from './fake-mailbox';
 import type { ServerProfile } from './profiles/server-profile';
 
-export interface AddMessageOptions {
+interface AddMessageOptions {
   flags?: readonly string[];
   /** Default: the server's `currentDate`. */
   internalDate?: Date;

@@ -14,7 +14,7 @@ export type FaultAction =
   | { type: 'no' | 'bad'; text: string }
   /** Replaces the tagged response and closes the connection. */
   | { type: 'bye'; text: string }
-  /** Sends an extra line, such as an unsolicited response, and carries on. */
+  /** Sends an extra line, such as an unsolicited response, and continues. */
   | { type: 'send'; text: string }
   /** Sends the first `afterBytes` (default 0) of the response, then closes the connection. */
   | { type: 'drop'; afterBytes?: number }
@@ -22,7 +22,7 @@ export type FaultAction =
   | { type: 'stall'; afterBytes?: number };
 
 /** A function can change the server's state, and may return an action. */
-export type FaultHook = FaultAction | ((command: LoggedCommand) => FaultAction | undefined | void);
+type FaultHook = FaultAction | ((command: LoggedCommand) => FaultAction | undefined | void);
 
 export interface Fault {
   /** A command name, `GREETING`, a pattern for the command's text, or a predicate. */

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { listenOnLoopback, type LoopbackServer } from './loopback-server';
 import { toBinaryString } from './wire-format';
 
-export interface PlaintextServer extends LoopbackServer {
+interface PlaintextServer extends LoopbackServer {
   /** Everything that clients sent, one character per byte. */
   getReceivedText(): string;
 }

@@ -53,7 +53,7 @@ export function parseInternalDate(text: string): Date {
   return new Date(`${new Date(parseDay(day)).toISOString().slice(0, 10)}T${time}${zone}`);
 }
 
-export type NumberRange = [first: number, last: number];
+type NumberRange = [first: number, last: number];
 
 /** A range is unordered, so `51:*` includes `largestNumber` even when that is 50. */
 export function parseSequenceSet(text: string, largestNumber: number): NumberRange[] {

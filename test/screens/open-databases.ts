@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const closings = new Set();
+const closePromises = new Set();
 
 /** Wraps a database driver so that `waitUntilDatabasesClose` covers the databases that it opens. */
 export function trackDatabases(databaseDriver) {
@@ -9,7 +9,7 @@ export function trackDatabases(databaseDriver) {
     async open(...openArguments) {
       const database = await databaseDriver.open(...openArguments);
       const close = database.close.bind(database);
-      closings.add(
+      closePromises.add(
         new Promise((resolve) => {
           database.close = () => close().finally(resolve);
         }),
@@ -22,7 +22,7 @@ export function trackDatabases(databaseDriver) {
 /** The app closes its archive asynchronously after it unmounts. */
 export async function waitUntilDatabasesClose() {
   await setImmediate();
-  const pendingClosings = [...closings];
-  closings.clear();
-  await Promise.all(pendingClosings);
+  const pendingPromises = [...closePromises];
+  closePromises.clear();
+  await Promise.all(pendingPromises);
 }

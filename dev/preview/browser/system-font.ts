@@ -1,7 +1,7 @@
 const STYLE_NAMES = { 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold' };
 
 /**
- * Linux has none of the phones' system fonts. Where Inter is installed, it takes the place of
+ * Linux has none of the phones' system fonts. Where Inter is installed, it replaces
  * Roboto in the system font stack, because its metrics are close to those of iOS's font.
  */
 export function installSystemFont(page: Document): void {

@@ -9,7 +9,7 @@ export function createFileFunctions(
   rootDirectory: string,
   conditions: DeviceConditions,
 ): FileFunctions {
-  const confine = (path: string) => confinePath(rootDirectory, path);
+  const toConfinedPath = (path: string) => confinePath(rootDirectory, path);
 
   function checkWrite(bytes: Uint8Array): Uint8Array {
     const { failingWriteText } = conditions;
@@ -20,16 +20,16 @@ export function createFileFunctions(
   }
 
   return {
-    readFile: (path) => fileSystem.readFile(confine(path)),
-    readRange: (path, offset, length) => fileSystem.readRange(confine(path), offset, length),
-    writeFile: (path, bytes) => fileSystem.writeFile(confine(path), checkWrite(bytes)),
-    appendFile: (path, bytes) => fileSystem.appendFile(confine(path), checkWrite(bytes)),
-    getFileSize: (path) => fileSystem.getFileSize(confine(path)),
-    createDirectory: (path) => fileSystem.createDirectory(confine(path)),
-    listDirectory: (path) => fileSystem.listDirectory(confine(path)),
-    remove: (path) => fileSystem.remove(confine(path)),
-    fsyncPaths: (paths) => fileSystem.fsyncPaths(paths.map(confine)),
-    excludeFromBackup: (path) => fileSystem.excludeFromBackup(confine(path)),
+    readFile: (path) => fileSystem.readFile(toConfinedPath(path)),
+    readRange: (path, offset, length) => fileSystem.readRange(toConfinedPath(path), offset, length),
+    writeFile: (path, bytes) => fileSystem.writeFile(toConfinedPath(path), checkWrite(bytes)),
+    appendFile: (path, bytes) => fileSystem.appendFile(toConfinedPath(path), checkWrite(bytes)),
+    getFileSize: (path) => fileSystem.getFileSize(toConfinedPath(path)),
+    createDirectory: (path) => fileSystem.createDirectory(toConfinedPath(path)),
+    listDirectory: (path) => fileSystem.listDirectory(toConfinedPath(path)),
+    remove: (path) => fileSystem.remove(toConfinedPath(path)),
+    fsyncPaths: (paths) => fileSystem.fsyncPaths(paths.map(toConfinedPath)),
+    excludeFromBackup: (path) => fileSystem.excludeFromBackup(toConfinedPath(path)),
     getFreeBytes: async () =>
       conditions.isStorageLow ? LOW_STORAGE_FREE_BYTES : await fileSystem.getFreeBytes(),
   };

@@ -23,7 +23,7 @@ export interface SimulatedPhone {
   ports: Ports;
 }
 
-export interface PhoneOptions {
+interface PhoneOptions {
   directory: string;
   conditions: DeviceConditions;
   trustedCertificates: string[];

@@ -12,7 +12,7 @@ import { getPanelFile } from './panel-files';
 // Above the largest message, which crosses the socket in one piece.
 const MAX_PAYLOAD_BYTES = 256 * 1024 * 1024;
 
-export interface WebServerOptions {
+interface WebServerOptions {
   port: number;
   metroUrl: string;
   hasFastRefresh: boolean;
@@ -20,7 +20,7 @@ export interface WebServerOptions {
   socketHandlers: Map<string, (socket: WebSocket) => void>;
 }
 
-export interface WebServer {
+interface WebServer {
   origin: string;
   port: number;
   stop(): Promise<void>;

@@ -20,7 +20,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'select', label: 'Select' }, ...MESSAGE_A
   ({ name, label }) => ({ name, label }),
 );
 
-export interface CellHandlers {
+interface CellHandlers {
   onOpen: (messageId: number) => void;
   onToggle: (messageId: number) => void;
   onRequest: (request: MessageActionRequest) => void;

@@ -1,6 +1,6 @@
 import type { RunKind } from '../../core/archive/runs/run';
 
-export interface RunKindText {
+interface RunKindText {
   /** Names the kind in the history. */
   name: string;
   /** Starts a phrase about work in progress: "Archiving Studio". */

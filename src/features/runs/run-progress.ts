@@ -17,7 +17,7 @@ const PHASE_TEXTS: Record<RunPhase, string> = {
   saving: 'Finishing…',
 };
 
-export interface RunProgress {
+interface RunProgress {
   /** From 0 to 1. */
   ratio: number;
   completedCount: number;

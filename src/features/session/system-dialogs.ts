@@ -1,6 +1,6 @@
 import type { Device } from '../../services/device';
 
-export interface SystemDialogTracker {
+interface SystemDialogTracker {
   /** The same device, with the calls that present a system dialog tracked. */
   device: Device;
   isDialogOpen: () => boolean;

@@ -15,7 +15,7 @@ import { openBrowser, type BrowserOptions, type BrowserSession } from './open-br
 
 const START_TIMEOUT_MS = 120_000;
 
-export interface LaunchOptions
+interface LaunchOptions
   extends BrowserOptions, Pick<PreviewHostOptions, 'loopbackServers' | 'settings'> {
   /** The system's text size, where 2 is 200%. */
   textScale?: number;

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 
 import { REPOSITORY_DIRECTORY } from './run-cli';
 
-export interface DevCommand {
+interface DevCommand {
   /** The URL that the command printed. */
   url: URL;
   getErrorOutput(): string;
@@ -22,19 +22,19 @@ export async function startDevCommand(dataDirectory: string): Promise<DevCommand
       detached: true,
     },
   );
-  const closing = once(child, 'close');
+  const closePromise = once(child, 'close');
   let errorOutput = '';
   child.stderr.on('data', (chunk) => (errorOutput += chunk));
 
   async function stop(): Promise<void> {
     if (child.exitCode === null && child.signalCode === null) process.kill(-child.pid, 'SIGINT');
-    await closing;
+    await closePromise;
   }
 
   for await (const line of createInterface(child.stdout)) {
     const url = /http:\S+/.exec(line)?.[0];
     if (url) return { url: new URL(url), getErrorOutput: () => errorOutput, stop };
   }
-  await closing;
+  await closePromise;
   throw new Error(`npm run dev ended without printing a URL: ${errorOutput}`);
 }

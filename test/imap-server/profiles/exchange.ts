@@ -5,7 +5,7 @@ import type { Fault } from '../faults';
 import { createDovecotProfile } from './dovecot';
 import type { ServerProfile } from './server-profile';
 
-export interface ExchangeOptions {
+interface ExchangeOptions {
   /** Its access tokens are accepted in addition to `user.accessTokens`. */
   tokenServer?: FakeTokenServer;
   /** When false, authentication succeeds and every mailbox command fails. Default: true. */

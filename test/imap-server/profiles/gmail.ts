@@ -9,12 +9,12 @@ import type { ServerProfile } from './server-profile';
 export const GMAIL_ALL_MAIL = '[Gmail]/All Mail';
 export const GMAIL_TRASH = '[Gmail]/Trash';
 
-export interface GmailProfile extends ServerProfile {
+interface GmailProfile extends ServerProfile {
   /** What is left of the daily download limit. Assign a value to start a new day. */
   remainingDownloadBytes: number;
 }
 
-export interface GmailOptions {
+interface GmailOptions {
   /** Whether STORE \Deleted expunges at once. Default: true, as in a new account. */
   autoExpunge?: boolean;
   dailyDownloadLimitBytes?: number;

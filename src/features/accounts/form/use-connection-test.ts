@@ -19,7 +19,7 @@ import {
   type AccountInput,
 } from './form-values';
 
-export interface TestResult {
+interface TestResult {
   /** The input that signed in. After a Microsoft sign-in, it has the address that Microsoft named. */
   input: AccountInput;
   /** The password or refresh token, or null if the stored one signed in. */
