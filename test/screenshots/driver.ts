@@ -5,6 +5,8 @@ import { typeText } from '../e2e/support/app-steps';
 import type { RunningApp } from '../e2e/support/launch-app';
 
 const STABLE_FRAME_COUNT = 5;
+/** A scene can follow a whole run, which hashes its mail in the page. */
+const SCENE_TIMEOUT_MS = 90_000;
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -52,7 +54,7 @@ export class Driver {
   async waitFor(expected: Name | Locator): Promise<void> {
     const isText = typeof expected === 'string' || expected instanceof RegExp;
     const locator = isText ? this.page.getByText(expected) : expected;
-    await locator.filter({ visible: true }).first().waitFor();
+    await locator.filter({ visible: true }).first().waitFor({ timeout: SCENE_TIMEOUT_MS });
   }
 
   /** Takes the last match, because an open sheet is the last element of the document. */
