@@ -57,9 +57,9 @@ export function YearChart({ yearCounts, onSelect }: YearChartProps) {
             onPress={() => onSelect(year)}
             style={[styles.column, { width: columnWidth }]}
           >
-            <Text {...labelProps}>{formatCount(messageCount)}</Text>
-            <View style={[styles.bar, barStyle]} />
             <Text {...labelProps}>{year}</Text>
+            <View style={[styles.bar, barStyle]} />
+            <Text {...labelProps}>{formatCount(messageCount)}</Text>
           </Touchable>
         );
       })}
@@ -75,8 +75,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   column: {
+    // The year comes first in reading order, as in the label.
+    flexDirection: 'column-reverse',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.checkbox,
