@@ -1,4 +1,8 @@
-import { searchMessages, type SearchRequest } from '../src/core/search/search-messages';
+import {
+  getSearchResults,
+  searchMessageIds,
+  type SearchRequest,
+} from '../src/core/search/search-messages';
 import { buildMessage, type MessageOptions } from './build-message';
 import { addMessages, openTestArchive } from './test-archive';
 
@@ -7,9 +11,11 @@ export async function openSearchArchive(messages: MessageOptions[]) {
   const archive = await openTestArchive();
   await addMessages(archive, messages.map(buildMessage));
 
-  function search(query: string, options: Partial<SearchRequest> = {}) {
+  async function search(query: string, options: Partial<SearchRequest> = {}) {
     const request: SearchRequest = { query, filter: {}, order: 'newest', ...options };
-    return searchMessages(archive.database, request, { offset: 0, limit: 100 });
+    const messageIds = await searchMessageIds(archive.database, request);
+    const results = await getSearchResults(archive.database, query, messageIds);
+    return { matchCount: messageIds.length, results };
   }
 
   async function findSubjects(query: string, options?: Partial<SearchRequest>) {

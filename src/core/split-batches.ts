@@ -1,4 +1,4 @@
-export interface BatchLimits<Item> {
+interface BatchLimits<Item> {
   maxCount: number;
   maxBytes: number;
   getBytes: (item: Item) => number;

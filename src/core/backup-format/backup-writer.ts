@@ -7,7 +7,7 @@ import { encodeHeader, type FormatPorts } from './header';
 import { encodeUint32 } from './integers';
 import type { BackupRecord, ContentMetadata, Manifest } from './records';
 
-export interface BackupContent {
+interface BackupContent {
   manifest: Manifest;
   /** Messages first, then images. */
   records: AsyncIterable<BackupRecord> | Iterable<BackupRecord>;

@@ -9,7 +9,7 @@ import { encodeUint32, UINT32_BYTES } from './integers';
 export const CHUNK_PAYLOAD_BYTES = 256 * 1024;
 export const CHUNK_TAG_BYTES = GCM_TAG_BYTES;
 
-export interface ChunkPosition {
+interface ChunkPosition {
   index: number;
   isLast: boolean;
 }

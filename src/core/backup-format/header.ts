@@ -28,7 +28,7 @@ interface HeaderFields {
   wrappedKey: WrappedKey | null;
 }
 
-export interface BackupHeader extends HeaderFields {
+interface BackupHeader extends HeaderFields {
   /** The SHA-256 that ends the header. Every chunk authenticates it. */
   hash: Uint8Array;
   sizeBytes: number;

@@ -41,7 +41,7 @@ export type MessageMetadata = { type: 'message' } & Pick<
 >;
 
 /** The record's body is what was left of the file. It is for manual recovery only. */
-export interface DamagedMessageMetadata {
+interface DamagedMessageMetadata {
   type: 'damagedMessage';
   subject: string;
 }

@@ -1,6 +1,6 @@
 import type { RenderedBody } from './render-body';
 
-export interface DocumentColors {
+interface DocumentColors {
   background: string;
   text: string;
   secondaryText: string;

@@ -23,7 +23,7 @@ export interface Declaration {
   isImportant: boolean;
 }
 
-export interface Rule {
+interface Rule {
   selector: string;
   declarations: Declaration[];
 }

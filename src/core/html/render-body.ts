@@ -8,7 +8,7 @@ import { type SanitizedHtml, sanitizeHtml } from './sanitize-html';
 /** The document crosses to the web view as one string. Each use of an image counts. */
 export const MAX_EMBEDDED_IMAGE_BYTES = 10 * 1024 * 1024;
 
-export interface TextPart {
+interface TextPart {
   isHtml: boolean;
   text: string;
 }

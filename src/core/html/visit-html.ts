@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-export interface HtmlVisitor {
+interface HtmlVisitor {
   onOpenTag(name: string, attributes: Record<string, string>): void;
   /** Not called for void elements or `body`. */
   onCloseTag?(name: string): void;

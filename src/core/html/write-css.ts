@@ -9,7 +9,7 @@ import {
 import type { RenderContext } from './render-context';
 
 /** What a declaration styles. A rule under a width media query already suits the screen. */
-export type StyleTarget = 'block' | 'cell' | 'image' | 'responsiveRule';
+type StyleTarget = 'block' | 'cell' | 'image' | 'responsiveRule';
 
 /** A block this wide is the page of a newsletter, not a column in it. */
 const MIN_CONTAINER_WIDTH = 500;

@@ -18,9 +18,9 @@ const RESPONSE_LIMITS: ResponseLimits = {
   maxLiteralBytes: MAX_MESSAGE_BYTES,
 };
 
-export type ImapPorts = Pick<Ports, 'clock' | 'encoding' | 'tls'>;
+type ImapPorts = Pick<Ports, 'clock' | 'encoding' | 'tls'>;
 
-export interface ConnectOptions {
+interface ConnectOptions {
   host: string;
   port: number;
   /** Aborting closes the connection. */

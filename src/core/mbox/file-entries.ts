@@ -29,7 +29,7 @@ export interface FileEntry {
   readChunks: () => AsyncGenerator<ContentChunk>;
 }
 
-export interface EntryHead {
+interface EntryHead {
   format: FileFormat;
   /** The first bytes after the prefix, as one character each. */
   text: string;

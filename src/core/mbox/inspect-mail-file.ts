@@ -4,7 +4,7 @@ import { listFileEntries, type MailEntry, type MailFile, openMailEntry } from '.
 import { getFileMailboxPath } from './mailbox-name';
 import { getEntryErrorCode } from './read-mail-file';
 
-export interface MailFileInspection {
+interface MailFileInspection {
   /** The mail carries Gmail labels. */
   hasLabels: boolean;
   /** The distinct mailbox paths that the files imply, each joined with "/". */

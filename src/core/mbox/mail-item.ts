@@ -13,7 +13,7 @@ export interface MailMessage {
   position: string;
 }
 
-export interface MailFailure {
+interface MailFailure {
   type: 'failure';
   errorCode: ErrorCode;
   position: string;

@@ -13,13 +13,13 @@ import { getFileMailboxPath } from './mailbox-name';
 import { readEml } from './read-eml';
 import { readMbox } from './read-mbox';
 
-export interface MailBatch {
+interface MailBatch {
   items: MailItem[];
   /** The mailbox names that the location of the items' file implies. */
   fileMailboxPath: string[];
 }
 
-export interface ReadOptions {
+interface ReadOptions {
   encoding: Encoding;
   /**
    * Awaited after every chunk with the number of the file's bytes that are done. It may yield to

@@ -11,7 +11,7 @@ const MAX_SEGMENT_BYTES = MAX_MESSAGE_BYTES + 1024 * 1024;
 /** A longer segment is measured first and then read again, if the stream allows that. */
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 
-export interface MboxStream {
+interface MboxStream {
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
   /** The offset in the file of the first chunk. */
   startOffset: number;

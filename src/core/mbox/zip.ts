@@ -8,7 +8,7 @@ import { inflateChunks } from './inflate';
 // fflate's streaming Unzip exposes neither the CRC-32 nor the encryption flag, and its unzipSync
 // needs the whole file in memory. Field offsets are those of PKWARE's APPNOTE.TXT, section 4.3.
 
-export interface ZipEntry {
+interface ZipEntry {
   path: string;
   isEncrypted: boolean;
   compressionMethod: number;

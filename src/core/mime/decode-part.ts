@@ -9,7 +9,7 @@ const META_CHARSET = /<meta\s[^<>]*charset\s*=\s*["']?([\w.:-]+)/i;
 /** 57 bytes become 76 base64 digits and a line ending of one or two bytes. */
 const BASE64_SIZE_RATIO = 57 / 77.5;
 
-export interface DecodedText {
+interface DecodedText {
   text: string;
   /** The text holds U+FFFD, so its charset is probably wrong or missing. */
   hasDecodingErrors: boolean;

@@ -23,7 +23,7 @@ const MAX_BLANK_PART_BYTES = 8;
 const CONTENT_ID_URL = /^cid:([^\s"'<>)]*)/i;
 const MAX_CONTENT_ID_URL_LENGTH = 1000;
 
-export interface PartRoles {
+interface PartRoles {
   bodyParts: LeafPart[];
   attachments: LeafPart[];
 }

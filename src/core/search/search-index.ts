@@ -96,7 +96,7 @@ export function eraseDeletedWords(
   return [setSecureDelete(1), deletion, setSecureDelete(0)];
 }
 
-export interface SnippetSource {
+interface SnippetSource {
   body: string;
   filenames: string;
 }

@@ -30,12 +30,6 @@ export interface SearchResult {
   snippet: TextSegment[];
 }
 
-export interface SearchPage {
-  /** The number of matches on all pages. */
-  matchCount: number;
-  results: SearchResult[];
-}
-
 function createIdQuery(root: QueryNode, { filter, order }: SearchRequest): Required<SqlStatement> {
   const conditions = [createQueryCondition(root), createFilterCondition(filter)];
   const where = conditions.map(({ sql }) => sql).join(' AND ');
@@ -108,15 +102,4 @@ export async function getSearchResults(
         highlightText(message.preview, []),
     };
   });
-}
-
-export async function searchMessages(
-  database: Database,
-  request: SearchRequest,
-  { offset, limit }: { offset: number; limit: number },
-): Promise<SearchPage> {
-  const matchIds = await searchMessageIds(database, request);
-  const pageIds = matchIds.slice(offset, offset + limit);
-  const results = await getSearchResults(database, request.query, pageIds);
-  return { matchCount: matchIds.length, results };
 }

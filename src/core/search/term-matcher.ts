@@ -9,7 +9,7 @@ const FOLDABLE_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7fа-ик-я�
 const FOLDED_WORD_CHARACTER = /[a-z0-9\x80-\uffff]/;
 const FOLDED_SEPARATORS = /[^a-z0-9\x80-\uffff]+/;
 
-export interface MatchRange {
+interface MatchRange {
   startIndex: number;
   endIndex: number;
 }

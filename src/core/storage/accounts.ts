@@ -41,7 +41,7 @@ export interface Account extends AccountConnection, AccountOptions {
   createdAt: number;
 }
 
-export type NewAccount = AccountConnection & Pick<Account, 'id' | 'secretRef' | 'createdAt'>;
+type NewAccount = AccountConnection & Pick<Account, 'id' | 'secretRef' | 'createdAt'>;
 
 type AccountRow = Omit<Account, 'fetchExternal' | 'deleteAfterArchive'> & {
   fetchExternal: number;

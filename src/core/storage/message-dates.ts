@@ -2,7 +2,7 @@ import type { Database } from '../ports/database';
 import { createFilterCondition, type MessageFilter } from './message-filter';
 
 /** Parallel arrays, newest first. */
-export interface MessageDates {
+interface MessageDates {
   messageIds: number[];
   dates: number[];
 }

@@ -5,7 +5,7 @@ import { createFilterCondition, type MessageFilter } from './message-filter';
 import { createInsertStatement, JSON_LIST, queryColumn, queryNumber } from './sql';
 
 /** `disabled`: the user did not enable it. `incomplete`: an image failed and can be retried. */
-export type ExternalContentState = 'disabled' | 'pending' | 'complete' | 'incomplete';
+type ExternalContentState = 'disabled' | 'pending' | 'complete' | 'incomplete';
 
 interface MessageFields extends StoredFile {
   id: number;

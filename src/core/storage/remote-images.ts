@@ -2,12 +2,12 @@ import type { Database, SqlStatement } from '../ports/database';
 import type { StoredFile } from './file-store';
 import { createInsertStatement, JSON_LIST, queryColumn } from './sql';
 
-export interface RemoteImage extends StoredFile {
+interface RemoteImage extends StoredFile {
   sizeBytes: number;
 }
 
 /** The image that a message shows for `url`. */
-export interface MessageImage extends RemoteImage {
+interface MessageImage extends RemoteImage {
   url: string;
 }
 

@@ -2,7 +2,7 @@ import type { Database, SqlStatement } from '../ports/database';
 import { JSON_LIST, queryNumber } from './sql';
 
 /** What the archive did with one message on a server. */
-export interface LocationContent {
+interface LocationContent {
   state: 'archived' | 'outOfRange' | 'deletedByUser';
   /** Set exactly when `state` is `archived`. */
   messageId: number | null;

@@ -13,7 +13,7 @@ const BATCH_LIMITS = {
 export type ProgressListener = (fraction: number) => Promise<void>;
 
 /** The rows of a table in the source. */
-export interface TableContent {
+interface TableContent {
   table: Table;
   rows: RowSummary[];
 }

@@ -6,13 +6,13 @@ import type { ProgressListener } from './copy-database';
 
 const FSYNC_BATCH_FILE_COUNT = 50;
 
-export interface ListedFile extends StoredFile {
+interface ListedFile extends StoredFile {
   sizeBytes: number;
   /** Null for a remote image. */
   messageId: number | null;
 }
 
-export interface FileCopy {
+interface FileCopy {
   source: FileStore;
   target: FileStore;
   files: readonly ListedFile[];

@@ -26,7 +26,7 @@ import { loadVault } from './vault';
 export type LockReason = 'start' | 'user' | 'timeout';
 
 /** The status is also `opening` while the store is being converted or erased. */
-export type SessionState =
+type SessionState =
   | { status: 'opening' }
   | { status: 'locked'; reason: LockReason }
   | { status: 'open'; archive: Archive }

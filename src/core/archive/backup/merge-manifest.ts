@@ -10,7 +10,7 @@ import type { ActiveRun } from '../runs/active-run';
 import { isMicrosoftHost } from '../server/providers';
 
 /** Translates the ids of a backup to those of the archive. */
-export class IdMap {
+class IdMap {
   private readonly archiveIds = new Map<string, string>();
 
   setId(backupId: string, archiveId: string): void {

@@ -23,7 +23,7 @@ export interface BackupRestorePlan {
   overLimitCount: number;
 }
 
-export interface PlanOptions {
+interface PlanOptions {
   password: string | null;
   /** Receives the part of the file that has been validated, from 0 to 1. */
   onProgress?: (ratio: number) => void;

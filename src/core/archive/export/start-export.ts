@@ -13,7 +13,7 @@ import type { ExportPlan } from './export-plan';
 /** `eml` is the stored bytes alone, and so holds one message. */
 export type ExportFormat = 'mbox' | 'eml';
 
-export interface ExportOptions {
+interface ExportOptions {
   plan: ExportPlan;
   format: ExportFormat;
   outputPath: string;

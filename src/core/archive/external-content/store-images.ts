@@ -5,7 +5,7 @@ import { assertFreeSpace } from '../free-space';
 
 const FILE_GROUP_ID = 'images';
 
-export interface DownloadedImage {
+interface DownloadedImage {
   url: string;
   bytes: Uint8Array;
 }

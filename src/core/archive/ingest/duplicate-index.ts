@@ -21,7 +21,7 @@ export interface MessageIdentity {
   rawHash: string;
 }
 
-export interface DuplicateSearch {
+interface DuplicateSearch {
   duplicate: IndexEntry | null;
   /** The content hash of the searched message, if the search needed it. */
   contentHash: string | null;

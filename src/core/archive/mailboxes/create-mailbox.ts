@@ -6,7 +6,7 @@ import { createMailboxInsert, findMailboxId, type MailboxRole } from '../../stor
 import type { Archive } from '../archive';
 import { mailboxNameSchema, toMailboxName } from './mailbox-name';
 
-export interface MailboxOptions {
+interface MailboxOptions {
   parentId: string | null;
   name: string;
   role?: MailboxRole | null;

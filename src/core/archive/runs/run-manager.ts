@@ -20,9 +20,9 @@ import { ActiveRun, type CancelReason } from './active-run';
 import { recoverInterruptedRuns } from './recovery';
 import { getEndState, toInterruptedRun, type Run, type RunRecord } from './run';
 
-export type RunOptions = Pick<RunRecord, 'kind' | 'title'> & Partial<Pick<RunRecord, 'accountId'>>;
+type RunOptions = Pick<RunRecord, 'kind' | 'title'> & Partial<Pick<RunRecord, 'accountId'>>;
 
-export interface RunResult extends Run {
+interface RunResult extends Run {
   /** The exception that ended the run, for diagnosis. Users see the text of `errorCode`. */
   error: unknown;
 }

@@ -10,7 +10,7 @@ import type { DeletionScope, MailboxDeletion } from './types';
 /** Keeps each command well within the inactivity timeout, and each check close to its STORE. */
 const BATCH_SIZE = 100;
 
-export interface MailboxCopies {
+interface MailboxCopies {
   mailbox: SyncMailbox;
   uidValidity: number;
   locations: CopyLocation[];

@@ -1,9 +1,9 @@
 import { getErrorCode } from '../../errors/archive-error';
 import { getQuota, type Quota } from '../../imap/commands/quota';
-import { createAccountUpdate, getAccount } from '../../storage/accounts';
+import { createAccountUpdate } from '../../storage/accounts';
 import type { Archive } from '../archive';
 import { isRefusal } from './classify-error';
-import { withServerSession, type ServerSession } from './server-session';
+import type { ServerSession } from './server-session';
 
 /** Reads the quota and stores it on the account. Resolves to null if the server reports none. */
 export async function updateAccountQuota(
@@ -22,16 +22,4 @@ export async function updateAccountQuota(
     }),
   ]);
   return quota;
-}
-
-/** Like `updateAccountQuota`, on a connection of its own. */
-export async function refreshAccountQuota(
-  archive: Archive,
-  accountId: string,
-  signal?: AbortSignal,
-): Promise<Quota | null> {
-  const account = await getAccount(archive.database, accountId);
-  return withServerSession(archive, account, { signal }, (session) =>
-    updateAccountQuota(archive, session, accountId),
-  );
 }

@@ -17,7 +17,7 @@ export interface CountedServerMailbox extends ServerMailbox {
   messageCount: number | null;
 }
 
-export interface ServerMailboxListing {
+interface ServerMailboxListing {
   /** In display order. The depth of a mailbox is `nameSegments.length - 1`. */
   mailboxes: CountedServerMailbox[];
   /** The saved checkboxes, or the default ones for an account that has never been set up. */

@@ -25,7 +25,7 @@ interface Tokens {
   idToken: string;
 }
 
-export interface MicrosoftSignIn {
+interface MicrosoftSignIn {
   /** The address that signed in. Empty if Microsoft did not name it. */
   username: string;
   /** The refresh token. */
@@ -33,7 +33,7 @@ export interface MicrosoftSignIn {
 }
 
 /** The result of the authorization request in the browser, unless the user cancelled. */
-export type AuthorizationOutcome =
+type AuthorizationOutcome =
   | { type: 'success'; code: string; codeVerifier: string; redirectUri: string }
   | { type: 'error'; error: string; description: string };
 

@@ -27,7 +27,7 @@ const ACCOUNT_FAILURE_CODES: ErrorCode[] = [
   'serverThrottled',
 ];
 
-export interface SessionOptions {
+interface SessionOptions {
   /** Aborting closes the connection and ends any wait. */
   signal?: AbortSignal;
   /** Shows the waits. Without it, throttling fails at once instead of stalling a screen. */

@@ -16,7 +16,7 @@ export type FetchCommand<Item> = (
   onItem: (uid: number, item: Item) => void,
 ) => Promise<void>;
 
-export interface FetchResult<Item> {
+interface FetchResult<Item> {
   itemsByUid: Map<number, Item>;
   errorCodesByUid: Map<number, ErrorCode>;
   /** What stopped the fetch, if anything. Some UIDs are then in neither map. */

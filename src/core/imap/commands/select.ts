@@ -3,7 +3,7 @@ import { ImapCommandError } from '../errors';
 import { encodePath } from '../wire/command-arguments';
 import { readNumber } from '../wire/values';
 
-export interface SelectedMailbox {
+interface SelectedMailbox {
   uidValidity: number;
   messageCount: number;
   /** In a read-only mailbox, STORE and EXPUNGE can answer OK and change nothing. */

@@ -1,5 +1,5 @@
 /** Stands for a literal that exceeded the size limit and was read without being kept. */
-export interface DiscardedLiteral {
+interface DiscardedLiteral {
   discardedByteCount: number;
 }
 
@@ -14,7 +14,7 @@ export interface RawResponse {
   literals: Literal[];
 }
 
-export interface ContinuationResponse {
+interface ContinuationResponse {
   type: 'continuation';
 }
 
@@ -30,7 +30,7 @@ export interface StatusResponse {
   text: string;
 }
 
-export interface DataResponse {
+interface DataResponse {
   type: 'data';
   /** Upper case, such as "FETCH". */
   name: string;

@@ -3,7 +3,7 @@ const MAX_UID_SET_LENGTH = 800;
 /** Yahoo's MESSAGELIMIT. */
 const MAX_UID_SET_COUNT = 1_000;
 
-export interface UidSet {
+interface UidSet {
   uids: number[];
   /** Such as "1:3,7". Covers exactly `uids`: ranges hold consecutive UIDs and never `*`. */
   text: string;
