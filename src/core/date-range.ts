@@ -12,6 +12,10 @@ export interface TimeInterval {
 
 export const OPEN_DATE_RANGE: DateRange = { fromDay: null, toDay: null };
 
+export function isOpenDateRange({ fromDay, toDay }: DateRange): boolean {
+  return fromDay === null && toDay === null;
+}
+
 /** Returns local midnight at the start of the day that is `dayOffset` days after `day`. */
 export function getDayStartTime(day: string, dayOffset = 0): number {
   const [year = NaN, month = NaN, dayOfMonth = NaN] = day.split('-').map(Number);

@@ -27,6 +27,12 @@ interface ConnectOptions {
   signal?: AbortSignal;
 }
 
+/** The mailbox in which a UID has its meaning. */
+export interface MailboxIdentity {
+  path: string;
+  uidValidity: number;
+}
+
 /** One IMAP connection. Commands are sent in call order without waiting for earlier results. */
 export class ImapConnection {
   readonly encoding: Encoding;
@@ -34,7 +40,7 @@ export class ImapConnection {
   capabilities: ReadonlySet<string> | null = null;
   greetingText = '';
   /** The mailbox that the last EXAMINE or SELECT opened. Null while one is pending. */
-  selectedMailbox: { path: string; uidValidity: number } | null = null;
+  selectedMailbox: MailboxIdentity | null = null;
 
   private readonly reader: ResponseReader;
   private readonly timer: InactivityTimer;

@@ -75,16 +75,20 @@ export async function createAccount(
   return id;
 }
 
+/** Turns deletion after archiving off, with its confirmations and its pending deletions. */
+export function createServerDeletionReset(accountId: string): SqlStatement[] {
+  return [
+    createAccountUpdate(accountId, { deleteAfterArchive: false }),
+    ...createDeletionConfirmationUpdate(accountId, []),
+  ];
+}
+
 /** Another host, port or username is another mail store, to which no UID or consent applies. */
 function createMailStoreReset(accountId: string): SqlStatement[] {
   return [
     ...createLocationReset(accountId),
-    ...createDeletionConfirmationUpdate(accountId, []),
-    createAccountUpdate(accountId, {
-      deleteAfterArchive: false,
-      quotaUsedBytes: null,
-      quotaLimitBytes: null,
-    }),
+    ...createServerDeletionReset(accountId),
+    createAccountUpdate(accountId, { quotaUsedBytes: null, quotaLimitBytes: null }),
   ];
 }
 
@@ -144,12 +148,7 @@ export function disableServerDeletion(
   { database, runs }: Archive,
   accountId: string,
 ): Promise<void> {
-  return runs.executeExclusively(() =>
-    database.executeBatch([
-      createAccountUpdate(accountId, { deleteAfterArchive: false }),
-      ...createDeletionConfirmationUpdate(accountId, []),
-    ]),
-  );
+  return runs.executeExclusively(() => database.executeBatch(createServerDeletionReset(accountId)));
 }
 
 /** Removes the credentials and the server locations. The archived mail stays. */

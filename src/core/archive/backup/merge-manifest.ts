@@ -1,10 +1,9 @@
 import type { BackupAccount, Manifest } from '../../backup-format/records';
 import type { SqlStatement } from '../../ports/database';
 import { createRandomId } from '../../random-id';
-import { createAccountInsert, createAccountUpdate, listAccounts } from '../../storage/accounts';
+import { createAccountInsert, listAccounts } from '../../storage/accounts';
 import { createMailboxInsert, listMailboxes, type Mailbox } from '../../storage/mailboxes';
-import { createDeletionConfirmationUpdate } from '../../storage/server-mailboxes';
-import { createSecretRef, isSameLogin } from '../accounts/edit-account';
+import { createSecretRef, createServerDeletionReset, isSameLogin } from '../accounts/edit-account';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import { isMicrosoftHost } from '../server/providers';
@@ -87,10 +86,7 @@ function createAccountStatements({ ports }: Archive, account: BackupAccount, ids
 /** An account that the archive already has keeps its password and settings, except deletion. */
 async function mergeAccounts(archive: Archive, manifest: Manifest, ids: MergedIds) {
   const archiveAccounts = await listAccounts(archive.database);
-  const deletionResets = archiveAccounts.flatMap(({ id }) => [
-    createAccountUpdate(id, { deleteAfterArchive: false }),
-    ...createDeletionConfirmationUpdate(id, []),
-  ]);
+  const deletionResets = archiveAccounts.flatMap(({ id }) => createServerDeletionReset(id));
   const inserts = manifest.accounts.flatMap((account) => {
     const match = archiveAccounts.find((candidate) => isSameLogin(candidate, account.connection));
     if (match === undefined) return createAccountStatements(archive, account, ids);

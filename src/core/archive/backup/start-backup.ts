@@ -2,8 +2,8 @@ import { BackupReader, unlockBackup } from '../../backup-format/backup-reader';
 import { writeBackup } from '../../backup-format/backup-writer';
 import { toDay } from '../../date-range';
 import { ArchiveError } from '../../errors/archive-error';
-import { MIN_FREE_BYTES } from '../../limits';
 import type { Archive } from '../archive';
+import { assertFreeSpace } from '../free-space';
 import { getStorageUsage } from '../insights/storage-usage';
 import type { ActiveRun } from '../runs/active-run';
 import type { RunSource } from '../runs/run';
@@ -76,12 +76,7 @@ interface BackupJob {
 async function measureContent(archive: Archive): Promise<number> {
   const { attachmentBytes, textBytes, freeBytes } = await getStorageUsage(archive);
   const contentBytes = attachmentBytes + textBytes;
-  if (freeBytes - contentBytes < MIN_FREE_BYTES) {
-    throw new ArchiveError(
-      'backupStorageLow',
-      `freeBytes ${freeBytes} minus contentBytes ${contentBytes} is below ${MIN_FREE_BYTES}`,
-    );
-  }
+  assertFreeSpace(freeBytes, contentBytes, 'backupStorageLow');
   return contentBytes;
 }
 

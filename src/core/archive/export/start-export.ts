@@ -1,10 +1,10 @@
 import { concatenateBytes } from '../../bytes';
 import { ArchiveError, getErrorCode } from '../../errors/archive-error';
-import { MIN_FREE_BYTES } from '../../limits';
 import { formatMboxEntry } from '../../mbox/format-mbox-entry';
 import type { FileSystem } from '../../ports/file-system';
 import { createDamagedUpdate, iterateMessages, type Message } from '../../storage/messages';
 import type { Archive } from '../archive';
+import { assertFreeSpace } from '../free-space';
 import type { ActiveRun } from '../runs/active-run';
 import type { RunSource } from '../runs/run';
 import type { RunHandle } from '../runs/run-manager';
@@ -35,7 +35,7 @@ export function startExport(archive: Archive, options: ExportOptions): RunHandle
   return archive.runs.startRun({ kind: 'export', title: plan.title }, (run) => {
     const source = run.addSource({ name: plan.title, totalAmount: plan.messageIds.length });
     return run.processSource(source, async () => {
-      await assertExportFits(fileSystem, plan.sizeBytes);
+      assertFreeSpace(await fileSystem.getFreeBytes(), plan.sizeBytes, 'exportStorageLow');
       try {
         await writeChunks(fileSystem, outputPath, formatMessages(archive, run, source, options));
       } catch (error) {
@@ -45,16 +45,6 @@ export function startExport(archive: Archive, options: ExportOptions): RunHandle
       }
     });
   });
-}
-
-async function assertExportFits(fileSystem: FileSystem, sizeBytes: number): Promise<void> {
-  const freeBytes = await fileSystem.getFreeBytes();
-  if (freeBytes - sizeBytes < MIN_FREE_BYTES) {
-    throw new ArchiveError(
-      'exportStorageLow',
-      `freeBytes ${freeBytes} minus sizeBytes ${sizeBytes} is below ${MIN_FREE_BYTES}`,
-    );
-  }
 }
 
 /** Yields the file's content in chunks of about `WRITE_BYTES`. Throws if all of it is damaged. */

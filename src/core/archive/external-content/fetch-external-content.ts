@@ -1,4 +1,4 @@
-import { ArchiveError, getErrorCode } from '../../errors/archive-error';
+import { getErrorCode } from '../../errors/archive-error';
 import { collectRemoteImageUrls } from '../../html/collect-remote-images';
 import { decodePartText } from '../../mime/decode-part';
 import { parseMessage } from '../../mime/parse-message';
@@ -13,6 +13,7 @@ import {
 import { createUpdateStatement } from '../../storage/sql';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
+import { assertOnline } from '../server/assert-online';
 import { ImageDownloader } from './image-downloader';
 import { storeImages } from './store-images';
 
@@ -24,12 +25,6 @@ interface FetchSession {
   downloader: ImageDownloader;
   /** Executes `task` while nothing else can delete messages or files. */
   executeWrite: (task: () => Promise<void>) => Promise<void>;
-}
-
-async function assertOnline({ ports }: Archive): Promise<void> {
-  if (!(await ports.network.isOnline())) {
-    throw new ArchiveError('offline', 'Fetching external content requires a connection');
-  }
 }
 
 async function readImageUrls({ files, ports }: Archive, message: Message): Promise<string[]> {
@@ -73,7 +68,7 @@ async function fetchMessageImages(
     await executeWrite(() => storeImages(archive, message.id, images));
     if (images.length < results.length) {
       isComplete = false;
-      await assertOnline(archive);
+      await assertOnline(archive.ports.network);
     }
   }
 
@@ -121,7 +116,7 @@ export async function retryExternalContent(archive: Archive, message: Message): 
   // Only the writes are exclusive, so that a slow server cannot delay locking the archive.
   const executeWrite: FetchSession['executeWrite'] = (task) =>
     archive.runs.executeExclusively(task);
-  await assertOnline(archive);
+  await assertOnline(archive.ports.network);
   await executeWrite(() => deleteDamagedImages(archive, message.id));
   const downloader = new ImageDownloader(archive.ports);
   await fetchMessageImages(archive, message, { downloader, executeWrite });

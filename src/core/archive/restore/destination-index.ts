@@ -1,7 +1,7 @@
 import { getErrorCode } from '../../errors/archive-error';
 import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
 import { searchUidsNearTimeRange } from '../../imap/commands/search';
-import type { ImapConnection } from '../../imap/connection';
+import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
 import { hasFlag } from '../../imap/flags';
 import { parseMessage } from '../../mime/parse-message';
 import type { Ports } from '../../ports';
@@ -13,11 +13,6 @@ import { clampToServerTime, getUploadDate } from './upload-date';
 
 /** Leaves one reconnection, in case the candidate itself is what ends the connection. */
 const MAX_FETCH_ATTEMPT_COUNT = 2;
-
-export interface Destination {
-  path: string;
-  uidValidity: number;
-}
 
 function readMessageId({ encoding }: Ports, wireMessage: Uint8Array): string | null {
   try {
@@ -45,7 +40,7 @@ export class DestinationIndex {
   constructor(
     private readonly ports: Ports,
     private readonly session: ServerSession,
-    private readonly destination: Destination,
+    private readonly destination: MailboxIdentity,
   ) {}
 
   /** Indexes the server messages near the dates of `messages`, including new arrivals. */

@@ -1,5 +1,6 @@
 import { getErrorCode, type ErrorCode } from '../../errors/archive-error';
 import type { AppendedUid } from '../../imap/commands/append';
+import type { MailboxIdentity } from '../../imap/connection';
 import { createDamagedUpdate, type Message } from '../../storage/messages';
 import { createLocationUpsert } from '../../storage/server-locations';
 import { createUpdateStatement, queryNumber } from '../../storage/sql';
@@ -8,7 +9,7 @@ import type { ActiveRun } from '../runs/active-run';
 import { isDisconnection } from '../server/classify-error';
 import { toWireFormat } from '../server/message-fingerprints';
 import type { ServerSession } from '../server/server-session';
-import type { Destination, DestinationIndex } from './destination-index';
+import type { DestinationIndex } from './destination-index';
 import { getUploadDate } from './upload-date';
 import { uploadMessage } from './upload-message';
 
@@ -20,7 +21,7 @@ export interface RestoreContext {
   run: ActiveRun;
   session: ServerSession;
   isExchange: boolean;
-  destination: Destination & { serverMailboxId: number };
+  destination: MailboxIdentity & { serverMailboxId: number };
   index: DestinationIndex;
   recordedUidsByMessageId: ReadonlyMap<number, readonly number[]>;
 }

@@ -1,14 +1,13 @@
 import { OPEN_DATE_RANGE } from '../../date-range';
 import { ArchiveError, type ErrorCode } from '../../errors/archive-error';
-import { getAccount, type Account } from '../../storage/accounts';
+import type { Account } from '../../storage/accounts';
 import { getMessages, type Message } from '../../storage/messages';
 import { listLiveLocations } from '../../storage/server-locations';
 import type { Archive } from '../archive';
 import { isRunEndingError, type RunSource } from '../runs/run';
 import type { RunHandle } from '../runs/run-manager';
-import { assertOnline } from '../server/assert-online';
 import { scanMailbox } from '../server/scan-mailbox';
-import { addMailboxSource, withAccountSync } from '../sync/account-sync';
+import { addMailboxSource, startAccountRun } from '../sync/account-sync';
 import { reconcileLocations } from '../sync/reconcile-locations';
 import type { AccountSync, SyncMailbox } from '../sync/types';
 import { DestinationIndex } from './destination-index';
@@ -90,11 +89,7 @@ async function restoreToMailbox(sync: AccountSync, { path, messageIds }: Restore
  * Throws `archiveBusy` during another run.
  */
 export function startRestore(archive: Archive, options: RestoreOptions): RunHandle {
-  const { id: accountId, label } = options.account;
-  return archive.runs.startRun({ kind: 'restore', title: label, accountId }, async (run) => {
-    run.phase = 'connecting';
-    await assertOnline(archive.ports.network);
-    const account = await getAccount(archive.database, accountId);
-    await withAccountSync(archive, run, account, (sync) => restoreToMailbox(sync, options));
-  });
+  return startAccountRun(archive, 'restore', options.account, (sync) =>
+    restoreToMailbox(sync, options),
+  );
 }

@@ -7,13 +7,8 @@ import {
   toWireFormat,
 } from '../server/message-fingerprints';
 import { ensureMailboxOpen } from '../server/scan-mailbox';
-import {
-  checkContent,
-  checkMailbox,
-  checkMessageRow,
-  getGmailLabels,
-  isInScanPeriod,
-} from './retention-rules';
+import { getGmailLabels } from '../server/server-mailbox';
+import { checkContent, checkMailbox, checkMessageRow, isInScanPeriod } from './retention-rules';
 import type { MailboxDeletion, ServerCopy } from './types';
 
 /** Reads the file back against its hash. The damaged mark makes the next sync repair it. */

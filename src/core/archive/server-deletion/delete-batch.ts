@@ -1,16 +1,16 @@
 import { getErrorCode } from '../../errors/archive-error';
 import { fetchMetadata, isGmail, type MessageMetadata } from '../../imap/commands/fetch';
 import { searchExistingUids } from '../../imap/commands/search';
-import type { ImapConnection } from '../../imap/connection';
+import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
 import type { SqlStatement } from '../../ports/database';
 import { createDeletionUpdate } from '../../storage/server-deletions';
 import { createUpdateStatement } from '../../storage/sql';
 import { isRunEndingError } from '../runs/run';
+import { getGmailLabels } from '../server/server-mailbox';
 import { checkArchivedCopy, checkServerCopy } from './check-copy';
 import { expungeUids, selectForDeletion } from './expunge-uids';
 import { deleteThroughTrash } from './gmail-trash';
-import { getGmailLabels } from './retention-rules';
-import type { DeletionOutcomes, MailboxDeletion, MailboxIdentity, ServerCopy } from './types';
+import type { DeletionOutcomes, MailboxDeletion, ServerCopy } from './types';
 
 async function readServerState(
   connection: ImapConnection,

@@ -2,8 +2,7 @@ import { ArchiveError } from '../../errors/archive-error';
 import { addDeletedFlag, expungeMailbox, expungeMessages } from '../../imap/commands/delete';
 import { searchDeletedUids, searchExistingUids } from '../../imap/commands/search';
 import { selectMailbox } from '../../imap/commands/select';
-import type { ImapConnection } from '../../imap/connection';
-import type { MailboxIdentity } from './types';
+import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
 
 /** Opens the mailbox for changes. Throws unless its UIDs still name the same messages. */
 export async function selectForDeletion(

@@ -3,15 +3,9 @@ import { moveMessages } from '../../imap/commands/delete';
 import { fetchMetadata } from '../../imap/commands/fetch';
 import { searchExistingUids, searchUidsByGmailMessageIds } from '../../imap/commands/search';
 import { examineMailbox } from '../../imap/commands/select';
-import type { ImapConnection } from '../../imap/connection';
+import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
 import { expungeUids, selectForDeletion } from './expunge-uids';
-import type {
-  DeletionOutcome,
-  DeletionOutcomes,
-  MailboxDeletion,
-  MailboxIdentity,
-  ServerCopy,
-} from './types';
+import type { DeletionOutcome, DeletionOutcomes, MailboxDeletion, ServerCopy } from './types';
 
 /** Returns those of `uids` that are still in the mailbox afterwards. */
 async function moveToTrash(

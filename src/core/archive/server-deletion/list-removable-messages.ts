@@ -9,12 +9,12 @@ import type { Archive } from '../archive';
 import { updateAccountQuota } from '../server/account-quota';
 import { assertOnline } from '../server/assert-online';
 import { ensureMailboxOpen } from '../server/scan-mailbox';
-import { formatMailboxName } from '../server/server-mailbox';
+import { formatMailboxName, getGmailLabels } from '../server/server-mailbox';
 import { withServerSession, type ServerSession } from '../server/server-session';
 import { readAccountMailboxes } from '../sync/account-sync';
 import type { SyncMailbox } from '../sync/types';
 import { createManualScope } from './deletion-scope';
-import { checkMailbox, checkMessageRow, getGmailLabels } from './retention-rules';
+import { checkMailbox, checkMessageRow } from './retention-rules';
 import type { DeletionScope } from './types';
 
 export interface RemovableMessage extends Pick<

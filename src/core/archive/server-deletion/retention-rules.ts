@@ -51,8 +51,3 @@ export function checkContent(encoding: Encoding, rawMessage: Uint8Array): ErrorC
 export function isInScanPeriod({ internalDate }: MessageMetadata, time: number): boolean {
   return internalDate === null || time - internalDate < ATTACHMENT_SCAN_MS;
 }
-
-/** X-GM-LABELS omits the label of the selected mailbox. */
-export function getGmailLabels(mailbox: ServerMailbox, metadata: MessageMetadata): string[] {
-  return [...(mailbox.gmailLabel === null ? [] : [mailbox.gmailLabel]), ...metadata.gmailLabels];
-}

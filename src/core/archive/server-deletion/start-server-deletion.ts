@@ -1,13 +1,12 @@
 import { OPEN_DATE_RANGE } from '../../date-range';
 import { getErrorCode } from '../../errors/archive-error';
-import { getAccount, type Account } from '../../storage/accounts';
+import type { Account } from '../../storage/accounts';
 import { listMessageCopies } from '../../storage/server-deletions';
 import type { Archive } from '../archive';
 import type { RunHandle } from '../runs/run-manager';
 import { updateAccountQuota } from '../server/account-quota';
-import { assertOnline } from '../server/assert-online';
 import { scanMailbox } from '../server/scan-mailbox';
-import { addMailboxSource, withAccountSync } from '../sync/account-sync';
+import { addMailboxSource, startAccountRun } from '../sync/account-sync';
 import { reconcileLocations } from '../sync/reconcile-locations';
 import type { AccountSync } from '../sync/types';
 import { deleteServerCopies, groupByMailbox } from './delete-server-copies';
@@ -30,7 +29,10 @@ async function reconcileGmailLabels(sync: AccountSync, messageIds: readonly numb
   }
 }
 
-async function deleteMessages(sync: AccountSync, messageIds: readonly number[]): Promise<void> {
+async function deleteSelectedCopies(
+  sync: AccountSync,
+  messageIds: readonly number[],
+): Promise<void> {
   const { archive, run, session, account, mailboxes } = sync;
   await reconcileGmailLabels(sync, messageIds);
   const scope = createManualScope(account, mailboxes);
@@ -56,14 +58,10 @@ async function deleteMessages(sync: AccountSync, messageIds: readonly number[]):
 /** Free up space: deletes the account's server copies of `messageIds`. Throws `archiveBusy`. */
 export function startServerDeletion(
   archive: Archive,
-  { id: accountId, label }: Pick<Account, 'id' | 'label'>,
+  account: Pick<Account, 'id' | 'label'>,
   messageIds: readonly number[],
 ): RunHandle {
-  const options = { kind: 'serverDeletion', title: label, accountId } as const;
-  return archive.runs.startRun(options, async (run) => {
-    run.phase = 'connecting';
-    await assertOnline(archive.ports.network);
-    const account = await getAccount(archive.database, accountId);
-    await withAccountSync(archive, run, account, (sync) => deleteMessages(sync, messageIds));
-  });
+  return startAccountRun(archive, 'serverDeletion', account, (sync) =>
+    deleteSelectedCopies(sync, messageIds),
+  );
 }

@@ -24,9 +24,3 @@ export interface ServerCopy extends CopyLocation {
 export type DeletionOutcome = 'removed' | 'absent' | ErrorCode;
 
 export type DeletionOutcomes = Map<ServerCopy, DeletionOutcome>;
-
-/** The mailbox in which a UID has its meaning. */
-export interface MailboxIdentity {
-  path: string;
-  uidValidity: number;
-}

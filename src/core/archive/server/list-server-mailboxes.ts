@@ -1,4 +1,4 @@
-import type { DateRange } from '../../date-range';
+import { isOpenDateRange, type DateRange } from '../../date-range';
 import { getErrorCode } from '../../errors/archive-error';
 import { getMessageCount } from '../../imap/commands/status';
 import type { ImapConnection } from '../../imap/connection';
@@ -74,7 +74,7 @@ export async function countNewMessages(
   const account = await getAccount(database, accountId);
   const selections = await listServerMailboxSelections(database, accountId);
   const selectionsByPath = new Map(selections.map((selection) => [selection.path, selection]));
-  const hasRange = dateRange.fromDay !== null || dateRange.toDay !== null;
+  const hasRange = !isOpenDateRange(dateRange);
 
   return withServerSession(archive, account, { signal }, async (session) => {
     async function countInMailbox({ path, messageCount }: CountedServerMailbox): Promise<number> {

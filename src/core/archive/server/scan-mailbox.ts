@@ -1,8 +1,8 @@
-import { isInInterval, toTimeInterval, type DateRange } from '../../date-range';
+import { isInInterval, isOpenDateRange, toTimeInterval, type DateRange } from '../../date-range';
 import { ArchiveError, getErrorCode } from '../../errors/archive-error';
 import { searchAllUids, searchUidsNearTimeRange } from '../../imap/commands/search';
 import { examineMailbox } from '../../imap/commands/select';
-import type { ImapConnection } from '../../imap/connection';
+import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
 import type { RecordedUid } from '../../storage/server-locations';
 import { isRefusal, toServerError } from './classify-error';
 import { WINDOW_SIZES_BY_CAPABILITY } from './providers';
@@ -45,7 +45,7 @@ async function readUids(
   const uids = await search;
 
   const { startTime, endTime } = toTimeInterval(dateRange);
-  const hasRange = dateRange.fromDay !== null || dateRange.toDay !== null;
+  const hasRange = !isOpenDateRange(dateRange);
   const uidsNearRange =
     hasRange && uids.length > 0
       ? await searchUidsNearTimeRange(
@@ -76,7 +76,7 @@ export function scanMailbox(
 /** Opens the mailbox unless it is open. Throws `mailboxChanged` if its UIDs were reassigned. */
 export async function ensureMailboxOpen(
   connection: ImapConnection,
-  { path, uidValidity }: { path: string; uidValidity: number },
+  { path, uidValidity }: MailboxIdentity,
 ): Promise<void> {
   if (connection.selectedMailbox?.path !== path) {
     await examineMailbox(connection, path).catch((error: unknown) => {

@@ -1,4 +1,4 @@
-import { isGmail } from '../../imap/commands/fetch';
+import { isGmail, type MessageMetadata } from '../../imap/commands/fetch';
 import {
   getNamespaces,
   isSharedPath,
@@ -130,4 +130,9 @@ export async function readServerMailboxes(
 /** Such as "Clients / Contracts". */
 export function formatMailboxName({ nameSegments }: Pick<ServerMailbox, 'nameSegments'>): string {
   return nameSegments.join(' / ');
+}
+
+/** X-GM-LABELS omits the label of the selected mailbox. */
+export function getGmailLabels(mailbox: ServerMailbox, metadata: MessageMetadata): string[] {
+  return [...(mailbox.gmailLabel === null ? [] : [mailbox.gmailLabel]), ...metadata.gmailLabels];
 }

@@ -1,12 +1,14 @@
 import { ArchiveError, type ErrorCode } from '../../errors/archive-error';
-import type { Account } from '../../storage/accounts';
+import { getAccount, type Account } from '../../storage/accounts';
 import {
   createServerMailboxInsert,
   listServerMailboxSelections,
 } from '../../storage/server-mailboxes';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
-import { isRunEndingError, type RunSource } from '../runs/run';
+import { isRunEndingError, type RunKind, type RunSource } from '../runs/run';
+import type { RunHandle } from '../runs/run-manager';
+import { assertOnline } from '../server/assert-online';
 import { isExchange } from '../server/exchange';
 import { formatMailboxName, readServerMailboxes } from '../server/server-mailbox';
 import { withServerSession, type ServerSession } from '../server/server-session';
@@ -49,6 +51,20 @@ export function withAccountSync(
   return withServerSession(archive, account, { run }, async (session) => {
     const server = await readAccountMailboxes(archive, session, account);
     await task({ ...server, archive, run, account, session, mailboxErrors: [] });
+  });
+}
+
+/** Starts a run that executes `task` on one account's server. Throws `archiveBusy`. */
+export function startAccountRun(
+  archive: Archive,
+  kind: RunKind,
+  { id, label }: Pick<Account, 'id' | 'label'>,
+  task: (sync: AccountSync) => Promise<void>,
+): RunHandle {
+  return archive.runs.startRun({ kind, title: label, accountId: id }, async (run) => {
+    run.phase = 'connecting';
+    await assertOnline(archive.ports.network);
+    await withAccountSync(archive, run, await getAccount(archive.database, id), task);
   });
 }
 

@@ -9,6 +9,7 @@ import type { IncomingMessage } from '../ingest/types';
 import type { ActiveRun } from '../runs/active-run';
 import { isDisconnection } from '../server/classify-error';
 import { isPlaceholderMessage, readQuotedSubject } from '../server/exchange';
+import { getGmailLabels } from '../server/server-mailbox';
 import { MailboxFetcher } from './mailbox-fetcher';
 import type { AccountSync, MailboxPlan, PendingMessage } from './types';
 
@@ -40,8 +41,7 @@ function formatPosition({ internalDate }: PendingMessage): string | undefined {
 }
 
 function toDownloadedMessage(message: PendingMessage, rawMessage: Uint8Array): DownloadedMessage {
-  const { uid, gmailMessageId, internalDate, flags, gmailLabels, mailbox } = message;
-  const ownLabels = mailbox.gmailLabel === null ? [] : [mailbox.gmailLabel];
+  const { uid, gmailMessageId, internalDate, flags, mailbox } = message;
   return {
     uid,
     gmailMessageId,
@@ -49,8 +49,7 @@ function toDownloadedMessage(message: PendingMessage, rawMessage: Uint8Array): D
     internalDate,
     // \Recent describes a session, not the message.
     flags: flags.filter((flag) => flag.toLowerCase() !== '\\recent'),
-    // X-GM-LABELS omits the label of the selected mailbox.
-    labels: [...new Set([...ownLabels, ...gmailLabels])],
+    labels: [...new Set(getGmailLabels(mailbox, message))],
     position: formatPosition(message),
   };
 }
