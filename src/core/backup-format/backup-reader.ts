@@ -3,8 +3,8 @@ import type Joi from 'joi';
 
 import { MAX_MESSAGE_BYTES } from '../limits';
 import type { ByteSource } from '../mbox/byte-source';
+import { parseJson } from '../parse-json';
 import { unwrapKey } from '../vault/key-wrapping';
-import { parseJson } from '../vault/parse-json';
 import { ChunkReader, type ChunkedFile, type ProgressListener } from './chunk-reader';
 import { createChunkSealer } from './chunk-sealer';
 import { throwDamage } from './damage';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { nodeEncoding } from '../../../dev/node/encoding';
 import { parseText } from '../../../test/parse-text';
-import { CHARSET_CHOICES } from './charset';
+import { CHARSET_CHOICES } from './charset-choices';
 import { decodePartBytes, decodePartText, estimateDecodedSize } from './decode-part';
 
 /** Throws on any input for which the Encoding port guarantees nothing. */

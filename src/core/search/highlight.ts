@@ -1,5 +1,5 @@
-import { collapseToLine, createPreview } from '../mime/body-text';
 import { isAscii } from '../mime/charset';
+import { collapseToLine, createPreview } from '../mime/preview';
 import { isUnsegmented } from './fold-character';
 import {
   convertToLowerCase,

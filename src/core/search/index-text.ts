@@ -1,5 +1,5 @@
-import { truncateText } from '../mime/body-text';
 import { isAscii } from '../mime/charset';
+import { truncateText } from '../truncate-text';
 import { foldCharacter, isUnsegmented } from './fold-character';
 
 /** A zero-width space ends a token and can be removed again to recover the text. */

@@ -1,9 +1,9 @@
 import { nodeDatabaseDriver } from '../../../dev/node/database';
 import { buildMessage } from '../../../test/build-message';
 import { formatSegments, openSearchArchive } from '../../../test/search-archive';
+import { SEARCH_SCHEMA } from '../storage/schema/search';
 import { foldCharacter } from './fold-character';
 import { convertBodyToIndexText, convertToIndexText } from './index-text';
-import { SEARCH_SCHEMA } from './search-index';
 
 async function findSnippet(query, messageOptions) {
   const { search } = await openSearchArchive([messageOptions]);

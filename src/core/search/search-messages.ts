@@ -1,8 +1,8 @@
-import { truncateText } from '../mime/body-text';
 import type { Database, SqlStatement } from '../ports/database';
 import { createFilterCondition, type MessageFilter } from '../storage/message-filter';
 import { getMessages, type Message } from '../storage/messages';
 import { queryColumn } from '../storage/sql';
+import { truncateText } from '../truncate-text';
 import { createSnippet, highlightText, type TextSegment } from './highlight';
 import { listPositiveTerms, parseQuery, type QueryNode } from './parse-query';
 import { createMatchExpression, createQueryCondition } from './query-sql';

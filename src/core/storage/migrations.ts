@@ -1,10 +1,10 @@
 import { ArchiveError } from '../errors/archive-error';
 import type { Database } from '../ports/database';
-import { SEARCH_SCHEMA } from '../search/search-index';
 import { ACCOUNTS_SCHEMA } from './schema/accounts';
 import { MESSAGES_SCHEMA } from './schema/messages';
 import { REMOTE_IMAGES_SCHEMA } from './schema/remote-images';
 import { RUNS_SCHEMA } from './schema/runs';
+import { SEARCH_SCHEMA } from './schema/search';
 import { SERVER_SCHEMA } from './schema/server';
 
 /** Entry N upgrades schema version N to N + 1. A released entry never changes: append one. */

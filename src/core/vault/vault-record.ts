@@ -1,9 +1,9 @@
 import Joi from 'joi';
 
 import { ArchiveError } from '../errors/archive-error';
+import { parseJson } from '../parse-json';
 import type { Ports } from '../ports';
 import { wrappedKeySchema, type WrappedKey } from './key-wrapping';
-import { parseJson } from './parse-json';
 
 const FORMAT_VERSION = 1;
 const RECORD_NAME_PATTERN = /^vault-(\d{1,9})\.json$/;

@@ -1,4 +1,4 @@
-import { CHARSET_CHOICES } from '../../core/mime/charset';
+import { CHARSET_CHOICES } from '../../core/mime/charset-choices';
 import { RadioRow } from '../../ui/choice-rows';
 import { Group } from '../../ui/group';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';

@@ -5,7 +5,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { StyleSheet, View } from 'react-native';
 
 import type { MessageContent } from '../../core/archive/viewer/message-content';
-import { CHARSET_CHOICES } from '../../core/mime/charset';
+import { CHARSET_CHOICES } from '../../core/mime/charset-choices';
 import type { Message } from '../../core/storage/messages';
 import { useAnnouncement } from '../../ui/announce';
 import { ErrorBanner } from '../../ui/banner';

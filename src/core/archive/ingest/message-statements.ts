@@ -1,4 +1,5 @@
-import { createPreview, extractBodyText } from '../../mime/body-text';
+import { extractBodyText } from '../../mime/body-text';
+import { createPreview } from '../../mime/preview';
 import type { ParsedMessage } from '../../mime/types';
 import type { SqlStatement } from '../../ports/database';
 import type { Encoding } from '../../ports/encoding';

@@ -4,11 +4,11 @@ import {
   renderBody,
   type RenderedBody,
 } from '../../html/render-body';
-import { truncateText } from '../../mime/body-text';
 import { decodePartBytes, decodePartText, estimateDecodedSize } from '../../mime/decode-part';
 import type { LeafPart, ParsedMessage } from '../../mime/types';
 import type { Encoding } from '../../ports/encoding';
 import { listMessageImages } from '../../storage/remote-images';
+import { truncateText } from '../../truncate-text';
 import type { Archive } from '../archive';
 import { type Attachment, describeAttachments } from './attachments';
 import { type MessageReference, readParsedMessage } from './read-message';
