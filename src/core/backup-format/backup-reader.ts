@@ -5,7 +5,7 @@ import { MAX_MESSAGE_BYTES } from '../limits';
 import type { ByteSource } from '../mbox/byte-source';
 import { parseJson } from '../parse-json';
 import { unwrapKey } from '../vault/key-wrapping';
-import { ChunkReader, type ChunkedFile, type ProgressListener } from './chunk-reader';
+import { ChunkReader, type ChunkedFile, type OffsetListener } from './chunk-reader';
 import { createChunkSealer } from './chunk-sealer';
 import { throwDamage } from './damage';
 import { readHeader, type FormatPorts } from './header';
@@ -53,7 +53,7 @@ export class BackupReader {
     this.references = new ReferenceChecker(manifest);
   }
 
-  static async open(file: ChunkedFile, onProgress: ProgressListener): Promise<BackupReader> {
+  static async open(file: ChunkedFile, onProgress: OffsetListener): Promise<BackupReader> {
     const chunks = new ChunkReader(file, onProgress);
     const { metadata } = await readTypedRecord(chunks, manifestSchema);
     return new BackupReader(metadata, chunks);

@@ -11,7 +11,7 @@ export interface ChunkedFile {
 }
 
 /** Awaited after each chunk with the offset reached in the file. Throwing stops the reading. */
-export type ProgressListener = (fileOffset: number) => Promise<void>;
+export type OffsetListener = (fileOffset: number) => Promise<void>;
 
 /** Joins chunks into a byte stream. It returns no byte whose chunk has not been authenticated. */
 export class ChunkReader {
@@ -21,7 +21,7 @@ export class ChunkReader {
 
   constructor(
     private readonly file: ChunkedFile,
-    private readonly onProgress: ProgressListener,
+    private readonly onProgress: OffsetListener,
   ) {
     this.fileOffset = file.firstChunkOffset;
   }

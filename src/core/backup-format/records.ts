@@ -25,7 +25,7 @@ export interface Manifest {
   accounts: BackupAccount[];
 }
 
-export type MessageMetadata = { type: 'message' } & Pick<
+export type BackupMessageMetadata = { type: 'message' } & Pick<
   Message,
   | 'id'
   | 'mailboxId'
@@ -51,7 +51,7 @@ export interface ImageMetadata {
   links: { messageId: number; url: string }[];
 }
 
-export type ContentMetadata = MessageMetadata | DamagedMessageMetadata | ImageMetadata;
+export type ContentMetadata = BackupMessageMetadata | DamagedMessageMetadata | ImageMetadata;
 
 export interface BackupRecord<Metadata = ContentMetadata> {
   metadata: Metadata;

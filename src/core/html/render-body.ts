@@ -46,7 +46,8 @@ function createImageEmbedder(images: ImageProvider, encoding: Encoding) {
     const bytes = isRemote ? images.getRemoteImage(reference) : images.getInlineImage(reference);
     const dataUri = bytes && bytes.length <= remainingBytes && toImageDataUri(bytes, encoding);
     if (!dataUri) {
-      (isRemote && !bytes ? missingUrls : omittedReferences).add(reference);
+      if (isRemote && !bytes) missingUrls.add(reference);
+      else omittedReferences.add(reference);
       return null;
     }
     remainingBytes -= bytes.length;

@@ -75,7 +75,7 @@ describe('fitting the screen', () => {
     expect(sanitizeDeclarations('font-size:12pt')).toBe('font-size:1rem;');
   });
 
-  it('enlarges fine print to 12 pixels', () => {
+  it('enlarges small text to 12 pixels', () => {
     expect(sanitizeDeclarations('font-size:9px')).toBe('font-size:0.75rem;');
   });
 

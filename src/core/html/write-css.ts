@@ -24,34 +24,36 @@ const INHERITED_KEYWORD = /^(inherit|initial|unset|revert|none|transparent|curre
 const BLACK = /^(black|windowtext|#[0-3]{3}|#([0-3][0-9a-f]){3}|rgb\(([1-5]?\d,){2}[1-5]?\d\))$/;
 const WHITE = /^(white|window|#fff|#ffffff|rgb\(255,255,255\))$/;
 
-const round = (value: number) => Math.round(value * 1000) / 1000;
+const roundLength = (value: number) => Math.round(value * 1000) / 1000;
 
 /** The document defines `--px` as the fraction of a pixel at which the layout fits the screen. */
-export const scaleLayoutLength = (pixels: number) => `calc(${round(pixels)}*var(--px))`;
+export const scaleLayoutLength = (pixels: number) => `calc(${roundLength(pixels)}*var(--px))`;
 
 /** A page-wide image is not scaled: its maximum width makes it fill the page exactly. */
 export function writeImageWidth(pixels: number): string {
-  return pixels >= MIN_CONTAINER_WIDTH ? `${round(pixels)}px` : scaleLayoutLength(pixels);
+  return pixels >= MIN_CONTAINER_WIDTH ? `${roundLength(pixels)}px` : scaleLayoutLength(pixels);
 }
 
 /** Text follows the user's text size through `rem`. Only headings shrink with the layout. */
 function scaleFontLength(pixels: number): string {
-  if (pixels < MIN_VISIBLE_FONT_SIZE) return `${round(pixels)}px`;
+  if (pixels < MIN_VISIBLE_FONT_SIZE) return `${roundLength(pixels)}px`;
   if (pixels <= BASE_FONT_SIZE) {
-    return `${round(Math.max(pixels, MIN_FONT_SIZE) / BASE_FONT_SIZE)}rem`;
+    return `${roundLength(Math.max(pixels, MIN_FONT_SIZE) / BASE_FONT_SIZE)}rem`;
   }
-  return `calc(1rem + ${round(pixels - BASE_FONT_SIZE)}*var(--px))`;
+  return `calc(1rem + ${roundLength(pixels - BASE_FONT_SIZE)}*var(--px))`;
 }
 
 function writeLength(pixels: number, property: string, target: StyleTarget): string {
   if (FONT_PROPERTY.test(property)) return scaleFontLength(pixels);
   if (target === 'image' && property === 'width') return writeImageWidth(pixels);
-  if (target === 'image' && property === 'max-width') return `min(${round(pixels)}px,100%)`;
+  if (target === 'image' && property === 'max-width') return `min(${roundLength(pixels)}px,100%)`;
   const isScaled = LAYOUT_PROPERTY.test(property) || (property === 'height' && target === 'image');
-  return isScaled && target !== 'responsiveRule' ? scaleLayoutLength(pixels) : `${round(pixels)}px`;
+  return isScaled && target !== 'responsiveRule'
+    ? scaleLayoutLength(pixels)
+    : `${roundLength(pixels)}px`;
 }
 
-function writeImage(url: string, context: RenderContext): string {
+function writeCssImage(url: string, context: RenderContext): string {
   const source = parseImageSource(url);
   const dataUri = source && context.resolveImage(source);
   return dataUri ? `url("${dataUri}")` : 'none';
@@ -70,7 +72,7 @@ function adaptColor(declaration: Declaration, value: string, context: RenderCont
 function writeValue(declaration: Declaration, target: StyleTarget, context: RenderContext): string {
   const { property, components } = declaration;
   const writeComponent = (component: Component) => {
-    if (component.type === 'url') return writeImage(component.url, context);
+    if (component.type === 'url') return writeCssImage(component.url, context);
     if (component.type === 'length') return writeLength(component.pixels, property, target);
     return component.text;
   };
@@ -107,7 +109,7 @@ function writeDeclaration(
     context.layoutWidth = Math.max(context.layoutWidth, width);
     if (width >= MIN_CONTAINER_WIDTH && property === 'min-width') return '';
     if (width >= MIN_CONTAINER_WIDTH && target === 'block') {
-      return `width:100%${end}max-width:${round(width)}px${end}`;
+      return `width:100%${end}max-width:${roundLength(width)}px${end}`;
     }
   }
   return `${property}:${value}${end}`;

@@ -6,22 +6,22 @@ import type { RenderContext } from './render-context';
 import { writeAttributes } from './write-attributes';
 import { scaleLayoutLength, writeDeclarations, writeImageWidth } from './write-css';
 
-/** An image that may shrink has no minimum width, so a table would collapse an icon to nothing. */
-const MAX_RIGID_WIDTH = 160;
+/** An image that may shrink has no minimum width, so a table would reduce an icon to zero width. */
+const MAX_FIXED_WIDTH = 160;
 const MAX_SPACER_SIZE = 12;
 const MIN_ICON_PLACEHOLDER_SIZE = 72;
 
 /** Keeps the declared proportions when the width shrinks to fit. */
 function fitImageStyle(style: string, { width, height }: ImageSize): string {
   if (!width) return style;
-  if (width <= MAX_RIGID_WIDTH) return `max-width:none;${style}`;
+  if (width <= MAX_FIXED_WIDTH) return `max-width:none;${style}`;
   return height ? `${style}height:auto;aspect-ratio:${width}/${height};` : style;
 }
 
 /** A placeholder is a grid, whose column can shrink inside a table cell as an image does. */
 function fitPlaceholderStyle(style: string, { width, height }: ImageSize): string {
   let fittedStyle = style.replace(/display:(inline-)?block/g, 'display:$1grid');
-  if (width && width > MAX_RIGID_WIDTH) {
+  if (width && width > MAX_FIXED_WIDTH) {
     fittedStyle += `width:fit-content;grid-template-columns:minmax(0,${writeImageWidth(width)});`;
   }
   return height ? `${fittedStyle}height:${scaleLayoutLength(height)};` : fittedStyle;

@@ -29,7 +29,7 @@ describe('ImapConnection', () => {
     expect(results.map((result) => result.text)).toEqual(['first', 'second']);
   });
 
-  it('holds back a literal and later commands until the continuation request', async () => {
+  it('defers a literal and later commands until the continuation request', async () => {
     const { connection, peer } = await openScriptedConnection([
       'C: A1 X {3}',
       'S: + Ready',

@@ -178,7 +178,9 @@ export class ImapConnection {
     } else if (response.type === 'status' && response.tag !== null) {
       this.completeCommand(response.tag, response);
     } else {
-      this.getSentCommands().some(({ command }) => command.claimResponse?.(response));
+      for (const { command } of this.getSentCommands()) {
+        if (command.claimResponse?.(response)) break;
+      }
     }
   }
 

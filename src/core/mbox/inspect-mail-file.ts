@@ -30,9 +30,8 @@ export async function inspectMailFile(
     await checkpoint();
     try {
       const mailEntry = await openMailEntry(fileEntry, encoding);
-      if (mailEntry && mailEntries.push(mailEntry) === MAX_INSPECTED_ENTRY_COUNT) {
-        break;
-      }
+      if (mailEntry) mailEntries.push(mailEntry);
+      if (mailEntries.length === MAX_INSPECTED_ENTRY_COUNT) break;
     } catch (error) {
       errorCodes.push(getEntryErrorCode(fileEntry, error));
     }
@@ -41,7 +40,7 @@ export async function inspectMailFile(
     throw new ArchiveError(errorCodes[0] ?? 'noMessagesFound', 'File has no mail entry');
   }
   // The entries past the bound are not opened, so their extension stands in for their content.
-  const locations = [
+  const mailboxPaths = [
     ...mailEntries.map(({ path, format }) => getFileMailboxPath(path, format)),
     ...fileEntries
       .filter(({ container, path }) => container === 'zip' && /\.eml$/i.test(path))
@@ -49,6 +48,6 @@ export async function inspectMailFile(
   ];
   return {
     hasLabels: mailEntries.some(({ text }) => text.includes('\nX-Gmail-Labels:')),
-    mailboxPaths: [...new Set(locations.map((names) => names.join('/')))],
+    mailboxPaths: [...new Set(mailboxPaths.map((names) => names.join('/')))],
   };
 }

@@ -36,7 +36,7 @@ const FILE_ENDING_CODES: readonly ErrorCode[] = [
 ];
 
 /**
- * Yields the mail in an mbox, .eml, gzip or zip file. Throws if the file is of another kind. An
+ * Yields the mail in an mbox, .eml, gzip, tar or zip file. Throws for any other kind of file. An
  * entry of a zip that cannot be read is yielded as a failure, and the other entries are read.
  */
 export async function* readMailFile(
@@ -94,7 +94,7 @@ async function* readItems(
   entry: MailEntry,
   options: ReadOptions,
 ): AsyncGenerator<MailItem[]> {
-  const chunks = readContent(entry, options);
+  const chunks = readEntryBytes(entry, options);
   if (entry.format === 'eml') {
     yield [await readEml(chunks, entry.sizeBytes, options.encoding)];
     return;
@@ -110,7 +110,7 @@ async function* readItems(
  * Yields the entry's bytes after its prefix. A checksum fails only at the end of the content, so a
  * compressed entry is read twice: the first pass keeps corrupted messages out of the archive.
  */
-async function* readContent(
+async function* readEntryBytes(
   entry: MailEntry,
   { encoding, onProgress }: ReadOptions,
 ): AsyncGenerator<Uint8Array> {

@@ -4,7 +4,7 @@
  */
 export const MBOXRD_SEPARATOR_PREFIX = 'From mboxrd@z ';
 
-/** The characters from the start of a line that `isSeparatorAt` reads to see. */
+/** The characters from the start of a line that `isSeparatorAt` needs to see. */
 export const SEPARATOR_LOOKAHEAD_LENGTH = 1024;
 /** The characters before a line that `isSeparatorAt` needs to see. */
 export const SEPARATOR_LOOKBEHIND_LENGTH = 512;

@@ -2,7 +2,7 @@ import { removeComments } from './header-block';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MAX_DATE_LENGTH = 200;
-const MINUTE_MILLISECONDS = 60_000;
+const MINUTE_MS = 60_000;
 
 /** RFC 5322's zone names, then other common names that have one meaning. */
 const ZONE_OFFSET_HOURS = new Map(
@@ -95,7 +95,7 @@ function parseStandardDate(value: string): number | null {
   );
   const offsetMinutes = Math.trunc(Number(zone) / 100) * 60 + (Number(zone) % 100);
   const isValidDay = new Date(time).getUTCMonth() === monthIndex;
-  return isValidDay ? time - offsetMinutes * MINUTE_MILLISECONDS : null;
+  return isValidDay ? time - offsetMinutes * MINUTE_MS : null;
 }
 
 function parseIrregularDate(value: string): number | null {
@@ -110,14 +110,16 @@ function parseIrregularDate(value: string): number | null {
   }
 
   const [, hourDigits = '0', minutes = '0', seconds = '0', meridiem] = time ?? [];
-  const hours = meridiem ? (Number(hourDigits) % 12) + (meridiem === 'p' ? 12 : 0) : +hourDigits;
+  const hours = meridiem
+    ? (Number(hourDigits) % 12) + (meridiem === 'p' ? 12 : 0)
+    : Number(hourDigits);
   const midnight = Date.UTC(date.year, date.monthIndex, date.day);
   const isValidDay = new Date(midnight).getUTCMonth() === date.monthIndex && date.day <= 31;
   if (!isValidDay || hours > 24 || Number(minutes) > 59 || Number(seconds) > 61) {
     return null;
   }
   const utcMinutes = hours * 60 + Number(minutes) - parseZoneOffsetMinutes(textAfterTime);
-  return midnight + utcMinutes * MINUTE_MILLISECONDS + Number(seconds) * 1000;
+  return midnight + utcMinutes * MINUTE_MS + Number(seconds) * 1000;
 }
 
 /**

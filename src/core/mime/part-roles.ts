@@ -31,7 +31,7 @@ interface PartRoles {
 const isHtml = (part: LeafPart) => part.mimeType === 'text/html';
 const getLength = (part: LeafPart) => part.endOffset - part.startOffset;
 
-/** Prefers HTML, then the later alternative, and passes over those that hold only line breaks. */
+/** Prefers HTML, then the later alternative, and skips those that hold only line breaks. */
 function chooseAlternative(alternatives: LeafPart[][]): LeafPart[] {
   const candidates = alternatives.filter((parts) => parts.length > 0).reverse();
   const hasContent = (part: LeafPart) => getLength(part) > MAX_BLANK_PART_BYTES;

@@ -9,9 +9,9 @@ import {
 } from './term-matcher';
 
 /** A result row shows about 40 characters of its snippet, and the match must be among them. */
-const MAX_LEAD_LENGTH = 20;
-const MAX_WIDE_LEAD_LENGTH = 8;
-const LEAD_SCAN_LENGTH = 100;
+const MAX_PREFIX_LENGTH = 20;
+const MAX_WIDE_PREFIX_LENGTH = 8;
+const PREFIX_SCAN_LENGTH = 100;
 /** A long text is searched in blocks, so that the search stops at the first match. */
 const BLOCK_LENGTH = 300;
 const BLOCK_OVERLAP = 100;
@@ -75,16 +75,16 @@ function findMatchIndex(text: string, matchers: readonly TermMatcher[]): number 
 }
 
 /** Returns the last few whole words before `matchIndex`, after an ellipsis if any are left out. */
-function createLead(text: string, matchIndex: number): string {
-  const scanIndex = Math.max(0, matchIndex - LEAD_SCAN_LENGTH);
+function createSnippetPrefix(text: string, matchIndex: number): string {
+  const scanIndex = Math.max(0, matchIndex - PREFIX_SCAN_LENGTH);
   const precedingText = collapseToLine(text.slice(scanIndex, matchIndex)).trimStart();
-  const isWide = isUnsegmented(precedingText.slice(-MAX_WIDE_LEAD_LENGTH));
-  const maxLength = isWide ? MAX_WIDE_LEAD_LENGTH : MAX_LEAD_LENGTH;
+  const isWide = isUnsegmented(precedingText.slice(-MAX_WIDE_PREFIX_LENGTH));
+  const maxLength = isWide ? MAX_WIDE_PREFIX_LENGTH : MAX_PREFIX_LENGTH;
   if (scanIndex === 0 && precedingText.length <= maxLength) {
     return precedingText;
   }
-  const lead = precedingText.slice(-maxLength).replace(/^[\udc00-\udfff]/, '');
-  return `…${lead.slice(lead.indexOf(' ') + 1)}`;
+  const prefix = precedingText.slice(-maxLength).replace(/^[\udc00-\udfff]/, '');
+  return `…${prefix.slice(prefix.indexOf(' ') + 1)}`;
 }
 
 /** Returns one line around a match in `text`, or null if it has none. */
@@ -96,6 +96,6 @@ export function createSnippet(
   if (matchIndex === -1) {
     return null;
   }
-  const line = createLead(text, matchIndex) + createPreview(text.slice(matchIndex));
+  const line = createSnippetPrefix(text, matchIndex) + createPreview(text.slice(matchIndex));
   return highlightText(line, matchers);
 }

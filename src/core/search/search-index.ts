@@ -64,7 +64,7 @@ export function createReindexStatements(
  * Surrounds `deletion`, which deletes `messageCount` messages (null if unknown), with statements
  * that erase their words. By default FTS5 only marks them deleted and keeps them in the file.
  */
-export function eraseDeletedWords(
+export function createErasingDeletion(
   deletion: SqlStatement,
   messageCount: number | null,
 ): SqlStatement[] {

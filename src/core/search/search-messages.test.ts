@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildMessage } from '../../../test/build-message';
 import { formatSegments, openSearchArchive } from '../../../test/search-archive';
 import { parseMessage } from '../mime/parse-message';
-import { createReindexStatements, eraseDeletedWords } from './search-index';
+import { createReindexStatements, createErasingDeletion } from './search-index';
 import { getSearchResults, searchMessageIds } from './search-messages';
 
 const MESSAGES = [
@@ -176,7 +176,7 @@ describe('index maintenance', () => {
     const { archive } = await openSearchArchive([{ text: 'zyzzyva' }, { text: 'other' }]);
 
     const deletion = { sql: 'DELETE FROM messages WHERE id = 1' };
-    await archive.database.executeBatch(eraseDeletedWords(deletion, messageCount));
+    await archive.database.executeBatch(createErasingDeletion(deletion, messageCount));
 
     const rows = await archive.database.query(
       "SELECT id FROM message_search_data WHERE instr(block, CAST('yzzyva' AS BLOB))",

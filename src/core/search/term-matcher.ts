@@ -104,7 +104,7 @@ function findMatchEnd(text: string, startIndex: number, matcher: TermMatcher): n
 }
 
 /**
- * Returns the index of the first match that needs no folding, or -1. It passes over a match next to
+ * Returns the index of the first match that needs no folding, or -1. It skips a match next to
  * punctuation that is not ASCII, which only folding tells from a letter.
  */
 export function findLiteralMatch(lowerCaseText: string, matcher: TermMatcher): number {

@@ -4,7 +4,7 @@ import type { Ports } from '../ports';
 import { GCM_NONCE_BYTES, type AesGcmParameters } from '../ports/crypto';
 import { createRandomId } from '../random-id';
 
-const NONCE_DRAW_COUNT = 64;
+const NONCE_BATCH_SIZE = 64;
 
 /** What the database records about a file. `rawHash` is the SHA-256 of its plaintext. */
 export interface StoredFile {
@@ -24,7 +24,7 @@ function getGroupId(fileId: string): string {
 export class FileStore {
   readonly isEncrypted: boolean;
   private readonly createdGroupIds = new Set<string>();
-  /** Random once, because random bytes for each file would be a native call for each message. */
+  /** Generated once, because a random name would cost a native call for each file. */
   private readonly namePrefix: string;
   private createdFileCount = 0;
   private unusedNonces: Uint8Array = new Uint8Array(0);
@@ -132,10 +132,10 @@ export class FileStore {
     return { key: this.key, nonce, associatedData: this.ports.encoding.encodeUtf8(fileId) };
   }
 
-  /** Draws many at once, because each draw is a native call. */
+  /** Generates nonces in batches, because each `getRandomBytes` is a native call. */
   private takeNonce(): Uint8Array {
     if (this.unusedNonces.length === 0) {
-      this.unusedNonces = this.ports.crypto.getRandomBytes(NONCE_DRAW_COUNT * GCM_NONCE_BYTES);
+      this.unusedNonces = this.ports.crypto.getRandomBytes(NONCE_BATCH_SIZE * GCM_NONCE_BYTES);
     }
     const nonce = this.unusedNonces.slice(0, GCM_NONCE_BYTES);
     this.unusedNonces = this.unusedNonces.subarray(GCM_NONCE_BYTES);

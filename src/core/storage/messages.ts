@@ -1,5 +1,5 @@
 import type { Database, SqlStatement } from '../ports/database';
-import { eraseDeletedWords } from '../search/search-index';
+import { createErasingDeletion } from '../search/search-index';
 import type { StoredFile } from './file-store';
 import { createFilterCondition, type MessageFilter } from './message-filter';
 import { createInsertStatement, JSON_LIST, queryColumn, queryNumber } from './sql';
@@ -223,7 +223,7 @@ export function createMessageDeletion(
       sql: `${locationChange} WHERE message_id IN (SELECT id FROM messages WHERE ${sql})`,
       parameters,
     },
-    ...eraseDeletedWords(
+    ...createErasingDeletion(
       { sql: `DELETE FROM messages WHERE ${sql}`, parameters },
       filter.messageIds?.length ?? null,
     ),

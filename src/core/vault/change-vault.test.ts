@@ -61,7 +61,7 @@ async function* crashAtEveryStep(template, operation) {
   }
 }
 
-it('keeps the archive whole at every step of turning encryption on', async () => {
+it('keeps the archive intact at every step of turning encryption on', async () => {
   const template = await createTemplate(false);
   const statuses = new Set();
 
@@ -79,7 +79,7 @@ it('keeps the archive whole at every step of turning encryption on', async () =>
   expect([...statuses]).toEqual(['open', 'locked']);
 });
 
-it('keeps the archive whole at every step of turning encryption off', async () => {
+it('keeps the archive intact at every step of turning encryption off', async () => {
   const template = await createTemplate(true);
   const statuses = new Set();
 

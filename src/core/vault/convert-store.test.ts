@@ -192,7 +192,7 @@ describe.each([
     await expectUnchangedArchive();
   });
 
-  it('is refused without room for the copy', async () => {
+  it('is refused without free space for the copy', async () => {
     jest.spyOn(ports.fileSystem, 'getFreeBytes').mockResolvedValue(MIN_FREE_BYTES + 1000);
 
     await expect(convertArchive()).rejects.toMatchObject({ code: 'noSpaceForCopy' });
@@ -216,7 +216,7 @@ it('encrypts a damaged message too', async () => {
   expect(findWordsOnDisk(ports, CONFIDENTIAL_WORDS)).toEqual([]);
 });
 
-it('carries tables that span several pages, with and without rowids', async () => {
+it('copies tables that span several pages, with and without rowids', async () => {
   const { archive, user, sync } = await openSyncFixture({ ports: { crypto: ports.crypto } });
   addServerMessages(
     user,

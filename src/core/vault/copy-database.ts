@@ -1,7 +1,13 @@
 import { ArchiveError } from '../errors/archive-error';
 import type { Database, SqlStatement } from '../ports/database';
 import { splitIntoBatches } from '../split-batches';
-import { compareKey, listTables, summarizeRows, type RowSummary, type Table } from './tables';
+import {
+  createKeyCondition,
+  listTables,
+  summarizeRows,
+  type RowSummary,
+  type Table,
+} from './tables';
 
 const BATCH_LIMITS = {
   maxCount: 500,
@@ -36,7 +42,7 @@ function createRowCopy(
   return {
     sql: `INSERT INTO ${schemaNames.target}."${table.name}" (${columnList})
       SELECT ${columnList} FROM ${schemaNames.source}."${table.name}"
-      WHERE ${compareKey(table, '>=')} AND ${compareKey(table, '<=')}`,
+      WHERE ${createKeyCondition(table, '>=')} AND ${createKeyCondition(table, '<=')}`,
     parameters: [rows[0], rows.at(-1)].flatMap((row) => row?.key ?? []),
   };
 }

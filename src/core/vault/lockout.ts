@@ -34,7 +34,7 @@ export class Lockout {
   }
 
   /** Counts the attempt first, so that killing the app during `checkPassword` gains nothing. */
-  async attempt<Result>(checkPassword: () => Promise<Result>): Promise<Result> {
+  async attemptPassword<Result>(checkPassword: () => Promise<Result>): Promise<Result> {
     if (this.remainingSeconds > 0) {
       throw new ArchiveError('lockedOut', `remainingSeconds is ${this.remainingSeconds}`);
     }
@@ -83,7 +83,7 @@ export class Lockout {
     this.listeners.notify();
   }
 
-  /** A full disk must not keep the owner out, so after a failure only `attemptCount` counts. */
+  /** A full disk must not prevent unlocking, so after a failure only `attemptCount` counts. */
   private enqueueWrite(write: () => Promise<void>): Promise<void> {
     this.lastWrite = this.lastWrite.then(write).catch(() => undefined);
     return this.lastWrite;

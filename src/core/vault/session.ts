@@ -63,15 +63,15 @@ export class Session {
   /** Ends as `open`, `locked` or `failed`. Call it again to retry. */
   start(): Promise<void> {
     return this.enqueue(async () => {
-      await this.leaveState({ status: 'opening' });
-      await this.enterVault([]);
+      await this.closeArchiveAndSetState({ status: 'opening' });
+      await this.openCurrentStore([]);
     });
   }
 
   close(): Promise<void> {
     return this.enqueue(() => {
       this.lockout.stopTimer();
-      return this.leaveState({ status: 'opening' });
+      return this.closeArchiveAndSetState({ status: 'opening' });
     });
   }
 
@@ -79,7 +79,7 @@ export class Session {
   unlock(password: string): Promise<void> {
     return this.enqueue(async () => {
       if (this.state.status !== 'locked') return;
-      await this.enterVault([await this.unwrapDataKey(password)]);
+      await this.openCurrentStore([await this.unwrapDataKey(password)]);
     });
   }
 
@@ -87,7 +87,7 @@ export class Session {
   unlockWithDataKey(dataKey: Uint8Array): Promise<void> {
     return this.enqueue(async () => {
       if (this.state.status !== 'locked') return;
-      await this.enterVault([dataKey]);
+      await this.openCurrentStore([dataKey]);
       if (this.getState().status === 'open') await this.lockout.reset();
     });
   }
@@ -100,7 +100,7 @@ export class Session {
   lock(reason: LockReason): Promise<void> {
     return this.enqueue(async () => {
       if (this.state.status !== 'open' || !this.state.archive.files.isEncrypted) return;
-      await this.leaveState({ status: 'locked', reason });
+      await this.closeArchiveAndSetState({ status: 'locked', reason });
       await removeTemporaryFiles(this.ports.fileSystem);
     });
   }
@@ -140,11 +140,11 @@ export class Session {
   erase(): Promise<void> {
     return this.enqueue(async () => {
       try {
-        await this.leaveState({ status: 'opening' });
+        await this.closeArchiveAndSetState({ status: 'opening' });
         await eraseVault(this.ports);
         await this.lockout.reset();
       } finally {
-        await this.enterVault([]);
+        await this.openCurrentStore([]);
       }
     });
   }
@@ -164,14 +164,14 @@ export class Session {
   }
 
   /** Publishes `nextState` first, so that no screen shows mail while the archive closes. */
-  private async leaveState(nextState: SessionState): Promise<void> {
+  private async closeArchiveAndSetState(nextState: SessionState): Promise<void> {
     const previousState = this.state;
     this.setState(nextState);
     if (previousState.status === 'open') await closeArchive(previousState.archive);
   }
 
   /** Opens the current store with whichever of `dataKeys` belongs to it. */
-  private async enterVault(dataKeys: readonly (Uint8Array | null)[]): Promise<void> {
+  private async openCurrentStore(dataKeys: readonly (Uint8Array | null)[]): Promise<void> {
     try {
       const record = await loadVault(this.ports);
       this.preferences = await readLockPreferences(this.ports);
@@ -192,7 +192,9 @@ export class Session {
   private async unwrapDataKey(password: string): Promise<Uint8Array> {
     const { encryption } = await loadVault(this.ports);
     if (encryption === null) throw new Error('The archive is not encrypted');
-    return this.lockout.attempt(() => unwrapKey(this.ports, encryption.wrappedKey, password));
+    return this.lockout.attemptPassword(() =>
+      unwrapKey(this.ports, encryption.wrappedKey, password),
+    );
   }
 
   /** Closing the archive is what blocks other writes during the copy. */
@@ -203,10 +205,10 @@ export class Session {
     const archive = this.getArchive();
     await archive.runs.executeExclusively(() => assertSpaceForCopy(this.ports, archive));
     try {
-      await this.leaveState({ status: 'opening' });
+      await this.closeArchiveAndSetState({ status: 'opening' });
       return await switchEncryption(this.ports, change, options);
     } finally {
-      await this.enterVault([change.sourceKey, change.targetKey]);
+      await this.openCurrentStore([change.sourceKey, change.targetKey]);
     }
   }
 }

@@ -43,7 +43,7 @@ export async function listTables(database: Database): Promise<Table[]> {
 }
 
 /** Returns an SQL condition that takes the values of one key as its parameters. */
-export function compareKey({ keyColumns }: Table, operator: '>' | '>=' | '<='): string {
+export function createKeyCondition({ keyColumns }: Table, operator: '>' | '>=' | '<='): string {
   return `(${keyColumns.join()}) ${operator} (${keyColumns.map(() => '?').join()})`;
 }
 
@@ -59,9 +59,10 @@ export async function summarizeRows(
   const rows: RowSummary[] = [];
   for (;;) {
     const lastKey = rows.at(-1)?.key;
+    const condition = lastKey ? createKeyCondition(table, '>') : 'TRUE';
     const page = await database.query<{ key: string; length: number }>(
       `SELECT json_array(${keyList}) AS key, ${lengthSum} AS length
-        FROM ${schemaName}."${table.name}" WHERE ${lastKey ? compareKey(table, '>') : 'TRUE'}
+        FROM ${schemaName}."${table.name}" WHERE ${condition}
         ORDER BY ${keyList} LIMIT ${PAGE_ROW_COUNT}`,
       lastKey,
     );

@@ -45,7 +45,7 @@ async function assertNoStoredFiles(ports: Ports, storeNames: readonly string[]):
   }
 }
 
-/** A sole plaintext store needs no key and has no rival, so its record can be written again. */
+/** A single plaintext store needs no key and is unambiguous, so its record can be recreated. */
 async function createMissingRecord(ports: Ports): Promise<VaultRecord> {
   const storeNames = await listStoreNames(ports);
   let storeName = storeNames.length === 1 ? storeNames[0] : undefined;

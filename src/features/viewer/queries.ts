@@ -4,7 +4,7 @@ import { retryExternalContent } from '../../core/archive/external-content/fetch-
 import { writeAttachmentFile } from '../../core/archive/viewer/attachment-file';
 import { loadMessageContent } from '../../core/archive/viewer/message-content';
 import { getMessageStatus, type MessageStatus } from '../../core/archive/viewer/message-status';
-import { type MessageReference, readContent } from '../../core/archive/viewer/read-message';
+import { type MessageReference, readReferencedBytes } from '../../core/archive/viewer/read-message';
 import { setMessageCharset } from '../../core/archive/viewer/set-charset';
 import { toImageDataUri } from '../../core/html/image-type';
 import { searchMessageIds, type SearchRequest } from '../../core/search/search-messages';
@@ -61,7 +61,7 @@ export function useImageDataUri(attachment: MessageReference) {
   return useQuery({
     queryKey: ['attachedImage', attachment],
     queryFn: async () =>
-      toImageDataUri(await readContent(archive, attachment), archive.ports.encoding),
+      toImageDataUri(await readReferencedBytes(archive, attachment), archive.ports.encoding),
     ...WHILE_MOUNTED,
   });
 }

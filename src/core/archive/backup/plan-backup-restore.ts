@@ -67,15 +67,16 @@ export async function planBackupRestore(
   const counts = { newCount: 0, duplicateCount: 0, damagedCount: 0 };
   for await (const { metadata, body } of reader.readRecords()) {
     if (metadata.type === 'message') {
-      counts[(await isArchived(archive, rawHashSet, body)) ? 'duplicateCount' : 'newCount'] += 1;
+      if (await isArchived(archive, rawHashSet, body)) counts.duplicateCount += 1;
+      else counts.newCount += 1;
     } else if (metadata.type === 'damagedMessage') {
       counts.damagedCount += 1;
     }
     await yieldIfDue();
   }
 
-  const roomCount = Math.max(0, settings.messageLimit - rawHashes.length);
-  const overLimitCount = Math.max(0, counts.newCount - roomCount);
+  const remainingCapacity = Math.max(0, settings.messageLimit - rawHashes.length);
+  const overLimitCount = Math.max(0, counts.newCount - remainingCapacity);
   const title = getBackupTitle(file);
   return { title, chunkedFile, manifest: reader.manifest, ...counts, overLimitCount };
 }

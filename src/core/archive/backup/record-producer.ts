@@ -1,4 +1,8 @@
-import type { BackupRecord, ImageMetadata, MessageMetadata } from '../../backup-format/records';
+import type {
+  BackupRecord,
+  ImageMetadata,
+  BackupMessageMetadata,
+} from '../../backup-format/records';
 import { MAX_MESSAGE_BYTES } from '../../limits';
 import { splitIntoBatches } from '../../split-batches';
 import { createDamagedUpdate, iterateMessages, type Message } from '../../storage/messages';
@@ -16,7 +20,7 @@ const LINK_LIMITS = {
   getBytes: (link: ImageLink) => link.url.length,
 };
 
-function toMetadata(message: Message, mailboxId: string): MessageMetadata {
+function toMetadata(message: Message, mailboxId: string): BackupMessageMetadata {
   return {
     type: 'message',
     id: message.id,

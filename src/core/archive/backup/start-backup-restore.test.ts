@@ -220,7 +220,7 @@ describe('into an archive that has mail', () => {
 });
 
 describe('message limit', () => {
-  it('needs no room for a duplicate with other line endings', async () => {
+  it('needs no capacity for a duplicate with other line endings', async () => {
     const lfCopy = Buffer.from(Buffer.from(FIRST).toString().replaceAll('\r\n', '\n'));
     const target = await openArchiveWith([lfCopy], { messageLimit: 2 });
     const backup = await backUpMessages([FIRST, SECOND, THIRD]);

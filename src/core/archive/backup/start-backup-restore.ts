@@ -1,5 +1,5 @@
 import { BackupReader } from '../../backup-format/backup-reader';
-import type { BackupRecord, MessageMetadata } from '../../backup-format/records';
+import type { BackupRecord, BackupMessageMetadata } from '../../backup-format/records';
 import { OPEN_DATE_RANGE } from '../../date-range';
 import { parseMessage } from '../../mime/parse-message';
 import type { SqlStatement } from '../../ports/database';
@@ -19,7 +19,7 @@ import { restoreImage } from './restore-image';
 const BATCH_BYTES = 1024 * 1024;
 const BATCH_COUNT = 100;
 
-interface BackupMessage extends IncomingMessage, MessageMetadata {}
+interface BackupMessage extends IncomingMessage, BackupMessageMetadata {}
 
 class BackupRestore {
   /** The archive's id for each message of the backup that was added or found. */

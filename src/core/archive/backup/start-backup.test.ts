@@ -87,7 +87,7 @@ it('leaves no file when cancelled', async () => {
   expect(listBackupPaths()).toEqual([]);
 });
 
-it('refuses to start without room for the file', async () => {
+it('refuses to start without free space for the file', async () => {
   jest.spyOn(archive.ports.fileSystem, 'getFreeBytes').mockResolvedValue(200 * 1024 * 1024);
 
   const run = await startBackup(archive, null).completion;

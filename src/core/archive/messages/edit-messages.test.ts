@@ -43,7 +43,7 @@ it('finishes an interrupted removal at the next start', async () => {
   expect(await reopenedArchive.files.listFileIds(runId)).toEqual([messages[1].fileId]);
 });
 
-it('frees room under the limit without reusing an id', async () => {
+it('frees capacity under the limit without reusing an id', async () => {
   const { archive } = await createFullArchive();
   await deleteMessages(archive, [2]);
 

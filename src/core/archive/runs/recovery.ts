@@ -27,7 +27,8 @@ async function verifyRunMessages(clock: Clock, store: Store, runId: string): Pro
   const yieldIfDue = createTimeSlicer(clock);
   for (const row of rows) {
     if (!(await store.files.isIntact(row))) {
-      (row.isFsynced ? damagedIds : incompleteIds).push(row.id);
+      if (row.isFsynced) damagedIds.push(row.id);
+      else incompleteIds.push(row.id);
     }
     await yieldIfDue();
   }

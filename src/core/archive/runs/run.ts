@@ -113,6 +113,6 @@ export function isRunEndingError(errorCode: ErrorCode): boolean {
 }
 
 /** Returns `run` as it is reported after the app closed during it. */
-export function toInterruptedRun<Record extends RunRecord>(run: Record): Record {
+export function toInterruptedRun<StoredRun extends RunRecord>(run: StoredRun): StoredRun {
   return { ...run, state: 'failed', errorCode: 'interrupted' };
 }

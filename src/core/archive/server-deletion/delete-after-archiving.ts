@@ -13,7 +13,10 @@ function findOrAddSource(sync: AccountSync, mailbox: SyncMailbox): RunSource {
     ({ accountId, name, role }) =>
       accountId === sync.account.id && name === mailboxName && role === mailbox.role,
   );
-  return source ?? Object.assign(addMailboxSource(sync, mailbox), { state: 'completed' });
+  if (source) return source;
+  const newSource = addMailboxSource(sync, mailbox);
+  newSource.state = 'completed';
+  return newSource;
 }
 
 /**

@@ -23,7 +23,7 @@ async function readServerState(
   // A missing FETCH response does not prove that the message is gone.
   const unansweredUids = uids.filter((uid) => !metadataByUid.has(uid));
   const unreadableUids = new Set(await searchExistingUids(connection, unansweredUids));
-  return { metadataByUid, unreadableUids, hasLabels: isGmail(connection) };
+  return { metadataByUid, unreadableUids, isGmail: isGmail(connection) };
 }
 
 function createLabelUpdate({ message }: ServerCopy, serverLabels: string[]): SqlStatement[] {
@@ -84,8 +84,9 @@ async function deleteVerifiedCopies(
   ]);
   await run.checkpoint();
 
-  for (const copy of server.hasLabels ? [] : absentCopies) outcomes.set(copy, 'absent');
-  const results = server.hasLabels
+  // On Gmail an absent copy may be in Trash, so `deleteThroughTrash` decides its outcome.
+  if (!server.isGmail) absentCopies.forEach((copy) => outcomes.set(copy, 'absent'));
+  const results = server.isGmail
     ? await deleteThroughTrash(deletion, mailbox, approvedCopies, absentCopies)
     : await expungeCopies(deletion, mailbox, approvedCopies);
   for (const [copy, outcome] of results) outcomes.set(copy, outcome);

@@ -16,6 +16,13 @@ interface MailboxCopies {
   locations: CopyLocation[];
 }
 
+/** Lower is preferred: a confirmed mailbox, then a copy still on the server, then no view. */
+function getCopyRank(scope: DeletionScope, mailbox: SyncMailbox, location: CopyLocation): number {
+  const confirmationRank = scope.isMailboxConfirmed(mailbox) ? 0 : 4;
+  const presenceRank = location.isOnServer ? 0 : 2;
+  return confirmationRank + presenceRank + Number(mailbox.isView);
+}
+
 /**
  * Groups `locations` by mailbox, and omits those whose mailbox or UIDVALIDITY no longer exists. A
  * Gmail message is listed once: in a confirmed mailbox that still has it, if there is one.
@@ -33,10 +40,7 @@ export function groupByMailbox(
   const rankedLocations = locations.flatMap((location) => {
     const group = groups.get(location.serverMailboxId);
     if (group?.uidValidity !== location.uidValidity) return [];
-    const isConfirmed = scope.isMailboxConfirmed(group.mailbox);
-    const rank =
-      (isConfirmed ? 0 : 4) + (location.isOnServer ? 0 : 2) + Number(group.mailbox.isView);
-    return { location, group, rank };
+    return { location, group, rank: getCopyRank(scope, group.mailbox, location) };
   });
 
   const listedGmailIds = new Set<string>();

@@ -10,7 +10,7 @@ import type { ServerMailbox } from '../server/server-mailbox';
 const ATTACHMENT_SCAN_MS = 60 * 60 * 1000;
 const SCAN_STUB_FILENAME = /^(ATP|Safe Attachments) Scan In Progress/i;
 
-/** The reasons that a later run cannot lift, which therefore cancel a pending deletion. */
+/** The reasons that still apply in a later run, which therefore cancel a pending deletion. */
 export const FINAL_REASONS: ErrorCode[] = [
   'itemNotMail',
   'labelExcluded',
@@ -22,7 +22,7 @@ export const FINAL_REASONS: ErrorCode[] = [
   'placeholderMessage',
 ];
 
-// Each function returns the reason to retain a server copy, or null.
+// Each check function returns the reason to retain a server copy, or null.
 
 export function checkMailbox(mailbox: ServerMailbox): ErrorCode | null {
   if (mailbox.isShared) return 'mailboxShared';

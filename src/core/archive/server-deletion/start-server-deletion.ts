@@ -12,7 +12,7 @@ import type { AccountSync } from '../sync/types';
 import { deleteServerCopies, groupByMailbox } from './delete-server-copies';
 import { createManualScope } from './deletion-scope';
 
-/** Learns which labels still hold each Gmail message. Deletion reports any other change. */
+/** Records which labels each Gmail message still has. Deletion reports any other change. */
 async function reconcileGmailLabels(sync: AccountSync, messageIds: readonly number[]) {
   const locations = await listMessageCopies(sync.archive.database, sync.account.id, messageIds);
   const gmailLocations = locations.filter(({ gmailMessageId }) => gmailMessageId !== null);

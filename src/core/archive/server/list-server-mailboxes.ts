@@ -24,7 +24,7 @@ interface ServerMailboxListing {
   selectedPaths: string[];
 }
 
-async function countMailbox(
+async function addMessageCount(
   connection: ImapConnection,
   mailbox: ServerMailbox,
 ): Promise<CountedServerMailbox> {
@@ -50,7 +50,7 @@ export async function listServerMailboxes(
   const mailboxes = await withServerSession(archive, account, { signal }, (session) =>
     session.execute(async (connection) => {
       const listedMailboxes = await readServerMailboxes(connection, account);
-      return Promise.all(listedMailboxes.map((mailbox) => countMailbox(connection, mailbox)));
+      return Promise.all(listedMailboxes.map((mailbox) => addMessageCount(connection, mailbox)));
     }),
   );
   const selections = await listServerMailboxSelections(archive.database, accountId);

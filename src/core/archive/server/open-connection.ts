@@ -11,7 +11,7 @@ import type { Archive } from '../archive';
 import { assertOnline } from './assert-online';
 import { toLoginError, toServerError } from './classify-error';
 import { getMicrosoftTokens } from './microsoft-oauth';
-import { getPreset, isMicrosoftHost, normalizePassword } from './providers';
+import { getPreset, isMicrosoftHost, removeAppPasswordSpaces } from './providers';
 
 /** An `Account`, or the values of a form with the typed password or a new refresh token. */
 export type ServerLogin = Omit<AccountConnection, 'label'> &
@@ -41,7 +41,7 @@ async function connectToServer(
 }
 
 /** Resolves to false if the server rejects the credentials, and throws for any other failure. */
-async function isAccepted(authentication: Promise<void>): Promise<boolean> {
+async function tryAuthentication(authentication: Promise<void>): Promise<boolean> {
   try {
     await authentication;
     return true;
@@ -57,8 +57,9 @@ async function logInWithPassword(
   login: ServerLogin,
   secret: string,
 ): Promise<void> {
-  const password = normalizePassword(getPreset(login), secret);
-  if (await isAccepted(authenticateWithPassword(connection, login.username, password))) return;
+  const password = removeAppPasswordSpaces(getPreset(login), secret);
+  const authentication = authenticateWithPassword(connection, login.username, password);
+  if (await tryAuthentication(authentication)) return;
   throw new ArchiveError(
     isMicrosoftHost(login.host) ? 'microsoftSignInRequired' : 'authenticationFailed',
     `${login.host} rejected the password`,
@@ -78,9 +79,8 @@ async function logInWithOAuth(
     if (!('secret' in login) && refreshToken !== secret) {
       await writeSecret(archive.ports.secrets, login.secretRef, refreshToken);
     }
-    if (await isAccepted(authenticateWithAccessToken(connection, login.username, accessToken))) {
-      return;
-    }
+    const authentication = authenticateWithAccessToken(connection, login.username, accessToken);
+    if (await tryAuthentication(authentication)) return;
     rejectedToken = accessToken;
   }
   throw new ArchiveError('signInExpired', `${login.host} rejected a renewed access token`);

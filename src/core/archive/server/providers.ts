@@ -121,7 +121,7 @@ export function isMicrosoftHost(host: string): boolean {
   return PROVIDER_PRESETS.exchange.hosts.includes(host.trim().toLowerCase());
 }
 
-export function normalizePassword(preset: ProviderPreset, password: string): string {
+export function removeAppPasswordSpaces(preset: ProviderPreset, password: string): string {
   const compactPassword = password.replace(/\s/g, '');
   return preset.groupsAppPassword && /^[a-z\d]{16}$/i.test(compactPassword)
     ? compactPassword

@@ -75,7 +75,7 @@ describe('Gmail', () => {
     expect(await listSubjects(archive)).toEqual(['Also in the inbox', 'Unlabelled']);
   });
 
-  it('does not bring back a deleted message that gains a label', async () => {
+  it('does not fetch a deleted message that gains a label', async () => {
     const { archive, user, sync } = await openGmail();
     const [message] = addServerMessages(user, 'INBOX', ['A']);
     await sync();
@@ -187,7 +187,7 @@ describe('Exchange', () => {
     expect(clock.getTimerCount()).toBe(0);
   });
 
-  it('gives up when the throttling does not end', async () => {
+  it('fails when the throttling does not end', async () => {
     const { archive, server, clock, sync } = await openExchange();
     server.addFault({ ...createThrottlingFault(BODY_FETCH, 1_000), times: Infinity });
     const completion = sync();

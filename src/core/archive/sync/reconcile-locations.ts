@@ -21,16 +21,18 @@ export async function reconcileLocations(
   }
   const records = await listRecordedUids(archive.database, selection.id, uidValidity);
   const serverUids = new Set(uids);
+  const removedUids: number[] = [];
   // A UID can return: Yahoo shows older messages again as newer ones are deleted.
-  const statements = [true, false].flatMap((isOnServer) => {
-    const changedUids = records
-      .filter((record) => Boolean(record.isOnServer) !== isOnServer)
-      .map(({ uid }) => uid)
-      .filter((uid) => serverUids.has(uid) === isOnServer);
-    return changedUids.length > 0
-      ? createPresenceUpdate(selection.id, changedUids, isOnServer)
-      : [];
-  });
-  if (statements.length > 0) await run.commit(statements);
+  const returnedUids: number[] = [];
+  for (const { uid, isOnServer } of records) {
+    if (isOnServer && !serverUids.has(uid)) removedUids.push(uid);
+    if (!isOnServer && serverUids.has(uid)) returnedUids.push(uid);
+  }
+  if (removedUids.length > 0 || returnedUids.length > 0) {
+    await run.commit([
+      createPresenceUpdate(selection.id, returnedUids, true),
+      createPresenceUpdate(selection.id, removedUids, false),
+    ]);
+  }
   return records;
 }

@@ -147,7 +147,7 @@ describe('a date range', () => {
     expect(server.getCommandTexts('UID FETCH')).toEqual([]);
   });
 
-  it('picks up skipped messages once it is widened', async () => {
+  it('fetches skipped messages once it is widened', async () => {
     const { archive, account, user, sync } = await openSyncFixture({ selection: YEAR_2023 });
     addDatedMessage(user, 'Downloaded', new Date(2019, 5), new Date(2023, 5));
     addDatedMessage(user, 'Not downloaded', new Date(2015, 5));
@@ -221,7 +221,7 @@ describe('a later sync', () => {
       return fixture;
     }
 
-    it('does not bring it back', async () => {
+    it('does not archive it again', async () => {
       const { archive, account, sync } = await openWithDeletedMessage();
       expect(await sync()).toMatchObject({ fetchedCount: 0 });
       expect(await countDeletedByUser(archive.database, account.id)).toBe(1);

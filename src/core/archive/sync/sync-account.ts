@@ -14,7 +14,7 @@ function getAccountSources(run: ActiveRun, account: Account) {
   return run.sources.filter(({ accountId }) => accountId === account.id);
 }
 
-/** A mailbox that cannot be opened is a quirk of iCloud, so it fails only itself. */
+/** iCloud lists mailboxes that cannot be opened, so they fail the account only if all fail. */
 function throwMailboxError({ run, account, mailboxErrors }: AccountSync): void {
   const hasOpenedMailbox = getAccountSources(run, account).some(({ state }) => state !== 'failed');
   const errors = mailboxErrors.filter(

@@ -1,5 +1,5 @@
 import { parseMessage } from '../../mime/parse-message';
-import { eraseDeletedWords } from '../../search/search-index';
+import { createErasingDeletion } from '../../search/search-index';
 import { iterateMessages } from '../../storage/messages';
 import { JSON_LIST, queryColumn } from '../../storage/sql';
 import type { Archive } from '../archive';
@@ -16,7 +16,9 @@ async function removeOrphanedEntries({ database }: Archive, run: ActiveRun): Pro
   );
   if (rowIds.length === 0) return 0;
   const sql = `DELETE FROM message_search WHERE rowid IN ${JSON_LIST}`;
-  await run.commit(eraseDeletedWords({ sql, parameters: [JSON.stringify(rowIds)] }, rowIds.length));
+  await run.commit(
+    createErasingDeletion({ sql, parameters: [JSON.stringify(rowIds)] }, rowIds.length),
+  );
   return rowIds.length;
 }
 

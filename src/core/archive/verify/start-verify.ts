@@ -12,7 +12,7 @@ interface Check {
   execute: (source: RunSource) => Promise<void>;
 }
 
-function noteRepair(source: RunSource, { isRepaired }: { isRepaired: boolean }): void {
+function recordRepair(source: RunSource, { isRepaired }: { isRepaired: boolean }): void {
   if (isRepaired) source.errorCode = 'indexRepaired';
 }
 
@@ -26,13 +26,13 @@ export function startVerify(archive: Archive): RunHandle {
     const checks: Check[] = [
       {
         name: 'Database',
-        execute: async (source) => noteRepair(source, await checkDatabase(archive.database)),
+        execute: async (source) => recordRepair(source, await checkDatabase(archive.database)),
       },
       { name: MESSAGES_SOURCE_NAME, execute: (source) => checkMessages(archive, run, source) },
       { name: 'Saved images', execute: (source) => checkImages(archive, run, source) },
       {
         name: 'Search index',
-        execute: async (source) => noteRepair(source, await checkSearchIndex(archive, run)),
+        execute: async (source) => recordRepair(source, await checkSearchIndex(archive, run)),
       },
     ];
     const steps = checks.map(({ name, execute }) => ({ execute, source: run.addSource({ name }) }));

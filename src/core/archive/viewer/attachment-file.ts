@@ -1,7 +1,7 @@
 import { ArchiveError } from '../../errors/archive-error';
 import type { Archive } from '../archive';
 import { createTemporaryPath } from '../temporary-files';
-import { type MessageReference, readContent } from './read-message';
+import { type MessageReference, readReferencedBytes } from './read-message';
 
 /** Writes the decoded attachment to a temporary file for another app, and returns its path. */
 export async function writeAttachmentFile(
@@ -9,7 +9,7 @@ export async function writeAttachmentFile(
   attachment: MessageReference,
   filename: string,
 ): Promise<string> {
-  const bytes = await readContent(archive, attachment);
+  const bytes = await readReferencedBytes(archive, attachment);
   try {
     const path = await createTemporaryPath(archive.ports, filename);
     await archive.ports.fileSystem.writeFile(path, bytes);

@@ -20,7 +20,7 @@ export async function getMessage({ database }: Archive, messageId: number): Prom
 }
 
 /** Returns the decoded bytes that `reference` names. Throws `messageMissing` or `messageDamaged`. */
-export async function readContent(
+export async function readReferencedBytes(
   archive: Archive,
   { messageId, partPath }: MessageReference,
 ): Promise<Uint8Array> {
@@ -45,6 +45,6 @@ export async function readParsedMessage(
   reference: MessageReference,
   charsetOverride: string | null,
 ): Promise<ParsedMessage> {
-  const rawMessage = await readContent(archive, reference);
+  const rawMessage = await readReferencedBytes(archive, reference);
   return parseMessage(rawMessage, archive.ports.encoding, charsetOverride);
 }

@@ -77,7 +77,7 @@ describe('loadMessageContent', () => {
     expect(decodeBase64).not.toHaveBeenCalled();
   });
 
-  it('cuts very long text and lists the whole part', async () => {
+  it('truncates very long text and lists the whole part', async () => {
     const { load } = await archiveMessage(
       buildMessage({ text: 'A line of text\n'.repeat(40_000) }),
     );

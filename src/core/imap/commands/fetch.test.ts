@@ -14,7 +14,7 @@ async function fetchFrom(...lines) {
 }
 
 describe('fetchBodies', () => {
-  it('matches a body by its UID item, wherever that stands', async () => {
+  it('matches a body by its UID item, at any position', async () => {
     const { bodies } = await fetchFrom('* 1 FETCH (BODY[] {3}\r\n\0\xff\n UID 2)', 'A1 OK');
     expect(bodies).toEqual([[2, toBytes('\0\xff\n')]]);
   });

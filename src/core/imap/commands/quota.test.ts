@@ -10,7 +10,7 @@ async function getQuotaFrom(...lines) {
 }
 
 describe('getQuota', () => {
-  it('returns the storage quota with the least room, in bytes', async () => {
+  it('returns the storage quota with the least free space, in bytes', async () => {
     const quota = await getQuotaFrom('a (STORAGE 1 900)', 'b (MESSAGE 1 2 STORAGE 10 512)');
     expect(quota).toEqual({ usedBytes: 10_240, limitBytes: 524_288 });
   });

@@ -21,7 +21,7 @@ function parseStorageQuota(resources: ImapValue[]): Quota | null {
   return { usedBytes: usage * STORAGE_UNIT_BYTES, limitBytes: limit * STORAGE_UNIT_BYTES };
 }
 
-/** Returns the storage quota of INBOX with the least room left, or null if there is none. */
+/** Returns the storage quota of INBOX with the least free space, or null if there is none. */
 export async function getQuota(connection: ImapConnection): Promise<Quota | null> {
   if (!connection.hasCapability('QUOTA')) return null;
   const command = { name: 'GETQUOTAROOT', arguments: ['INBOX'] };
