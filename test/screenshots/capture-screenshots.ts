@@ -18,6 +18,9 @@ const README_IMAGES_BY_SCENE: Record<string, string> = {
   'free-up-space-selected': 'free-up-space',
 };
 
+/** Keeps each image under 150 KB. */
+const README_SCALE_FACTOR = 1.3;
+
 /** Removes the status bar and the home indicator that the preview draws, and most of their insets. */
 const WITHOUT_DEVICE_CHROME = `
   html:root { --top-inset: 12px; --bottom-inset: 8px }
@@ -88,7 +91,7 @@ async function captureScreenshots(): Promise<void> {
   const flows = values.readme ? FLOWS.filter(hasReadmeScene) : selectByName(FLOWS, positionals);
   const variants = selectByName(VARIANTS, values.readme ? ['light'] : values.variant);
 
-  const app = await launchApp({ deviceScaleFactor: values.readme ? 1.5 : 1 });
+  const app = await launchApp({ deviceScaleFactor: values.readme ? README_SCALE_FACTOR : 1 });
   try {
     for (const flow of flows) {
       try {
