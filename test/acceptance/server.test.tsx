@@ -5,15 +5,18 @@ import { buildMessage } from '../build-message';
 import { FakeImapServer } from '../imap-server/fake-imap-server';
 import {
   addAccount,
+  confirmServerDeletion,
   fillAccountForm,
   renderWithServer,
   saveAndArchive,
   toggleMailbox,
 } from '../screens/account-steps';
 import { renderApp } from '../screens/render-app';
-import { pickDay, pressButton, pressControl } from '../screens/user-actions';
+import { renderWithAccount } from '../screens/render-with-account';
+import { pickDay, pressButton, pressControl, pressSheetButton } from '../screens/user-actions';
+import { failWrite, interceptWrites, listServerSubjects } from '../server-deletion';
 import { addServerMessages, listSubjects, TEST_CONNECTION, TEST_PASSWORD } from '../test-account';
-import { createTestPorts, listMessages } from '../test-archive';
+import { addMessages, createTestPorts, listMessages } from '../test-archive';
 
 describe('on real TLS', () => {
   const server = new FakeImapServer();
@@ -99,4 +102,34 @@ it('acceptance check 5, date range: every archived date falls within 2023', asyn
 
   const messages = await listMessages(await app.getArchive());
   expect(messages.map(({ date }) => toDay(date))).toEqual(['2023-01-01', '2023-12-31']);
+});
+
+it('acceptance check 7, delete after archiving: a message whose write fails stays on the server', async () => {
+  const app = await renderWithServer();
+  addServerMessages(app.user, 'INBOX', ['Lease', 'Unwritable', 'Invoice']);
+  interceptWrites(app.ports, 'Subject: Unwritable', failWrite);
+  await addAccount();
+  await confirmServerDeletion();
+
+  await saveAndArchive();
+
+  expect(await screen.findByText(/2 were removed from the server/)).toBeOnTheScreen();
+  expect(screen.getByText('1 couldn’t be saved')).toBeOnTheScreen();
+  expect(listServerSubjects(app.user)).toEqual(['Unwritable']);
+  expect(await listSubjects(await app.getArchive())).toEqual(['Invoice', 'Lease']);
+});
+
+it('acceptance check 10, restore: the message appears in the server inbox with its original date', async () => {
+  const date = new Date(Date.UTC(2019, 2, 4, 5, 6, 7));
+  const app = await renderWithAccount();
+  await addMessages(await app.getArchive(), [buildMessage({ subject: 'Lease', date })]);
+  await pressButton(/^Inbox/);
+  await pressButton(/Lease/);
+  await pressButton('Restore');
+
+  await pressSheetButton('Restore to inbox', 'Restore');
+
+  expect(await screen.findByText('Restored to your Personal inbox')).toBeOnTheScreen();
+  expect(listServerSubjects(app.user)).toEqual(['Lease']);
+  expect(app.user.getMailbox('INBOX').messages[0].internalDate).toEqual(date);
 });
