@@ -103,7 +103,7 @@ export const FILE_ERROR_TEXTS = {
     explanation:
       'The file is written to this phone before it is shared. Free up some space, or export fewer messages at a time.',
   },
-  handOverFailed: {
+  sharingFailed: {
     title: 'The file couldn’t be shared or saved',
     explanation: 'It is still ready. Try again, or choose another place for it.',
   },

@@ -50,7 +50,7 @@ export function useBackup() {
       const isSaved = await device.sharing
         .saveFile({ path: backup.path, mimeType: BACKUP_MIME_TYPE })
         .catch((cause: unknown) => {
-          throw new ArchiveError('handOverFailed', 'saveFile rejected', { cause });
+          throw new ArchiveError('sharingFailed', 'saveFile rejected', { cause });
         });
       if (isSaved) {
         await recordSavedBackup(archive, backup);

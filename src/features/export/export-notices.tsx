@@ -39,7 +39,7 @@ export function SkippedMessagesBanner({ issues }: { issues: RunIssue[] }) {
 
 export function TransferStatus({ isSaved, hasFailed }: { isSaved?: boolean; hasFailed: boolean }) {
   if (hasFailed) {
-    return <ErrorBanner code="handOverFailed" />;
+    return <ErrorBanner code="sharingFailed" />;
   }
   return isSaved ? (
     <Banner isAnnounced tone="accent" title="Saved to Files" />
