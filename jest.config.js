@@ -22,10 +22,19 @@ const transformIgnorePatterns = [
 // Reading a global inside Jest's vm context calls into C++. These are read in inner loops.
 const sandboxInjectedGlobals = ['Array', 'Error', 'Math', 'Object', 'Symbol', 'Uint8Array'];
 
+/** Compiles as Metro does for Hermes. Without `engine`, Babel also lowers classes and loops. */
+const createTransform = (platform) => ({
+  '\\.[jt]sx?$': [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } },
+  ],
+});
+
 const createScreenProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
+  transform: createTransform(platform),
   transformIgnorePatterns,
   sandboxInjectedGlobals,
   moduleNameMapper: {
@@ -48,6 +57,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: createTransform('ios'),
       resolver: '<rootDir>/test/setup/phone-restrictions-resolver.js',
       setupFiles: [
         '<rootDir>/dev/node/phone-restrictions.ts',
