@@ -218,11 +218,13 @@ export function createMessageDeletion(
       ? `UPDATE server_locations
           SET state = 'deletedByUser', message_id = NULL, is_deletion_pending = 0`
       : 'DELETE FROM server_locations';
+  const deletedIds = `(SELECT id FROM messages WHERE ${sql})`;
+  // Run history would otherwise keep the subjects.
+  const issueRedaction = `UPDATE run_issues SET report = json_set(report,
+    '$.subject', NULL, '$.messageId', NULL, '$.position', 'A deleted message')`;
   return [
-    {
-      sql: `${locationChange} WHERE message_id IN (SELECT id FROM messages WHERE ${sql})`,
-      parameters,
-    },
+    { sql: `${locationChange} WHERE message_id IN ${deletedIds}`, parameters },
+    { sql: `${issueRedaction} WHERE report ->> 'messageId' IN ${deletedIds}`, parameters },
     ...createErasingDeletion(
       { sql: `DELETE FROM messages WHERE ${sql}`, parameters },
       filter.messageIds?.length ?? null,

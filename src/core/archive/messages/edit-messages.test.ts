@@ -5,6 +5,7 @@ import {
   openTestArchive,
   reopenTestArchive,
 } from '../../../../test/test-archive';
+import { listRunIssues } from '../../storage/runs';
 import { createMailbox } from '../mailboxes/create-mailbox';
 import { deleteMessages, moveMessages } from './edit-messages';
 
@@ -31,6 +32,23 @@ it('removes the file of a deleted message', async () => {
   await deleteMessages(archive, [messages[0].id]);
 
   expect(await archive.files.listFileIds(runId)).toEqual([messages[1].fileId]);
+});
+
+it('removes the subject of a deleted message from run history', async () => {
+  const { archive, messages } = await createFullArchive();
+  const run = await archive.runs.startRun({ kind: 'verify', title: '' }, async (activeRun) => {
+    const source = activeRun.addSource({ name: 'Messages' });
+    for (const { id: messageId, subject } of messages) {
+      activeRun.addIssue(source, 'failed', { errorCode: 'messageDamaged', messageId, subject });
+    }
+  }).completion;
+
+  await deleteMessages(archive, [messages[0].id]);
+
+  expect(await listRunIssues(archive.database, run.id)).toMatchObject([
+    { messageId: null, subject: null },
+    { messageId: messages[1].id, subject: messages[1].subject },
+  ]);
 });
 
 it('finishes an interrupted removal at the next start', async () => {
