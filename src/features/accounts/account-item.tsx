@@ -6,7 +6,6 @@ import { useState } from 'react';
 import type { AccountOverview } from '../../core/archive/accounts/account-overview';
 import { allowDeletedMessages } from '../../core/archive/sync/deleted-messages';
 import { ErrorBanner } from '../../ui/banner';
-import { formatPlural } from '../../ui/format';
 import { ConfirmationSheet } from '../../ui/sheet/confirmation-sheet';
 import { useStartRun } from '../runs/start-run';
 import { createSyncRequest } from '../runs/sync-request';
@@ -62,7 +61,7 @@ export function AccountItem({ account, onDelete }: AccountItemProps) {
       <ConfirmationSheet
         isOpen={openSheet === 'archiveDeleted'}
         icon={RotateCcw}
-        title={`Archive ${formatPlural(account.deletedByUserCount, 'deleted message')} again?`}
+        title="Archive deleted messages again?"
         explanation={`Messages that you delete from the archive are skipped from then on. This brings back those that ${account.label} still has.${deletionNote}`}
         confirmLabel="Archive again"
         isBusy={allowDeleted.isPending}
