@@ -17,17 +17,6 @@ afterAll(() => app.close());
 
 const getRows = () => page.getByTestId('message-row');
 
-/** Prints the page's main-thread CPU time for `action`. Timings vary, so no test asserts one. */
-async function reportDuration(label, action) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Performance.enable', { timeDomain: 'threadTicks' });
-  await action();
-  const { metrics } = await session.send('Performance.getMetrics');
-  const durationMs = metrics.find(({ name }) => name === 'TaskDuration').value * 1000;
-  process.stdout.write(`${label}: ${Math.round(durationMs)} ms of CPU, development bundle\n`);
-  await session.detach();
-}
-
 async function selectAllMessages() {
   await app.restart('/messages');
   await pressButton(page, 'Select');
@@ -57,14 +46,10 @@ it('opens and scrolls a mailbox with a bounded number of rows', async () => {
   await app.restart('/');
   await getButton(page, /^Inbox, /).waitFor();
 
-  await reportDuration('Open a mailbox', async () => {
-    await pressButton(page, /^Inbox, /);
-    await getRows().first().waitFor();
-  });
+  await pressButton(page, /^Inbox, /);
+  await getRows().first().waitFor();
   await page.getByTestId('message-list').hover();
-  await reportDuration('Scroll 1,200 points in 60 steps', async () => {
-    for (let stepIndex = 0; stepIndex < 60; stepIndex += 1) await page.mouse.wheel(0, 20);
-  });
+  for (let stepIndex = 0; stepIndex < 60; stepIndex += 1) await page.mouse.wheel(0, 20);
 
   expect(await getRows().count()).toBeLessThan(40);
 });
@@ -74,13 +59,11 @@ it('narrows the results with a keystroke', async () => {
   await page.getByRole('searchbox').fill('le');
   await getRows().first().waitFor();
 
-  await reportDuration('Search keystroke', async () => {
-    await page.keyboard.insertText('ntil');
-    await getRows()
-      .first()
-      .filter({ hasText: /lentil/i })
-      .waitFor();
-  });
+  await page.keyboard.insertText('ntil');
+  await getRows()
+    .first()
+    .filter({ hasText: /lentil/i })
+    .waitFor();
 
   expect(
     await getRows()
