@@ -3,7 +3,7 @@ import { accountFormFlow, accountsFlow } from './flows/accounts';
 import { backupFlow } from './flows/backup';
 import { edgeCaseMailboxesFlow, edgeCaseMailFlow } from './flows/edge-cases';
 import { emptyFlow, notFoundFlow } from './flows/empty';
-import { encryptionFlow, openingFlow } from './flows/encryption';
+import { decryptionFlow, encryptionFlow, openingFlow } from './flows/encryption';
 import { freeUpSpaceFlow } from './flows/free-up-space';
 import { homeFlow } from './flows/home';
 import { importFlow } from './flows/import';
@@ -30,6 +30,7 @@ export const FLOWS: Flow[] = [
   settingsFlow,
   backupFlow,
   encryptionFlow,
+  decryptionFlow,
   limitFlow,
   edgeCaseMailFlow,
   edgeCaseMailboxesFlow,

@@ -1,5 +1,5 @@
 import type { Flow } from '../flow';
-import { fillNewPassword } from '../steps';
+import { fillNewPassword, PASSWORD } from '../steps';
 
 const LOCKOUT_ATTEMPT_COUNT = 5;
 
@@ -45,6 +45,28 @@ export const encryptionFlow: Flow = {
       if (attemptCount === 1) await driver.captureScene('unlock-rejected', 'Incorrect password');
     }
     await driver.captureScene('lockout', 'Too many attempts. Try again in');
+  },
+};
+
+export const decryptionFlow: Flow = {
+  name: 'decryption',
+  seed: 'typical',
+  path: '/settings',
+  async execute(driver) {
+    await driver.pressControl('Encrypt archive', 'switch');
+    await fillNewPassword(driver, 'Password');
+    await driver.pressControl(/^Encrypt \d+ messages/);
+    await driver.waitFor('Your archive is encrypted');
+    await driver.pressControl('Done');
+
+    await driver.pressControl('Encrypt archive', 'switch');
+    await driver.fillField('Password', PASSWORD);
+    const { stalled, resumeCalls } = driver.stallCalls('readFile', 120);
+    await driver.pressControl('Turn off');
+    await stalled;
+    await driver.captureScene('progress', 'Turning off encryption');
+    resumeCalls();
+    await driver.captureScene('summary', 'Encryption is off');
   },
 };
 

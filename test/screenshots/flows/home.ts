@@ -1,3 +1,4 @@
+import { createThrottlingFault } from '../../imap-server/profiles/exchange';
 import type { Flow } from '../flow';
 import { addServerMail, getSampleUser } from '../steps';
 
@@ -30,6 +31,12 @@ export const homeFlow: Flow = {
     await driver.pressControl('Cancel');
     connectionStall.resumeCalls();
     await driver.captureScene('sync-cancelled', /^Cancelled$/);
+    await driver.pressControl('Done');
+
+    host.sampleServer.addFault(createThrottlingFault('EXAMINE', 240_000));
+    await driver.pressControl('Archive now');
+    await driver.captureScene('sync-throttled', 'The server asked for a pause');
+    await driver.pressControl('Cancel');
     await driver.pressControl('Done');
 
     getSampleUser(driver).password = 'changed';

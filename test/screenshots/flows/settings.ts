@@ -31,5 +31,12 @@ export const settingsFlow: Flow = {
     await driver.captureScene('verify-damaged', /\d didn’t pass/);
     await driver.pressControl('Done');
     await driver.captureScene('verify-last-check', 'Last check');
+    await driver.pressControl('Back to Settings');
+
+    await driver.pressControl('Erase archive…');
+    await driver.fillField('Type erase to confirm', 'erase');
+    driver.stallCalls('fsyncPaths');
+    await driver.pressControl('Erase archive');
+    await driver.captureScene('erasing', 'Erasing your archive…');
   },
 };
