@@ -24,7 +24,7 @@ function readCurrentRecord(dataDirectory) {
     .filter((name) => /^vault-\d+\.json$/.test(name))
     .sort((left, right) => right.localeCompare(left, 'en', { numeric: true }))
     .map((name) => JSON.parse(fs.readFileSync(`${dataDirectory}/${name}`, 'utf8')))
-    .find(({ record, checksum }) => hashSha256(JSON.stringify(record)) === checksum).record;
+    .find(({ checksum, ...content }) => hashSha256(JSON.stringify(content)) === checksum).record;
 }
 
 function deriveKeys({ iterationCount, salt, nonce, ciphertext }, password) {

@@ -79,6 +79,13 @@ export function findWordsOnDisk(ports, words) {
   return words.filter((word) => text.includes(word.toLowerCase()));
 }
 
+/** Returns the paths of the vault record files, lowest number first. */
+export function listRecordPaths(ports) {
+  return listDataEntries(ports, 'vault-')
+    .sort((left, right) => left.localeCompare(right, 'en', { numeric: true }))
+    .map((name) => join(ports.fileSystem.dataDirectory, name));
+}
+
 /** Returns the names in the data directory that start with `prefix`. */
 export function listDataEntries({ fileSystem }, prefix) {
   return fs.readdirSync(fileSystem.dataDirectory).filter((name) => name.startsWith(prefix));

@@ -7,6 +7,7 @@ import {
   createVaultPorts,
   findWordsOnDisk,
   listDataEntries,
+  listRecordPaths,
   PASSWORD,
   readArchiveContent,
   startTestSession,
@@ -46,7 +47,7 @@ async function* crashAtEveryStep(template, operation) {
       await session.unlock(PASSWORD);
 
       simulator.crashAfterSteps(stepCount);
-      const [{ status }] = await Promise.allSettled([operation(session)]);
+      const [{ status }] = await Promise.allSettled([operation(session, simulator.ports)]);
       hasCrashed = simulator.hasCrashed;
       const hasNewRecord =
         listDataEntries(simulator.ports, 'vault-').join() !== template.recordNames;
@@ -114,6 +115,31 @@ it('keeps one working password at every step of changing it', async () => {
   }
 
   expect([...passwords]).toEqual([PASSWORD, NEW_PASSWORD]);
+});
+
+it('ends with two identical records at every step of changing the password', async () => {
+  const template = await createTemplate(true);
+
+  const crashes = crashAtEveryStep(template, (session) =>
+    session.changePassword(PASSWORD, NEW_PASSWORD),
+  );
+  for await (const { ports } of crashes) {
+    const texts = listRecordPaths(ports).map((path) => fs.readFileSync(path, 'utf8'));
+    expect(texts).toEqual([texts[0], texts[0]]);
+  }
+});
+
+it('keeps the archive intact at every step of repairing a damaged record', async () => {
+  const template = await createTemplate(true);
+
+  const crashes = crashAtEveryStep(template, (session, ports) => {
+    fs.truncateSync(listRecordPaths(ports)[1]);
+    return session.start();
+  });
+  for await (const { session } of crashes) {
+    await session.unlock(PASSWORD);
+    expect(await readArchiveContent(session.getArchive())).toEqual(template.content);
+  }
 });
 
 it('leaves all of the mail or none of it at every step of erasing', async () => {

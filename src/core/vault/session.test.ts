@@ -1,9 +1,12 @@
+import fs from 'node:fs';
+
 import { addConfidentialMail } from '../../../test/confidential-mail';
 import { listMessages, openTestArchive } from '../../../test/test-archive';
 import {
   createEncryptedArchive,
   createVaultPorts,
   listDataEntries,
+  listRecordPaths,
   PASSWORD,
   startTestSession,
 } from '../../../test/test-session';
@@ -90,9 +93,34 @@ it('accepts only the new password after a change', async () => {
 });
 
 it('removes the record of the old password', async () => {
+  const oldPaths = listRecordPaths(ports);
+
   await session.changePassword(PASSWORD, NEW_PASSWORD);
 
-  expect(listDataEntries(ports, 'vault-')).toHaveLength(1);
+  expect(oldPaths.filter((path) => fs.existsSync(path))).toEqual([]);
+});
+
+it('refuses the old password if its record outlasts the change and a new copy is damaged', async () => {
+  const removal = jest.spyOn(ports.fileSystem, 'remove').mockRejectedValue(new Error('EIO'));
+  await session.changePassword(PASSWORD, NEW_PASSWORD);
+  removal.mockRestore();
+  fs.truncateSync(listRecordPaths(ports).at(-1));
+
+  await expect(session.unlock(PASSWORD)).rejects.toMatchObject({ code: 'incorrectPassword' });
+});
+
+it('keeps the old password if only one copy of the new record can be written', async () => {
+  const { writeFile } = ports.fileSystem;
+  jest
+    .spyOn(ports.fileSystem, 'writeFile')
+    .mockImplementationOnce(writeFile)
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+
+  const change = session.changePassword(PASSWORD, NEW_PASSWORD);
+
+  await expect(change).rejects.toMatchObject({ code: 'writeFailed' });
+  await session.unlock(PASSWORD);
+  expect(session.getState().status).toBe('open');
 });
 
 describe('locking', () => {

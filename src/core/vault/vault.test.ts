@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 
 import { addConfidentialMail } from '../../../test/confidential-mail';
@@ -5,7 +6,7 @@ import { listMessages } from '../../../test/test-archive';
 import {
   createEncryptedArchive,
   createVaultPorts,
-  listDataEntries,
+  listRecordPaths,
   PASSWORD,
   readAllFiles,
   startTestSession,
@@ -18,8 +19,6 @@ beforeEach(() => {
   ports = createVaultPorts();
 });
 
-const getRecordPath = () =>
-  `${ports.fileSystem.dataDirectory}/${listDataEntries(ports, 'vault-')[0]}`;
 const editFile = (path, pattern, replacement) =>
   fs.writeFileSync(path, fs.readFileSync(path, 'utf8').replace(pattern, replacement));
 
@@ -31,6 +30,7 @@ const RECORD_FAULTS = [
     'altered',
     (path) => editFile(path, /store-(.)/, (_, digit) => `store-${digit === '0' ? 1 : 0}`),
   ],
+  ['misnumbered', (path) => editFile(path, '"formatVersion": 1', '"formatVersion": 3')],
 ];
 
 async function createPlaintextArchive(seed) {
@@ -53,7 +53,7 @@ it.each(RECORD_FAULTS)(
   'rewrites the %s record of a plaintext archive',
   async (_fault, damageFile) => {
     await createPlaintextArchive(addConfidentialMail);
-    damageFile(getRecordPath());
+    listRecordPaths(ports).forEach((path) => damageFile(path));
 
     const session = await startTestSession(ports);
 
@@ -65,17 +65,57 @@ it.each(RECORD_FAULTS)(
   'keeps an encrypted archive whose record is %s',
   async (_fault, damageFile) => {
     await createEncryptedArchive(ports, addConfidentialMail);
-    damageFile(getRecordPath());
+    listRecordPaths(ports).forEach((path) => damageFile(path));
 
     await expectRefusalWithoutChange('vaultDamaged');
   },
 );
 
+describe.each([0, 1])('the copy at index %i of an encrypted archive’s record', (index) => {
+  const readRecordFiles = () => listRecordPaths(ports).map((path) => fs.readFileSync(path, 'utf8'));
+
+  async function countUnlockedMessages() {
+    const session = await startTestSession(ports);
+    await session.unlock(PASSWORD);
+    return (await listMessages(session.getArchive())).length;
+  }
+
+  beforeEach(() => createEncryptedArchive(ports, addConfidentialMail));
+
+  it.each(RECORD_FAULTS)('is repaired before unlocking when it is %s', async (_fault, damage) => {
+    const [intactText] = readRecordFiles();
+    damage(listRecordPaths(ports)[index]);
+
+    await startTestSession(ports);
+
+    expect(readRecordFiles()).toEqual([intactText, intactText]);
+  });
+
+  it('is not needed when it is unreadable', async () => {
+    const unreadablePath = listRecordPaths(ports)[index];
+    const { readFile } = ports.fileSystem;
+    jest
+      .spyOn(ports.fileSystem, 'readFile')
+      .mockImplementation((path) =>
+        path === unreadablePath ? Promise.reject(new Error('EIO')) : readFile(path),
+      );
+
+    expect(await countUnlockedMessages()).toBe(2);
+  });
+
+  it('is not needed when the disk is too full to repair it', async () => {
+    fs.truncateSync(listRecordPaths(ports)[index]);
+    jest.spyOn(ports.fileSystem, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+
+    expect(await countUnlockedMessages()).toBe(2);
+  });
+});
+
 it('keeps a store when the only record names one that is gone', async () => {
   await createPlaintextArchive(addConfidentialMail);
-  const staleRecord = fs.readFileSync(getRecordPath());
+  const staleRecord = fs.readFileSync(listRecordPaths(ports)[0]);
   await createEncryptedArchive(ports);
-  fs.writeFileSync(getRecordPath(), staleRecord);
+  listRecordPaths(ports).forEach((path) => fs.writeFileSync(path, staleRecord));
 
   await expectRefusalWithoutChange('vaultDamaged');
 });
@@ -92,7 +132,10 @@ describe('an archive from a newer version', () => {
 
   it('is refused for its record format, with no byte changed', async () => {
     await createPlaintextArchive(addConfidentialMail);
-    editFile(getRecordPath(), '"formatVersion": 1', '"formatVersion": 2');
+    const content = { formatVersion: 2, record: { newField: true } };
+    const checksum = createHash('sha256').update(JSON.stringify(content)).digest('hex');
+    const path = `${ports.fileSystem.dataDirectory}/vault-9.json`;
+    fs.writeFileSync(path, JSON.stringify({ ...content, checksum }));
 
     await expectRefusalWithoutChange('newerArchiveVersion');
   });

@@ -5,6 +5,7 @@ import { getDatabasePath, hasStoredFiles } from '../storage/store';
 import {
   readVaultRecord,
   removeObsoleteRecords,
+  repairVaultRecord,
   STORE_NAME_PATTERN,
   writeVaultRecord,
   type VaultRecord,
@@ -58,26 +59,23 @@ async function createMissingRecord(ports: Ports): Promise<VaultRecord> {
   return record;
 }
 
-/** Removes the copy of an unfinished switch, or the original of a finished one. */
-async function removeObsoleteStores(ports: Ports, record: VaultRecord): Promise<void> {
-  const { fileSystem } = ports;
-  const otherNames = (await listStoreNames(ports)).filter((name) => name !== record.storeName);
-  if (!(await hasDatabase(ports, record.storeName))) await assertNoStoredFiles(ports, otherNames);
-
-  // Records go first, so that none outlives its store.
-  await removeObsoleteRecords(ports);
-  for (const storeName of otherNames) {
-    await fileSystem.remove(getStoreDirectory(ports, storeName));
-    await fileSystem.fsyncPaths([fileSystem.dataDirectory]);
-  }
-}
-
 /** Returns the current record, creating it on first use, and leaves no other record or store. */
 export async function loadVault(ports: Ports): Promise<VaultRecord> {
   const { fileSystem } = ports;
   await fileSystem.createDirectory(fileSystem.dataDirectory);
   await fileSystem.excludeFromBackup(fileSystem.dataDirectory);
   const record = (await readVaultRecord(ports)) ?? (await createMissingRecord(ports));
-  await removeObsoleteStores(ports, record);
+
+  // Another store is the copy of an unfinished switch, or the original of a finished one.
+  const otherNames = (await listStoreNames(ports)).filter((name) => name !== record.storeName);
+  if (!(await hasDatabase(ports, record.storeName))) await assertNoStoredFiles(ports, otherNames);
+
+  await repairVaultRecord(ports);
+  // Records go first, so that none outlives its store.
+  await removeObsoleteRecords(ports);
+  for (const storeName of otherNames) {
+    await fileSystem.remove(getStoreDirectory(ports, storeName));
+    await fileSystem.fsyncPaths([fileSystem.dataDirectory]);
+  }
   return record;
 }

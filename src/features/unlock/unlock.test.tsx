@@ -20,7 +20,7 @@ import {
   UNLOCK_PROMPT,
   unlockArchive,
 } from '../../../test/screens/vault-steps';
-import { listDataEntries, PASSWORD } from '../../../test/test-session';
+import { listRecordPaths, PASSWORD } from '../../../test/test-session';
 
 const MINUTE_MS = 60_000;
 
@@ -81,7 +81,7 @@ describe('while locked', () => {
 
   it('offers to start over when the key file is missing', async () => {
     const app = await renderLockedApp();
-    fs.rmSync(`${app.ports.fileSystem.dataDirectory}/${listDataEntries(app.ports, 'vault-')[0]}`);
+    listRecordPaths(app.ports).forEach((path) => fs.rmSync(path));
     await app.restartApp();
 
     await pressButton('Erase and start over…');
