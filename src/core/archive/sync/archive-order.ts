@@ -1,5 +1,5 @@
 import type { ArchiveOrder } from '../../storage/accounts';
-import type { PendingMessage } from './types';
+import type { AccountSync, PendingMessage } from './types';
 
 /** The Date header is unknown before the download, so age means INTERNALDATE. */
 const SORT_KEYS: Record<ArchiveOrder, (message: PendingMessage) => number> = {
@@ -25,4 +25,25 @@ export function groupCopies(messages: readonly PendingMessage[]): MessageCopies[
 export function sortByArchiveOrder(groups: MessageCopies[], order: ArchiveOrder): void {
   const getSortKey = SORT_KEYS[order];
   groups.sort(([left], [right]) => getSortKey(left) - getSortKey(right));
+}
+
+/** Metadata only suggests a duplicate, which its download then has to prove. */
+export async function separateLikelyDuplicates(
+  { archive, isExchange }: AccountSync,
+  groups: readonly MessageCopies[],
+): Promise<{ likelyDuplicates: MessageCopies[]; otherGroups: MessageCopies[] }> {
+  type Metadata = Pick<PendingMessage, 'internalDate' | 'sizeBytes'>;
+  // Exchange only estimates RFC822.SIZE.
+  const getKey = ({ internalDate, sizeBytes }: Metadata) =>
+    isExchange ? String(internalDate) : `${internalDate} ${sizeBytes}`;
+  const rows = await archive.database.query<Metadata>(
+    `SELECT internal_date AS internalDate, size_bytes AS sizeBytes FROM messages
+      WHERE internal_date IS NOT NULL`,
+  );
+  const archivedKeys = new Set(rows.map(getKey));
+  const isLikelyDuplicate = ([message]: MessageCopies) => archivedKeys.has(getKey(message));
+  return {
+    likelyDuplicates: groups.filter(isLikelyDuplicate),
+    otherGroups: groups.filter((copies) => !isLikelyDuplicate(copies)),
+  };
 }

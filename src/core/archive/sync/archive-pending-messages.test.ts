@@ -52,6 +52,13 @@ describe('a selection that exceeds the message limit', () => {
     expect(await listSubjects(archive)).toEqual(['2018', '2019', '2020']);
   });
 
+  it('finds the server copies of a full archive that has no locations', async () => {
+    const { archive, sync } = await openOverfullAccount('oldest', 3);
+    await sync();
+    await archive.database.executeBatch([{ sql: 'DELETE FROM server_locations' }]);
+    expect(await sync()).toMatchObject({ duplicateCount: 3, overLimitCount: 2 });
+  });
+
   it('completes if only duplicates remain when the archive is full', async () => {
     const { user, sync } = await openSyncFixture({ settings: { messageLimit: 1 } });
     user.copyMessage(addServerMessages(user, 'INBOX', ['A'])[0], 'Work');

@@ -1,7 +1,12 @@
 import { countMessages } from '../../storage/messages';
 import type { Archive } from '../archive';
 import { processMailbox } from './account-sync';
-import { groupCopies, sortByArchiveOrder, type MessageCopies } from './archive-order';
+import {
+  groupCopies,
+  separateLikelyDuplicates,
+  sortByArchiveOrder,
+  type MessageCopies,
+} from './archive-order';
 import { MailboxDownload } from './download-messages';
 import { linkGmailCopies } from './link-gmail-copies';
 import { storeMessages } from './store-messages';
@@ -71,11 +76,20 @@ export async function archivePendingMessages(
   messages: readonly PendingMessage[],
 ): Promise<void> {
   const mailboxes = [...new Set(messages.map(({ mailbox }) => mailbox))];
-  const groups = groupCopies(messages);
-  let capacity = await getRemainingCapacity(sync.archive);
-  if (groups.length > capacity) sortByArchiveOrder(groups, sync.account.archiveOrder);
+  let groups = groupCopies(messages);
+  if (groups.length > (await getRemainingCapacity(sync.archive))) {
+    // These go first, or a full archive that lost its locations would never record them again.
+    const { likelyDuplicates, otherGroups } = await separateLikelyDuplicates(sync, groups);
+    if (!(await archiveRound(sync, mailboxes, likelyDuplicates))) {
+      countOverLimit(mailboxes, groups);
+      return;
+    }
+    groups = otherGroups;
+    sortByArchiveOrder(groups, sync.account.archiveOrder);
+  }
 
   for (let offset = 0; offset < groups.length;) {
+    const capacity = await getRemainingCapacity(sync.archive);
     // A full archive still accepts duplicates, up to the first new message.
     const round = groups.slice(offset, capacity > 0 ? offset + capacity : undefined);
     if (!(await archiveRound(sync, mailboxes, round))) {
@@ -83,6 +97,5 @@ export async function archivePendingMessages(
       return;
     }
     offset += round.length;
-    capacity = await getRemainingCapacity(sync.archive);
   }
 }
