@@ -1,8 +1,8 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
   createHmac,
+  hash,
   pbkdf2,
   randomBytes,
 } from 'node:crypto';
@@ -14,7 +14,7 @@ import { toUint8Array } from './encoding';
 
 export const nodeCrypto: Crypto = {
   getRandomBytes: (byteCount) => toUint8Array(randomBytes(byteCount)),
-  hashSha256: (bytes) => createHash('sha256').update(bytes).digest('hex'),
+  hashSha256: (bytes) => hash('sha256', bytes, 'hex'),
   computeHmacSha256: (key, bytes) => toUint8Array(createHmac('sha256', key).update(bytes).digest()),
 
   async derivePbkdf2Key(password, salt, iterationCount) {

@@ -1,31 +1,47 @@
 import fs from 'node:fs';
+import { promisify } from 'node:util';
 
 import type { FileSystem } from '../../src/core/ports/file-system';
 import { toUint8Array } from './encoding';
 import { toPromise } from './to-promise';
 
-function withDescriptor<Result>(path: string, operation: (descriptor: number) => Result): Result {
+/** As on Android. Concurrent calls share the file system's journal commits. */
+const CONCURRENT_FSYNC_COUNT = 8;
+
+const fsyncDescriptor = promisify(fs.fsync);
+
+function readRange(path: string, offset: number, length: number): Uint8Array {
   const descriptor = fs.openSync(path, 'r');
   try {
-    return operation(descriptor);
+    const bytes = new Uint8Array(length);
+    return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
   } finally {
     fs.closeSync(descriptor);
   }
 }
 
-/** Uses synchronous calls, because expo-file-system's reads and writes block the thread too. */
+async function fsyncPaths(paths: readonly string[]): Promise<void> {
+  const sharedIterator = paths.values();
+  async function fsyncRemainingPaths(): Promise<void> {
+    for (const path of sharedIterator) {
+      const descriptor = fs.openSync(path, 'r');
+      try {
+        await fsyncDescriptor(descriptor);
+      } finally {
+        fs.closeSync(descriptor);
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: CONCURRENT_FSYNC_COUNT }, fsyncRemainingPaths));
+}
+
+/** Reads and writes synchronously, because expo-file-system's calls block the thread too. */
 export function createNodeFileSystem(dataDirectory: string, cacheDirectory: string): FileSystem {
   return {
     dataDirectory,
     cacheDirectory,
     readFile: (path) => toPromise(() => toUint8Array(fs.readFileSync(path))),
-    readRange: (path, offset, length) =>
-      toPromise(() =>
-        withDescriptor(path, (descriptor) => {
-          const bytes = new Uint8Array(length);
-          return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
-        }),
-      ),
+    readRange: (path, offset, length) => toPromise(() => readRange(path, offset, length)),
     writeFile: (path, bytes) =>
       toPromise(() => {
         fs.writeFileSync(path, bytes, { mode: 0o600 });
@@ -48,12 +64,7 @@ export function createNodeFileSystem(dataDirectory: string, cacheDirectory: stri
       toPromise(() => {
         fs.rmSync(path, { recursive: true, force: true });
       }),
-    fsyncPaths: (paths) =>
-      toPromise(() => {
-        for (const path of paths) {
-          withDescriptor(path, fs.fsyncSync);
-        }
-      }),
+    fsyncPaths,
     // A desktop has no app backup to opt out of.
     excludeFromBackup: () => Promise.resolve(),
     getFreeBytes: () =>
