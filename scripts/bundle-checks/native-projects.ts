@@ -16,7 +16,11 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
 ];
-const EXPECTED_IOS_USAGE_KEYS = ['NSFaceIDUsageDescription', 'NSLocalNetworkUsageDescription'];
+const EXPECTED_IOS_USAGE_KEYS = [
+  'NSFaceIDUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+];
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
 const OAUTH_SCHEME = new URL(OAUTH_REDIRECT_URI).protocol.slice(0, -1);
 
@@ -80,6 +84,8 @@ function checkIosProject(prebuildDirectory: string): void {
   const infoPlist = readFileSync(join(sourceDirectory, 'Info.plist'), 'utf8');
   assert.deepEqual(infoPlist.match(/\w+UsageDescription/g)?.sort(), EXPECTED_IOS_USAGE_KEYS);
   assert.match(infoPlist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  // An app that is built with the iOS 27 SDK and has no scene delegate crashes at launch.
+  assert.match(infoPlist, /<string>EXExpoAppSceneDelegate<\/string>/);
   // Either key would show the data directory in the Files app.
   assert.doesNotMatch(infoPlist, /UIFileSharingEnabled|LSSupportsOpeningDocumentsInPlace/);
   assert.ok(infoPlist.includes(`>${OAUTH_SCHEME}<`), `iOS lacks the scheme ${OAUTH_SCHEME}`);
