@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 
 import { createNodeFileSystem } from '../../dev/node/file-system';
 import { createNativeFileSystem } from '../../src/native/ports/file-system';
-import { faults } from './fakes/expo-file-system';
+import { faults, JAVA_HEAP_BYTES } from './fakes/expo-file-system';
 import { setUpTemporaryDirectory } from './temporary-directory';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakes/expo-file-system'));
@@ -116,6 +117,15 @@ describe('native file system', () => {
       dataDirectory: '/data/Application Data/files',
       cacheDirectory: '/data/Application Data/cache',
     });
+  });
+
+  it('writes and reads a file that is larger than the Java heap', async () => {
+    const fileSystem = createNativeFileSystem();
+    const bytes = randomBytes(JAVA_HEAP_BYTES + 1);
+
+    await fileSystem.writeFile(getPath(), bytes);
+
+    expect(bytes.equals(await fileSystem.readFile(getPath()))).toBe(true);
   });
 
   it('retries a read whose descriptor was closed', async () => {

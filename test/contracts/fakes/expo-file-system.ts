@@ -18,6 +18,15 @@ export const documents = new Map<string, { path: string; isPipe: boolean }>();
 /** The number of upcoming reads whose descriptor garbage collection closes. */
 export const faults = { closedDescriptorCount: 0 };
 
+/** Stands for Android's Java heap, through which the bytes of each call pass. */
+export const JAVA_HEAP_BYTES = 20 * 1024 * 1024;
+
+function assertFitsJavaHeap(byteCount) {
+  if (byteCount > JAVA_HEAP_BYTES) {
+    throw new Error(`OutOfMemoryError: Failed to allocate a ${byteCount} byte allocation`);
+  }
+}
+
 function toPath(uri) {
   // These are the characters that java.net.URI accepts in a path.
   if (!/^(file|content):\/\/([\w/.!~*'()$&+,;=:@-]|%[0-9A-F]{2})*$/.test(uri)) {
@@ -44,10 +53,12 @@ function openHandle(uri, mode) {
         throw new Error('Bad file descriptor');
       }
       const bytes = new Uint8Array(Math.max(0, Math.min(length, size - this.offset)));
+      assertFitsJavaHeap(bytes.length);
       this.offset += fs.readSync(descriptor, bytes, 0, bytes.length, this.offset);
       return bytes;
     },
     writeBytes(bytes) {
+      assertFitsJavaHeap(bytes.length);
       this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
     },
     close: () => fs.closeSync(descriptor),
@@ -69,6 +80,7 @@ export class File {
     return openHandle(this.uri, mode);
   }
   async bytes() {
+    assertFitsJavaHeap(this.size);
     return new Uint8Array(fs.readFileSync(toPath(this.uri)));
   }
   async move(destination) {
