@@ -58,6 +58,10 @@ export const SERVER_WRITE_ERROR_TEXTS = {
     title: 'Another mail app has marked other mail here for deletion',
     explanation: 'This server would remove that mail too. Erase or unmark it there first.',
   },
+  otherMailExpunged: {
+    title: 'The server also erased other mail here',
+    explanation: 'Another mail app deleted it at the same moment, and can no longer undo that.',
+  },
   deletionIgnored: {
     title: 'The server didn’t remove it',
     explanation: 'Try again later.',

@@ -33,14 +33,14 @@ function createLabelUpdate({ message }: ServerCopy, serverLabels: string[]): Sql
 }
 
 async function expungeCopies(
-  { session }: MailboxDeletion,
+  { session, source }: MailboxDeletion,
   mailbox: MailboxIdentity,
   copies: readonly ServerCopy[],
 ): Promise<DeletionOutcomes> {
   if (copies.length === 0) return new Map();
   const uids = copies.map(({ uid }) => uid);
   const remainingUids = new Set(
-    await session.execute((connection) => expungeUids(connection, mailbox, uids)),
+    await session.execute((connection) => expungeUids(connection, mailbox, uids, source)),
   );
   return new Map(
     copies.map((copy) => [copy, remainingUids.has(copy.uid) ? 'deletionIgnored' : 'removed']),

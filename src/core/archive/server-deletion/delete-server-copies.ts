@@ -66,7 +66,7 @@ export async function deleteServerCopies(
   onProgress?: (copyCount: number) => void,
 ): Promise<void> {
   const { archive, session } = sync;
-  const deletion: MailboxDeletion = { ...sync, scope, mailbox };
+  const deletion: MailboxDeletion = { ...sync, scope, mailbox, source };
   await fsyncMessageFiles(archive);
 
   // A plain EXPUNGE acts on the whole mailbox, including what an interrupted run flagged.
@@ -88,6 +88,6 @@ export async function deleteServerCopies(
     });
     const outcomes = await deleteBatch(deletion, { path: mailbox.path, uidValidity }, copies);
     onProgress?.(batch.length);
-    await recordOutcomes(deletion, source, outcomes);
+    await recordOutcomes(deletion, outcomes);
   }
 }

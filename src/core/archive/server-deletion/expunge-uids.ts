@@ -3,6 +3,7 @@ import { addDeletedFlag, expungeMailbox, expungeMessages } from '../../imap/comm
 import { searchDeletedUids, searchExistingUids } from '../../imap/commands/search';
 import { selectMailbox } from '../../imap/commands/select';
 import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
+import type { RunSource } from '../runs/run';
 
 /** Opens the mailbox for changes. Throws unless its UIDs still name the same messages. */
 export async function selectForDeletion(
@@ -16,30 +17,38 @@ export async function selectForDeletion(
   if (selected.isReadOnly) throw new ArchiveError('mailboxReadOnly', 'SELECT answered READ-ONLY');
 }
 
-async function assertNoOtherFlagged(connection: ImapConnection, uids: readonly number[]) {
+/** Throws if a flagged message is not one of `uids`. */
+async function countOwnFlagged(connection: ImapConnection, uids: readonly number[]) {
   const ownUids = new Set(uids);
-  const otherUid = (await searchDeletedUids(connection)).find((uid) => !ownUids.has(uid));
+  const flaggedUids = await searchDeletedUids(connection);
+  const otherUid = flaggedUids.find((uid) => !ownUids.has(uid));
   if (otherUid !== undefined) {
     throw new ArchiveError('otherMailFlagged', `EXPUNGE would also remove uid ${otherUid}`);
   }
+  return flaggedUids.length;
 }
 
-/** Irreversible, and safe to repeat. Returns those of `uids` that the server still has. */
+/**
+ * Irreversible, and safe to repeat. Returns those of `uids` that the server still has. Sets a notice
+ * on `source` if other mail was removed with them.
+ */
 export async function expungeUids(
   connection: ImapConnection,
   mailbox: MailboxIdentity,
   uids: readonly number[],
+  source: RunSource,
 ): Promise<number[]> {
   await selectForDeletion(connection, mailbox);
   if (connection.hasCapability('UIDPLUS')) {
     await addDeletedFlag(connection, uids);
     await expungeMessages(connection, uids);
   } else {
-    await assertNoOtherFlagged(connection, uids);
+    await countOwnFlagged(connection, uids);
     await addDeletedFlag(connection, uids);
     // Another client may have flagged a message in the meantime.
-    await assertNoOtherFlagged(connection, uids);
-    await expungeMailbox(connection);
+    const flaggedCount = await countOwnFlagged(connection, uids);
+    // IMAP has no lock, so a flag that is set during this round trip can only be detected.
+    if ((await expungeMailbox(connection)) > flaggedCount) source.errorCode = 'otherMailExpunged';
   }
   // STORE and EXPUNGE answer OK even when they change nothing.
   return searchExistingUids(connection, uids);

@@ -43,7 +43,7 @@ async function findInTrash(
  * left the mailbox, and are in Trash if an earlier run stopped after moving them.
  */
 export async function deleteThroughTrash(
-  { session, mailboxes }: MailboxDeletion,
+  { session, mailboxes, source }: MailboxDeletion,
   mailbox: MailboxIdentity,
   presentCopies: readonly ServerCopy[],
   absentCopies: readonly ServerCopy[],
@@ -61,7 +61,7 @@ export async function deleteThroughTrash(
   );
   const trashUids = [...uidsByGmailId.values()];
   const remainingUids = await session.execute((connection) =>
-    expungeUids(connection, trash, trashUids),
+    expungeUids(connection, trash, trashUids, source),
   );
 
   function getOutcome(copy: ServerCopy): DeletionOutcome {

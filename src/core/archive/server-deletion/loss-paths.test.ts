@@ -74,6 +74,25 @@ describe('loss path 1: EXPUNGE takes mail that another client flagged', () => {
     await sync();
     expect(listServerSubjects(user)).toContain('Flagged elsewhere');
   });
+
+  it.each([
+    ['a notice', ['\\Deleted'], 'otherMailExpunged'],
+    ['no notice', ['\\Seen'], null],
+  ])(
+    'gives %s without UIDPLUS if other mail gets %j just before EXPUNGE',
+    async (_result, flags, errorCode) => {
+      const { server, user, sync } = await openDeletionFixture({
+        profile: createProfileWithoutUidplus(),
+      });
+      addServerMessages(user, 'INBOX', ['Archived']);
+      let otherMessage;
+      const addOtherMessage = () =>
+        void ([otherMessage] = addServerMessages(user, 'INBOX', ['New']));
+      server.addFault({ ...DELETION_SELECT, before: addOtherMessage });
+      server.addFault({ command: 'EXPUNGE', before: () => void (otherMessage.flags = flags) });
+      expect((await sync()).sources[0]).toMatchObject({ errorCode, counts: { removedCount: 1 } });
+    },
+  );
 });
 
 describe('loss path 2: an absent body is saved as an empty file', () => {

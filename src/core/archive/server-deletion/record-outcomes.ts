@@ -1,13 +1,11 @@
 import { createDeletionUpdate } from '../../storage/server-deletions';
 import { createLocationRemoval, createPresenceUpdate } from '../../storage/server-locations';
-import type { RunSource } from '../runs/run';
 import { FINAL_REASONS } from './retention-rules';
 import type { DeletionOutcome, DeletionOutcomes, MailboxDeletion } from './types';
 
 /** Counts a batch's outcomes on `source`, and commits them with the locations' new states. */
 export async function recordOutcomes(
-  { run, account, mailbox }: MailboxDeletion,
-  source: RunSource,
+  { run, account, mailbox, source }: MailboxDeletion,
   outcomes: DeletionOutcomes,
 ): Promise<void> {
   for (const [{ message }, outcome] of outcomes) {

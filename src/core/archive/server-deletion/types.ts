@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../../errors/archive-error';
 import type { Message } from '../../storage/messages';
 import type { CopyLocation } from '../../storage/server-deletions';
+import type { RunSource } from '../runs/run';
 import type { AccountSync, SyncMailbox } from '../sync/types';
 
 /** What the user's confirmation covers. */
@@ -14,6 +15,8 @@ export interface DeletionScope {
 export interface MailboxDeletion extends AccountSync {
   scope: DeletionScope;
   mailbox: SyncMailbox;
+  /** Receives the counts, the retained messages and any notice. */
+  source: RunSource;
 }
 
 export interface ServerCopy extends CopyLocation {

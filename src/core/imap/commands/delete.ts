@@ -1,6 +1,7 @@
 import type { ImapConnection } from '../connection';
 import { encodePath, type CommandArgument } from '../wire/command-arguments';
 import { createUidSets } from '../wire/uid-set';
+import { collectData } from './collect-data';
 
 /** Not pipelined, so that a refusal stops the remaining sets. */
 async function executePerUidSet(
@@ -37,7 +38,10 @@ export function expungeMessages(
   return executePerUidSet(connection, 'UID EXPUNGE', uids, []);
 }
 
-/** Removes every message flagged \Deleted, including those that another client flagged. */
-export async function expungeMailbox(connection: ImapConnection): Promise<void> {
-  await connection.execute({ name: 'EXPUNGE' });
+/**
+ * Removes every message flagged \Deleted, including those that another client flagged. Resolves to
+ * the number of messages that the server reports as removed.
+ */
+export async function expungeMailbox(connection: ImapConnection): Promise<number> {
+  return (await collectData(connection, { name: 'EXPUNGE' }, 'EXPUNGE')).length;
 }
