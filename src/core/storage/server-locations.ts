@@ -117,7 +117,7 @@ export function createLocationRemoval(
   };
 }
 
-/** Records `uidValidity` and discards the locations of any other. Messages are unaffected. */
+/** Records `uidValidity` and discards the UIDs of any other. Messages are unaffected. */
 export function createUidValidityUpdate(
   serverMailboxId: number,
   uidValidity: number,
@@ -127,6 +127,10 @@ export function createUidValidityUpdate(
     {
       sql: 'DELETE FROM server_locations WHERE uid_validity <> ? AND server_mailbox_id = ?',
       parameters,
+    },
+    {
+      sql: 'DELETE FROM pending_uploads WHERE server_mailbox_id = ?',
+      parameters: [serverMailboxId],
     },
     {
       sql: "UPDATE server_mailboxes SET uid_validity = ?, suspect_uids = '[]' WHERE id = ?",

@@ -14,9 +14,21 @@ import { clampToServerTime, getUploadDate } from './upload-date';
 /** Leaves one reconnection, in case the candidate itself is what ends the connection. */
 const MAX_FETCH_ATTEMPT_COUNT = 2;
 
-function readMessageId({ encoding }: Ports, wireMessage: Uint8Array): string | null {
+/** What Exchange keeps when it rewrites a message. */
+export interface CandidateIdentity {
+  uid: number;
+  messageId: string | null;
+  subject: string;
+}
+
+function readIdentity(
+  { encoding }: Ports,
+  uid: number,
+  wireMessage: Uint8Array,
+): CandidateIdentity | null {
   try {
-    return parseMessage(wireMessage, encoding).messageId;
+    const { messageId, subject } = parseMessage(wireMessage, encoding);
+    return { uid, messageId, subject };
   } catch {
     // The server's other mail may exceed the parser's limits.
     return null;
@@ -34,8 +46,7 @@ export class DestinationIndex {
   private readonly downloadedUids = new Set<number>();
   private readonly fingerprints = new Set<string>();
   private readonly internalDatesByUid = new Map<number, number | null>();
-  /** The INTERNALDATE and Message-ID of each downloaded message, joined by a space. */
-  private readonly uploadKeys = new Set<string>();
+  private readonly identitiesByDate = new Map<number | null, CandidateIdentity[]>();
 
   constructor(
     private readonly ports: Ports,
@@ -73,9 +84,9 @@ export class DestinationIndex {
     );
   }
 
-  /** Must follow `hasCopy`. True if a candidate has the Message-ID and upload date of `message`. */
-  hasMatchingUpload(message: Message): boolean {
-    return this.uploadKeys.has(`${getUploadDate(message)} ${message.messageIdHeader}`);
+  /** Must follow `hasCopy`. Returns the server messages that have the upload date of `message`. */
+  listCandidates(message: Message): readonly CandidateIdentity[] {
+    return this.identitiesByDate.get(getUploadDate(message)) ?? [];
   }
 
   private addCandidate({ uid, flags, sizeBytes, internalDate }: MessageMetadata): void {
@@ -106,8 +117,12 @@ export class DestinationIndex {
 
   private addDownload(uid: number, wireMessage: Uint8Array): void {
     for (const value of computeFingerprints(this.ports, wireMessage)) this.fingerprints.add(value);
-    const messageId = readMessageId(this.ports, wireMessage);
-    if (messageId !== null) this.uploadKeys.add(`${this.internalDatesByUid.get(uid)} ${messageId}`);
+    const identity = readIdentity(this.ports, uid, wireMessage);
+    if (identity === null) return;
+    const internalDate = this.internalDatesByUid.get(uid) ?? null;
+    const identities = this.identitiesByDate.get(internalDate) ?? [];
+    this.identitiesByDate.set(internalDate, identities);
+    identities.push(identity);
   }
 
   private execute<Result>(

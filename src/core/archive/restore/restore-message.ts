@@ -1,15 +1,20 @@
 import { getErrorCode, type ErrorCode } from '../../errors/archive-error';
-import type { AppendedUid } from '../../imap/commands/append';
 import type { MailboxIdentity } from '../../imap/connection';
+import type { SqlStatement } from '../../ports/database';
 import { createDamagedUpdate, type Message } from '../../storage/messages';
+import {
+  createPendingUploadInsert,
+  createPendingUploadRemoval,
+} from '../../storage/pending-uploads';
 import { createLocationUpsert } from '../../storage/server-locations';
-import { createUpdateStatement, queryNumber } from '../../storage/sql';
+import { createUpdateStatement } from '../../storage/sql';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import { isDisconnection } from '../server/classify-error';
 import { toWireFormat } from '../server/message-fingerprints';
 import type { ServerSession } from '../server/server-session';
 import type { DestinationIndex } from './destination-index';
+import { findRewrittenUpload } from './find-rewritten-upload';
 import { getUploadDate } from './upload-date';
 import { uploadMessage } from './upload-message';
 
@@ -21,14 +26,14 @@ export interface RestoreContext {
   run: ActiveRun;
   session: ServerSession;
   isExchange: boolean;
-  destination: MailboxIdentity & { serverMailboxId: number };
+  /** `precedingUid` is the mailbox's highest UID before this run's uploads. */
+  destination: MailboxIdentity & { serverMailboxId: number; precedingUid: number };
   index: DestinationIndex;
   recordedUidsByMessageId: ReadonlyMap<number, readonly number[]>;
 }
 
-function setRestoredMark(run: ActiveRun, message: Message, isRestored: boolean): Promise<void> {
-  const values = { is_restored: Number(isRestored) };
-  return run.commit([createUpdateStatement('messages', message.id, values)]);
+function createRestoredUpdate(message: Message, isRestored: boolean): SqlStatement {
+  return createUpdateStatement('messages', message.id, { is_restored: Number(isRestored) });
 }
 
 async function readWireMessage({ archive, run }: RestoreContext, message: Message) {
@@ -41,38 +46,38 @@ async function readWireMessage({ archive, run }: RestoreContext, message: Messag
 }
 
 /** Exchange rewrites uploaded mail, which a sync would otherwise take for a new message. */
-async function recordLocation(
-  { run, destination }: RestoreContext,
+function recordLocation(
+  { run, destination: { serverMailboxId, uidValidity } }: RestoreContext,
   message: Message,
-  appendedUid: AppendedUid | null,
+  uid: number,
 ): Promise<void> {
-  if (appendedUid?.uidValidity !== destination.uidValidity) return;
   const location = {
-    ...appendedUid,
-    serverMailboxId: destination.serverMailboxId,
+    serverMailboxId,
+    uidValidity,
+    uid,
     state: 'archived',
     messageId: message.id,
     messageDate: message.date,
     gmailMessageId: null,
   } as const;
-  await run.commit([createLocationUpsert(location, false)]);
+  return run.commit([createLocationUpsert(location, false), createPendingUploadRemoval(location)]);
 }
 
-/**
- * Recognizes an upload without a recorded UID that Exchange rewrote. Its Message-ID and date
- * identify it only if no other archived message has that Message-ID.
- */
-async function hasRewrittenUpload(
-  { archive, index, isExchange }: RestoreContext,
+/** Resolves to true, and records the UID, if Exchange has an earlier upload of `message`. */
+async function recognizeRewrittenUpload(
+  context: RestoreContext,
   message: Message,
 ): Promise<boolean> {
-  if (!isExchange || !index.hasMatchingUpload(message)) return false;
-  const sameKeyCount = await queryNumber(
+  const { archive, index, destination, isExchange } = context;
+  if (!isExchange) return false;
+  const uid = await findRewrittenUpload(
     archive.database,
-    'SELECT count(*) FROM messages WHERE dedup_key = (SELECT dedup_key FROM messages WHERE id = ?)',
-    [message.id],
+    destination.serverMailboxId,
+    message,
+    index.listCandidates(message),
   );
-  return sameKeyCount === 1;
+  if (uid !== null) await recordLocation(context, message, uid);
+  return uid !== null;
 }
 
 /** Uploads `message` unless the destination has it. Resolves to the count to increment. */
@@ -80,34 +85,44 @@ export async function restoreMessage(
   context: RestoreContext,
   message: Message,
 ): Promise<'succeededCount' | 'duplicateCount'> {
-  const { run, session, destination, index } = context;
+  const { run, session, destination, index, isExchange } = context;
   const wireMessage = await readWireMessage(context, message);
   const recordedUids = context.recordedUidsByMessageId.get(message.id) ?? [];
   const hasCopy =
     (await index.hasCopy(message, wireMessage, recordedUids)) ||
-    (message.isRestored && (await hasRewrittenUpload(context, message)));
+    (message.isRestored && (await recognizeRewrittenUpload(context, message)));
+  if (hasCopy) {
+    await run.commit([createRestoredUpdate(message, true)]);
+    return 'duplicateCount';
+  }
 
-  // Committed first, so that no crash leaves an uploaded copy that server deletion may take.
-  await setRestoredMark(run, message, true);
-  if (hasCopy) return 'duplicateCount';
+  // Committed first, so that no crash leaves an uploaded copy that server deletion may take, or
+  // that a retry cannot recognize.
+  const upload = { ...destination, messageId: message.id, uploadDate: getUploadDate(message) };
+  const uploadInserts = isExchange ? [createPendingUploadInsert(upload)] : [];
+  await run.commit([createRestoredUpdate(message, true), ...uploadInserts]);
 
   try {
     const appendedUid = await uploadMessage(session, {
       path: destination.path,
       rawMessage: wireMessage,
       flags: message.flags,
-      internalDate: getUploadDate(message),
+      internalDate: upload.uploadDate,
     });
-    await recordLocation(context, message, appendedUid);
+    if (appendedUid?.uidValidity === destination.uidValidity) {
+      await recordLocation(context, message, appendedUid.uid);
+    }
   } catch (error) {
     const errorCode = getErrorCode(error);
-    if (REFUSAL_CODES.includes(errorCode)) await setRestoredMark(run, message, message.isRestored);
+    if (REFUSAL_CODES.includes(errorCode) && !message.isRestored) {
+      await run.commit([createRestoredUpdate(message, false), createPendingUploadRemoval(upload)]);
+    }
     if (!isDisconnection(errorCode)) throw error;
     // The connection may have ended after the server stored the message.
     await index.loadCandidates([message]);
     const wasStored =
       (await index.hasCopy(message, wireMessage, [])) ||
-      (await hasRewrittenUpload(context, message));
+      (await recognizeRewrittenUpload(context, message));
     if (!wasStored) throw error;
   }
   return 'succeededCount';

@@ -31,7 +31,12 @@ async function openDestination(
   const { archive, run, session, account, isExchange } = sync;
   const scan = await scanMailbox(session, path, OPEN_DATE_RANGE);
   await reconcileLocations(sync, selection, scan);
-  const destination = { path, uidValidity: scan.uidValidity, serverMailboxId: selection.id };
+  const destination = {
+    path,
+    uidValidity: scan.uidValidity,
+    serverMailboxId: selection.id,
+    precedingUid: scan.uids.reduce((highestUid, uid) => Math.max(highestUid, uid), 0),
+  };
 
   const recordedUidsByMessageId = new Map(messages.map(({ id }) => [id, [] as number[]]));
   const messageIds = messages.map(({ id }) => id);

@@ -26,4 +26,13 @@ export const SERVER_SCHEMA = [
   'CREATE INDEX server_locations_by_message ON server_locations (message_id)',
   `CREATE INDEX server_locations_by_gmail_id ON server_locations (gmail_message_id)
     WHERE gmail_message_id IS NOT NULL`,
+
+  // `message_id` has no foreign key: the upload can be on the server after its message is deleted.
+  `CREATE TABLE pending_uploads (
+    server_mailbox_id INTEGER NOT NULL REFERENCES server_mailboxes ON DELETE CASCADE,
+    message_id INTEGER NOT NULL,
+    upload_date INTEGER NOT NULL,
+    preceding_uid INTEGER NOT NULL,
+    PRIMARY KEY (server_mailbox_id, message_id)
+  ) WITHOUT ROWID`,
 ];
