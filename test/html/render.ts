@@ -1,6 +1,7 @@
 import { nodeEncoding } from '../../dev/node/encoding';
 import { buildDocument, type DocumentOptions } from '../../src/core/html/build-document';
 import { renderBody } from '../../src/core/html/render-body';
+import { completeSteps } from '../../src/core/steps';
 
 export const DARK_COLORS = {
   background: '#161C1A',
@@ -15,7 +16,7 @@ export function renderHtml(html: string, images: Record<string, Uint8Array> = {}
   const imageMap = new Map(Object.entries(images));
   const getImage = (reference: string) => imageMap.get(reference) ?? null;
   const provider = { getInlineImage: getImage, getRemoteImage: getImage };
-  return renderBody([{ isHtml: true, text: html }], provider, nodeEncoding);
+  return completeSteps(renderBody([{ isHtml: true, text: html }], provider, nodeEncoding));
 }
 
 export function renderDocument(html: string, options: Partial<DocumentOptions> = {}): string {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { renderHtml } from '../../../test/html/render';
+import { completeSteps } from '../steps';
 import { collectRemoteImageUrls } from './collect-remote-images';
 
 const URL_A = 'https://cdn.example.com/a.png';
@@ -27,11 +28,11 @@ const IGNORED_REFERENCES = [
 
 describe('collectRemoteImageUrls', () => {
   it.each(REFERENCES)('finds the image of %s', (html) => {
-    expect(collectRemoteImageUrls(html)).toEqual([URL_A]);
+    expect(completeSteps(collectRemoteImageUrls(html))).toEqual([URL_A]);
   });
 
   it.each(IGNORED_REFERENCES)('ignores %s', (html) => {
-    expect(collectRemoteImageUrls(html)).toEqual([]);
+    expect(completeSteps(collectRemoteImageUrls(html))).toEqual([]);
   });
 
   it('finds exactly the URLs that the viewer would report as missing', () => {
@@ -39,7 +40,9 @@ describe('collectRemoteImageUrls', () => {
     fc.assert(
       fc.property(references, (fragments) => {
         const html = fragments.map((text, index) => text.replace('a.png', `${index}.png`)).join('');
-        expect(collectRemoteImageUrls(html)).toEqual([...renderHtml(html).missingUrls]);
+        expect(completeSteps(collectRemoteImageUrls(html))).toEqual([
+          ...renderHtml(html).missingUrls,
+        ]);
       }),
       { seed: 1 },
     );

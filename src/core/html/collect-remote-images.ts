@@ -1,3 +1,4 @@
+import type { Steps } from '../steps';
 import { getElementStyle } from './element-style';
 import {
   getImageSource,
@@ -12,7 +13,7 @@ import { visitHtml } from './visit-html';
 const hasUrl = (css: string) => css.toLowerCase().includes('url(');
 
 /** Returns the URL of each remote image that `sanitizeHtml` would display, once, in order. */
-export function collectRemoteImageUrls(html: string): string[] {
+export function* collectRemoteImageUrls(html: string): Steps<string[]> {
   const urls = new Set<string>();
 
   const addSource = (source: ImageSource | null) => {
@@ -24,7 +25,7 @@ export function collectRemoteImageUrls(html: string): string[] {
     }
   };
 
-  visitHtml(html, {
+  yield* visitHtml(html, {
     onOpenTag(name, attributes) {
       const declarations = getElementStyle(name, attributes, (css) =>
         name === 'img' || hasUrl(css) ? parseStyleAttribute(css) : [],

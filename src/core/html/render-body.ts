@@ -1,4 +1,5 @@
 import type { Encoding } from '../ports/encoding';
+import type { Steps } from '../steps';
 import type { ImageSource } from './image-source';
 import { toImageDataUri } from './image-type';
 import type { RenderContext } from './render-context';
@@ -59,22 +60,25 @@ function createImageEmbedder(images: ImageProvider, encoding: Encoding) {
 }
 
 /** Renders the text parts of a message as one safe body, independent of theme and screen size. */
-export function renderBody(
+export function* renderBody(
   parts: TextPart[],
   images: ImageProvider,
   encoding: Encoding,
-): RenderedBody {
+): Steps<RenderedBody> {
   const embedder = createImageEmbedder(images, encoding);
   const context: RenderContext = {
     resolveImage: embedder.resolveImage,
     layoutWidth: 0,
     hasOwnColors: false,
   };
-  const fragments = parts.map((part) =>
-    part.isHtml
-      ? sanitizeHtml(part.text, context)
-      : { html: renderPlainText(part.text), css: '', bodyAttributes: '' },
-  );
+  const fragments: SanitizedHtml[] = [];
+  for (const { isHtml, text } of parts) {
+    fragments.push(
+      isHtml
+        ? yield* sanitizeHtml(text, context)
+        : { html: renderPlainText(text), css: '', bodyAttributes: '' },
+    );
+  }
 
   return {
     html: fragments.map((fragment) => fragment.html).join('<br>'),

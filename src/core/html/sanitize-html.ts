@@ -1,5 +1,6 @@
 import { escapeUTF8 } from 'entities/escape';
 
+import type { Steps } from '../steps';
 import { getElementStyle } from './element-style';
 import { type Declaration, parseStyleAttribute, parseStyleSheet } from './parse-css';
 import type { RenderContext } from './render-context';
@@ -45,7 +46,7 @@ function createCachedStyleParser(): (css: string) => Declaration[] {
  * Rebuilds `source` from its allowed elements, attributes and CSS. No markup is copied, so the
  * result runs no script and refers to no resource other than data URIs.
  */
-export function sanitizeHtml(source: string, context: RenderContext): SanitizedHtml {
+export function* sanitizeHtml(source: string, context: RenderContext): Steps<SanitizedHtml> {
   const parseStyle = createCachedStyleParser();
   const chunks: string[] = [];
   const styleSheets: string[] = [];
@@ -58,7 +59,7 @@ export function sanitizeHtml(source: string, context: RenderContext): SanitizedH
     pendingText = '';
   };
 
-  visitHtml(source, {
+  yield* visitHtml(source, {
     onOpenTag(name, attributes) {
       const declarations = getElementStyle(name, attributes, parseStyle);
       if (name === 'img') {

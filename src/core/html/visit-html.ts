@@ -1,5 +1,7 @@
 import { Parser } from 'htmlparser2';
 
+import type { Steps } from '../steps';
+
 interface HtmlVisitor {
   onOpenTag(name: string, attributes: Record<string, string>): void;
   /** Not called for void elements or `body`. */
@@ -10,6 +12,8 @@ interface HtmlVisitor {
 
 /** Layout engines recurse for each level. Real newsletters stay below 100. */
 const MAX_DEPTH = 200;
+/** Parsing and sanitizing this many characters takes about 5 ms without a JIT. */
+const STEP_LENGTH = 4096;
 
 // No element here changes how a browser tokenizes its content, as svg, math, noscript, textarea and
 // style do. A browser therefore finds the same tags in the output, whatever tree it builds of them.
@@ -27,7 +31,7 @@ const REMOVED_ELEMENTS = new Set(
 );
 
 /** Reports the allowed elements of `html` in document order, with balanced tags. */
-export function visitHtml(html: string, visitor: HtmlVisitor): void {
+export function* visitHtml(html: string, visitor: HtmlVisitor): Steps<void> {
   const openElements: ('reported' | 'unwrapped' | 'removed' | 'styleSheet')[] = [];
   let depth = 0;
   let css = '';
@@ -70,5 +74,9 @@ export function visitHtml(html: string, visitor: HtmlVisitor): void {
       }
     },
   });
-  parser.end(html);
+  for (let offset = 0; offset < html.length; offset += STEP_LENGTH) {
+    parser.write(html.slice(offset, offset + STEP_LENGTH));
+    yield;
+  }
+  parser.end();
 }

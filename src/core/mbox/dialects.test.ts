@@ -3,6 +3,7 @@ import expectations from '../../../test/fixtures/dialects/expected.json';
 import { createMemoryFile, readDialectFixture, readMailItems } from '../../../test/mail-files';
 import { decodePartText } from '../mime/decode-part';
 import { parseMessage } from '../mime/parse-message';
+import { completeSteps } from '../steps';
 import { suggestMailboxName } from './mailbox-name';
 import { readMbox } from './read-mbox';
 
@@ -42,7 +43,7 @@ it.each(dialects.filter(([, { bodyLines }]) => bodyLines))(
 
     for (const [index, expectedLines] of Object.entries(bodyLines)) {
       const parsed = parseMessage(messages[index].rawMessage, nodeEncoding);
-      const { text } = decodePartText(parsed, parsed.bodyParts[0], nodeEncoding);
+      const text = completeSteps(decodePartText(parsed, parsed.bodyParts[0], nodeEncoding));
       expect(text.split(/\r?\n/)).toEqual(expect.arrayContaining(expectedLines));
     }
   },

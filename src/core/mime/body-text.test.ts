@@ -1,9 +1,10 @@
 import { nodeEncoding } from '../../../dev/node/encoding';
 import { parseText, toUtf8ByteText } from '../../../test/parse-text';
 import { MAX_HEADER_BYTES } from '../limits';
+import { completeSteps } from '../steps';
 import { extractBodyText } from './body-text';
 
-const extractText = (text) => extractBodyText(parseText(text), nodeEncoding);
+const extractText = (text) => completeSteps(extractBodyText(parseText(text), nodeEncoding));
 
 describe('extractBodyText', () => {
   it.each([

@@ -1,7 +1,8 @@
-import { legacyHookDecode, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { imapDecode } from 'emailjs-utf7';
 
 import type { Encoding } from '../ports/encoding';
+import { completeSteps, convertSections, type Steps } from '../steps';
 
 // postal-mime's decodeWords uses the global TextDecoder, and Expo's decodes only UTF-8.
 Object.assign(globalThis, { TextDecoder });
@@ -26,6 +27,7 @@ const CHARSET_ALIASES = new Map([
   ['unicode-1-1-utf-7', 'utf-7'],
   ['utf-7', 'utf-7'],
 ]);
+const MAX_BOM_LENGTH = 3;
 const UTF8_ENCODER = new TextEncoder();
 const ENCODER_BUFFER = new Uint8Array(4096);
 const ASCII_INCOMPATIBLE_CHARSETS = ['iso-2022-jp', 'utf-16be', 'utf-16le', 'utf-7'];
@@ -64,14 +66,27 @@ function decodeUtf7(text: string): string {
  * Decodes `byteText`, which holds one character per byte. Each sequence that is invalid in the
  * charset becomes U+FFFD.
  */
-export function decodeCharset(byteText: string, label: string | null, encoding: Encoding): string {
+export function* decodeCharsetInSteps(
+  byteText: string,
+  label: string | null,
+  encoding: Encoding,
+): Steps<string> {
   const charset = resolveCharset(label);
   if (charset === 'utf-7') {
-    return decodeUtf7(byteText);
+    return yield* convertSections(byteText, decodeUtf7, (index) => byteText.indexOf('\n', index));
   }
   if (!ASCII_INCOMPATIBLE_CHARSETS.includes(charset) && isAscii(byteText)) {
     return byteText;
   }
-  // Unlike TextDecoder, this honours a byte order mark, which big-endian "utf-16" depends on.
-  return legacyHookDecode(encoding.encodeLatin1(byteText), charset);
+  // A byte order mark overrides the label, which big-endian "utf-16" depends on.
+  const leadingBytes = encoding.encodeLatin1(byteText.slice(0, MAX_BOM_LENGTH));
+  const decoder = new TextDecoder(getBOMEncoding(leadingBytes) ?? charset);
+  return yield* convertSections(byteText, (section, isLast) =>
+    decoder.decode(encoding.encodeLatin1(section), { stream: !isLast }),
+  );
+}
+
+/** For short text, such as a header value. */
+export function decodeCharset(byteText: string, label: string | null, encoding: Encoding): string {
+  return completeSteps(decodeCharsetInSteps(byteText, label, encoding));
 }

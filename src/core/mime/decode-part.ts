@@ -1,7 +1,9 @@
 import type { Encoding } from '../ports/encoding';
-import { decodeCharset } from './charset';
+import { completeSteps, type Steps } from '../steps';
+import { decodeCharsetInSteps } from './charset';
 import { unwrapFlowedText } from './flowed-text';
-import { decodeBase64, decodeQuotedPrintable, decodeUuencode } from './transfer-encoding';
+import { decodeQuotedPrintable } from './quoted-printable';
+import { decodeBase64, decodeUuencode } from './transfer-encoding';
 import type { LeafPart, ParsedMessage } from './types';
 
 const META_SCAN_BYTES = 2048;
@@ -9,24 +11,26 @@ const META_CHARSET = /<meta\s[^<>]*charset\s*=\s*["']?([\w.:-]+)/i;
 /** 57 bytes become 76 base64 digits and a line ending of one or two bytes. */
 const BASE64_SIZE_RATIO = 57 / 77.5;
 
-interface DecodedText {
-  text: string;
-  /** The text holds U+FFFD, so its charset is probably wrong or missing. */
-  hasDecodingErrors: boolean;
+type RawMessageOwner = Pick<ParsedMessage, 'rawMessage'>;
+
+function getContent({ rawMessage }: RawMessageOwner, part: LeafPart): Uint8Array {
+  return rawMessage.subarray(part.startOffset, part.endOffset);
 }
 
 /** Reverses the transfer encoding. The result may share memory with the raw message. */
 export function decodePartBytes(
-  { rawMessage }: Pick<ParsedMessage, 'rawMessage'>,
+  message: RawMessageOwner,
   part: LeafPart,
   encoding: Encoding,
 ): Uint8Array {
-  const content = rawMessage.subarray(part.startOffset, part.endOffset);
+  const content = getContent(message, part);
   switch (part.transferEncoding) {
     case 'base64':
       return decodeBase64(encoding.decodeLatin1(content), encoding);
     case 'quoted-printable':
-      return decodeQuotedPrintable(content, encoding);
+      return encoding.encodeLatin1(
+        completeSteps(decodeQuotedPrintable(encoding.decodeLatin1(content))),
+      );
     case 'uuencode':
       return decodeUuencode(encoding.decodeLatin1(content)) ?? content;
     default:
@@ -48,12 +52,15 @@ function findMetaCharset(html: string): string | null {
 }
 
 /** Returns the content of a text part, one character per byte, and the charset to decode it with. */
-export function readPartContent(
+export function* readPartContent(
   message: ParsedMessage,
   part: LeafPart,
   encoding: Encoding,
-): { byteText: string; charset: string | null } {
-  const byteText = encoding.decodeLatin1(decodePartBytes(message, part, encoding));
+): Steps<{ byteText: string; charset: string | null }> {
+  const byteText =
+    part.transferEncoding === 'quoted-printable'
+      ? yield* decodeQuotedPrintable(encoding.decodeLatin1(getContent(message, part)))
+      : encoding.decodeLatin1(decodePartBytes(message, part, encoding));
   const charset =
     message.charsetOverride ??
     part.charset ??
@@ -61,18 +68,14 @@ export function readPartContent(
   return { byteText, charset };
 }
 
-export function decodePartText(
+export function* decodePartText(
   message: ParsedMessage,
   part: LeafPart,
   encoding: Encoding,
-): DecodedText {
-  const { byteText, charset } = readPartContent(message, part, encoding);
-  const text = decodeCharset(byteText, charset, encoding);
-  return {
-    text:
-      part.textFormat === 'fixed'
-        ? text
-        : unwrapFlowedText(text, part.textFormat === 'flowedDelsp'),
-    hasDecodingErrors: text.includes('\ufffd'),
-  };
+): Steps<string> {
+  const { byteText, charset } = yield* readPartContent(message, part, encoding);
+  const text = yield* decodeCharsetInSteps(byteText, charset, encoding);
+  return part.textFormat === 'fixed'
+    ? text
+    : yield* unwrapFlowedText(text, part.textFormat === 'flowedDelsp');
 }

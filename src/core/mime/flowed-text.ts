@@ -1,12 +1,17 @@
+import type { Steps } from '../steps';
+
 const SIGNATURE_SEPARATOR = '-- ';
+const STEP_LINE_COUNT = 2000;
 
 /** Joins the soft line breaks of format=flowed text (RFC 3676). Lines of the result end with LF. */
-export function unwrapFlowedText(text: string, deletesSpace: boolean): string {
+export function* unwrapFlowedText(text: string, deletesSpace: boolean): Steps<string> {
   const paragraphs: string[] = [];
   let paragraph: string | null = null;
   let paragraphDepth = 0;
+  let lineCount = 0;
 
   for (const line of text.replaceAll('\r\n', '\n').split('\n')) {
+    if (++lineCount % STEP_LINE_COUNT === 0) yield;
     let depth = 0;
     while (line[depth] === '>') {
       depth++;

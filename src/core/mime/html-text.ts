@@ -1,3 +1,4 @@
+import { SECTION_LENGTH, type Steps } from '../steps';
 import { trimAsciiWhitespace } from './header-block';
 
 /** Elements that start a new line or cell. Any other element, known or not, is inline. */
@@ -99,12 +100,17 @@ function separatesWords(html: string, startIndex: number, endIndex: number): boo
  * The viewer shows the alt text of an image that it has not fetched. That text comes last, so that
  * a preview does not start with "Logo".
  */
-export function stripTags(html: string): string {
+export function* stripTags(html: string): Steps<string> {
   let text = '';
   const altTexts = new Set<string>();
   let endsWithSpace = true;
   let offset = 0;
+  let sectionEndIndex = SECTION_LENGTH;
   while (offset < html.length) {
+    if (offset > sectionEndIndex) {
+      yield;
+      sectionEndIndex = offset + SECTION_LENGTH;
+    }
     const markupIndex = findMarkup(html, offset);
     if (markupIndex > offset) {
       const content = trimAsciiWhitespace(html.slice(offset, markupIndex));

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { nodeEncoding } from '../../../dev/node/encoding';
 import { buildMultipartText, parseText } from '../../../test/parse-text';
 import { MAX_HEADER_BYTES, MAX_MIME_DEPTH, MAX_MIME_PART_COUNT } from '../limits';
+import { completeSteps } from '../steps';
 import { extractBodyText } from './body-text';
 
 const PLAIN = 'Content-Type: text/plain\n\nplain text';
@@ -100,7 +101,7 @@ describe('leaf parts', () => {
         offsets.push(message.rawMessage.length);
 
         expect(offsets).toEqual([...offsets].sort((left, right) => left - right));
-        expect(typeof extractBodyText(message, nodeEncoding)).toBe('string');
+        expect(typeof completeSteps(extractBodyText(message, nodeEncoding))).toBe('string');
       }),
       { seed: 1, numRuns: 2000 },
     );

@@ -1,49 +1,7 @@
 import { concatenateBytes } from '../bytes';
 import type { Encoding } from '../ports/encoding';
 
-const LINE_FEED = 0x0a;
-const CARRIAGE_RETURN = 0x0d;
 const SPACE = 0x20;
-const TAB = 0x09;
-
-/** The value of each hexadecimal digit, indexed by its character code, and -1 for other bytes. */
-const HEX_DIGIT_VALUES = Int8Array.from({ length: 256 }, (_value, code) =>
-  '0123456789abcdef'.indexOf(String.fromCharCode(code).toLowerCase()),
-);
-
-/** An equals sign that starts neither an escape nor a soft line break is kept, as RFC 2045 advises. */
-export function decodeQuotedPrintable(input: Uint8Array, encoding: Encoding): Uint8Array {
-  const text = encoding.decodeLatin1(input);
-  const bytes = new Uint8Array(input);
-  let readOffset = 0;
-  let writeOffset = 0;
-  for (let index = text.indexOf('='); index !== -1; index = text.indexOf('=', readOffset)) {
-    bytes.copyWithin(writeOffset, readOffset, index);
-    writeOffset += index - readOffset;
-
-    const high = HEX_DIGIT_VALUES[input[index + 1] ?? 0] ?? -1;
-    const low = HEX_DIGIT_VALUES[input[index + 2] ?? 0] ?? -1;
-    if (high !== -1 && low !== -1) {
-      bytes[writeOffset++] = high * 16 + low;
-      readOffset = index + 3;
-      continue;
-    }
-    readOffset = index + 1;
-    while (input[readOffset] === SPACE || input[readOffset] === TAB) {
-      readOffset++;
-    }
-    if (input[readOffset] === CARRIAGE_RETURN) {
-      readOffset += input[readOffset + 1] === LINE_FEED ? 2 : 1;
-    } else if (input[readOffset] === LINE_FEED) {
-      readOffset++;
-    } else if (readOffset < input.length) {
-      bytes[writeOffset++] = '='.charCodeAt(0);
-      readOffset = index + 1;
-    }
-  }
-  bytes.copyWithin(writeOffset, readOffset);
-  return bytes.subarray(0, writeOffset + input.length - readOffset);
-}
 
 function countOccurrences(text: string, character: string): number {
   let count = 0;

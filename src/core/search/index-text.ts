@@ -1,9 +1,10 @@
 import { isAscii } from '../mime/charset';
+import type { Steps } from '../steps';
 import { truncateText } from '../truncate-text';
 import { foldCharacter, isUnsegmented } from './fold-character';
 
 /** A zero-width space ends a token and can be removed again to recover the text. */
-const TOKEN_SEPARATOR = '\u200b';
+export const TOKEN_SEPARATOR = '\u200b';
 /** Senders put these inside words, where the reader sees nothing. */
 const INVISIBLE_CHARACTERS = ['\u00ad', '\u034f', TOKEN_SEPARATOR, '\u2060', '\ufeff'];
 const HALFWIDTH_VOICING_MARKS = ['\uff9e', '\uff9f'];
@@ -113,19 +114,16 @@ export function convertToIndexText(text: string): IndexedText {
 }
 
 /**
- * Like `convertToIndexText` for a body of any length. It converts a section at a time, which bounds
- * the temporary memory, and awaits `onProgress` between sections.
+ * Like `convertToIndexText` for a body of any length. It converts a section in each step, which
+ * also bounds the temporary memory.
  */
-export async function convertBodyToIndexText(
-  text: string,
-  onProgress: () => Promise<void>,
-): Promise<IndexedText> {
+export function* convertBodyToIndexText(text: string): Steps<IndexedText> {
   if (text.length <= SECTION_LENGTH) {
     return convertToIndexText(text);
   }
   const sections: IndexedText[] = [];
   for (const section of splitText(text, SECTION_LENGTH)) {
-    await onProgress();
+    yield;
     sections.push(convertToIndexText(section));
   }
   const isRecoverable = sections.every(({ originalText }) => originalText === null);

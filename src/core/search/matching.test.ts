@@ -1,6 +1,7 @@
 import { nodeDatabaseDriver } from '../../../dev/node/database';
 import { buildMessage } from '../../../test/build-message';
 import { formatSegments, openSearchArchive } from '../../../test/search-archive';
+import { completeSteps } from '../steps';
 import { SEARCH_SCHEMA } from '../storage/schema/search';
 import { foldCharacter } from './fold-character';
 import { convertBodyToIndexText, convertToIndexText } from './index-text';
@@ -14,16 +15,12 @@ async function findSnippet(query, messageOptions) {
 describe('convertBodyToIndexText', () => {
   const LONG_TEXT = `${'plain words '.repeat(3000)}Søren re\u0301sume\u0301 ${'会議 '.repeat(9000)}`;
 
-  it('converts a long text as convertToIndexText does', async () => {
-    expect(await convertBodyToIndexText(LONG_TEXT, async () => {})).toEqual(
-      convertToIndexText(LONG_TEXT),
-    );
+  it('converts a long text as convertToIndexText does', () => {
+    expect(completeSteps(convertBodyToIndexText(LONG_TEXT))).toEqual(convertToIndexText(LONG_TEXT));
   });
 
-  it('reports progress within a long text', async () => {
-    const onProgress = jest.fn();
-    await convertBodyToIndexText(LONG_TEXT, onProgress);
-    expect(onProgress.mock.calls.length).toBeGreaterThan(1);
+  it('pauses within a long text', () => {
+    expect([...convertBodyToIndexText(LONG_TEXT)].length).toBeGreaterThan(1);
   });
 });
 

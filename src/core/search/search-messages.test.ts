@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { buildMessage } from '../../../test/build-message';
 import { formatSegments, openSearchArchive } from '../../../test/search-archive';
 import { parseMessage } from '../mime/parse-message';
+import { convertToIndexText } from './index-text';
 import { createReindexStatements, createErasingDeletion } from './search-index';
 import { getSearchResults, searchMessageIds } from './search-messages';
 
@@ -167,7 +168,9 @@ describe('index maintenance', () => {
     const { archive, findSubjects } = await openSearchArchive([{ subject: 'A', text: 'garbled' }]);
     const message = parseMessage(buildMessage(), archive.ports.encoding);
 
-    await archive.database.executeBatch(createReindexStatements(1, message, 'readable'));
+    await archive.database.executeBatch(
+      createReindexStatements(1, message, convertToIndexText('readable')),
+    );
 
     expect([await findSubjects('garbled'), await findSubjects('readable')]).toEqual([[], ['A']]);
   });

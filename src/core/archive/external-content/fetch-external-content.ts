@@ -2,6 +2,7 @@ import { getErrorCode } from '../../errors/archive-error';
 import { collectRemoteImageUrls } from '../../html/collect-remote-images';
 import { decodePartText } from '../../mime/decode-part';
 import { parseMessage } from '../../mime/parse-message';
+import { executeSteps } from '../../steps';
 import { iterateMessages, type Message } from '../../storage/messages';
 import {
   createImageDeletion,
@@ -11,6 +12,7 @@ import {
   listPendingMessageIds,
 } from '../../storage/remote-images';
 import { createUpdateStatement } from '../../storage/sql';
+import { createTimeSlicer } from '../../time-slicer';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import { assertOnline } from '../server/assert-online';
@@ -30,10 +32,13 @@ interface FetchSession {
 async function readImageUrls({ files, ports }: Archive, message: Message): Promise<string[]> {
   const rawMessage = await files.readFile(message);
   const parsed = parseMessage(rawMessage, ports.encoding, message.charsetOverride);
-  const urls = parsed.bodyParts
-    .filter((part) => part.mimeType === 'text/html')
-    .flatMap((part) => collectRemoteImageUrls(decodePartText(parsed, part, ports.encoding).text));
-  return [...new Set(urls)];
+  const yieldIfDue = createTimeSlicer(ports.clock);
+  const urlsByPart: string[][] = [];
+  for (const part of parsed.bodyParts.filter(({ mimeType }) => mimeType === 'text/html')) {
+    const html = await executeSteps(decodePartText(parsed, part, ports.encoding), yieldIfDue);
+    urlsByPart.push(await executeSteps(collectRemoteImageUrls(html), yieldIfDue));
+  }
+  return [...new Set(urlsByPart.flat())];
 }
 
 /** Links the images that other messages already have. Returns the remaining URLs. */

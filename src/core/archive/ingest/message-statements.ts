@@ -5,6 +5,7 @@ import type { SqlStatement } from '../../ports/database';
 import type { Encoding } from '../../ports/encoding';
 import { convertBodyToIndexText } from '../../search/index-text';
 import { createIndexStatements, createReindexStatements } from '../../search/search-index';
+import type { Steps } from '../../steps';
 import { createMessageInsert, type NewMessage } from '../../storage/messages';
 import { createUpdateStatement } from '../../storage/sql';
 
@@ -35,14 +36,13 @@ export interface MessageInserts {
 }
 
 /** Returns the statements that insert the message's row and index its text. */
-export async function createMessageInserts(
+export function* createMessageInserts(
   encoding: Encoding,
   parsed: ParsedMessage,
   fields: GivenFields,
-  onProgress: () => Promise<void>,
-): Promise<MessageInserts> {
-  const bodyText = extractBodyText(parsed, encoding);
-  const body = await convertBodyToIndexText(bodyText, onProgress);
+): Steps<MessageInserts> {
+  const bodyText = yield* extractBodyText(parsed, encoding);
+  const body = yield* convertBodyToIndexText(bodyText);
   return {
     // Without a JIT, adding properties after a spread takes 40 times as long.
     rowInsert: createMessageInsert(Object.assign(deriveMessageFields(parsed, bodyText), fields)),
@@ -52,12 +52,13 @@ export async function createMessageInserts(
 }
 
 /** Returns the statements that store and index the text of `parsed` under its charset override. */
-export function createTextUpdateStatements(
+export function* createTextUpdateStatements(
   encoding: Encoding,
   messageId: number,
   parsed: ParsedMessage,
-): SqlStatement[] {
-  const bodyText = extractBodyText(parsed, encoding);
+): Steps<SqlStatement[]> {
+  const bodyText = yield* extractBodyText(parsed, encoding);
+  const body = yield* convertBodyToIndexText(bodyText);
   const fields = deriveMessageFields(parsed, bodyText);
   return [
     createUpdateStatement('messages', messageId, {
@@ -68,6 +69,6 @@ export function createTextUpdateStatements(
       subject: fields.subject,
       preview: fields.preview,
     }),
-    ...createReindexStatements(messageId, parsed, bodyText),
+    ...createReindexStatements(messageId, parsed, body),
   ];
 }

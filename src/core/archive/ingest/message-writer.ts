@@ -1,5 +1,6 @@
 import { ArchiveError } from '../../errors/archive-error';
 import type { SqlStatement } from '../../ports/database';
+import { executeSteps } from '../../steps';
 import { countMessages, createDamagedUpdate, getLastMessageId } from '../../storage/messages';
 import { createUpdateStatement } from '../../storage/sql';
 import type { Archive } from '../archive';
@@ -84,7 +85,7 @@ export class MessageWriter<Incoming extends IncomingMessage> {
       archivedAt: ports.clock.getTime(),
       ...entry,
     } as const;
-    const inserts = await createMessageInserts(ports.encoding, parsed, fields, () =>
+    const inserts = await executeSteps(createMessageInserts(ports.encoding, parsed, fields), () =>
       this.options.run.checkpoint(),
     );
     this.lastMessageId += 1;

@@ -2,6 +2,7 @@ import type { ImapConnection } from '../../imap/connection';
 import { extractBodyText } from '../../mime/body-text';
 import { parseMessage } from '../../mime/parse-message';
 import type { Encoding } from '../../ports/encoding';
+import { completeSteps } from '../../steps';
 import type { AccountConnection } from '../../storage/accounts';
 import { getPreset } from './providers';
 
@@ -48,6 +49,6 @@ export function isPlaceholderMessage(rawMessage: Uint8Array, encoding: Encoding)
 
 /** Returns the subject of the unconverted item, which an English placeholder quotes in its body. */
 export function readQuotedSubject(placeholder: Uint8Array, encoding: Encoding): string | null {
-  const bodyText = extractBodyText(parseMessage(placeholder, encoding), encoding);
+  const bodyText = completeSteps(extractBodyText(parseMessage(placeholder, encoding), encoding));
   return QUOTED_SUBJECT.exec(bodyText)?.[1] ?? null;
 }

@@ -7,7 +7,9 @@ import {
 import { decodePartBytes, decodePartText, estimateDecodedSize } from '../../mime/decode-part';
 import type { LeafPart, ParsedMessage } from '../../mime/types';
 import type { Encoding } from '../../ports/encoding';
+import { executeSteps, type Steps } from '../../steps';
 import { listMessageImages } from '../../storage/remote-images';
+import { createTimeSlicer } from '../../time-slicer';
 import { truncateText } from '../../truncate-text';
 import type { Archive } from '../archive';
 import { type Attachment, describeAttachments } from './attachments';
@@ -29,16 +31,32 @@ export interface MessageContent extends Pick<
   isTruncated: boolean;
 }
 
-function decodeBodyParts(parsed: ParsedMessage, encoding: Encoding) {
+interface TextPart {
+  part: LeafPart;
+  isHtml: boolean;
+  text: string;
+  isTruncated: boolean;
+  /** The text holds U+FFFD, so its charset is probably wrong or missing. */
+  hasDecodingErrors: boolean;
+}
+
+function* decodeBodyParts(parsed: ParsedMessage, encoding: Encoding): Steps<TextPart[]> {
   const remainingLengths = { html: MAX_HTML_LENGTH, plain: MAX_PLAIN_TEXT_LENGTH };
-  return parsed.bodyParts.map((part) => {
+  const textParts: TextPart[] = [];
+  for (const part of parsed.bodyParts) {
     const format = part.mimeType === 'text/html' ? 'html' : 'plain';
-    const { text, hasDecodingErrors } = decodePartText(parsed, part, encoding);
+    const text = yield* decodePartText(parsed, part, encoding);
     const shownText = truncateText(text, remainingLengths[format]);
     remainingLengths[format] -= shownText.length;
-    const isTruncated = shownText.length < text.length;
-    return { part, isHtml: format === 'html', text: shownText, isTruncated, hasDecodingErrors };
-  });
+    textParts.push({
+      part,
+      isHtml: format === 'html',
+      text: shownText,
+      isTruncated: shownText.length < text.length,
+      hasDecodingErrors: text.includes('\ufffd'),
+    });
+  }
+  return textParts;
 }
 
 /** An image past the size limit maps to no bytes, and a damaged one is left out. */
@@ -95,11 +113,13 @@ export async function loadMessageContent(
   reference: MessageReference,
   charsetOverride: string | null,
 ): Promise<MessageContent> {
-  const { encoding } = archive.ports;
+  const { clock, encoding } = archive.ports;
   const parsed = await readParsedMessage(archive, reference, charsetOverride);
   const remoteImages = await readRemoteImages(archive, reference.messageId);
-  const textParts = decodeBodyParts(parsed, encoding);
-  const body = renderBody(textParts, createImageProvider(parsed, remoteImages, encoding), encoding);
+  const yieldIfDue = createTimeSlicer(clock);
+  const textParts = await executeSteps(decodeBodyParts(parsed, encoding), yieldIfDue);
+  const images = createImageProvider(parsed, remoteImages, encoding);
+  const body = await executeSteps(renderBody(textParts, images, encoding), yieldIfDue);
 
   const truncatedParts = textParts.filter((text) => text.isTruncated).map((text) => text.part);
   const listedParts = new Set([

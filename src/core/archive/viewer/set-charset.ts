@@ -1,3 +1,5 @@
+import { executeSteps } from '../../steps';
+import { createTimeSlicer } from '../../time-slicer';
 import type { Archive } from '../archive';
 import { createTextUpdateStatements } from '../ingest/message-statements';
 import { readParsedMessage } from './read-message';
@@ -12,6 +14,7 @@ export async function setMessageCharset(
   charset: string | null,
 ): Promise<void> {
   const parsed = await readParsedMessage(archive, { messageId, partPath: [] }, charset);
-  const statements = createTextUpdateStatements(archive.ports.encoding, messageId, parsed);
-  await archive.database.executeBatch(statements);
+  const { clock, encoding } = archive.ports;
+  const steps = createTextUpdateStatements(encoding, messageId, parsed);
+  await archive.database.executeBatch(await executeSteps(steps, createTimeSlicer(clock)));
 }
