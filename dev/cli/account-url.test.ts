@@ -22,6 +22,10 @@ it.each([
   expect(() => parseAccountUrl(url)).toThrow(/^URL must have the form \S+$/);
 });
 
+it('explains a percent sign that is not encoded', () => {
+  expect(() => parseAccountUrl('imaps://nora:100%@localhost')).toThrow('must be percent-encoded');
+});
+
 it('reuses the account of the same user, host and port', async () => {
   const archive = await openTestArchive();
 

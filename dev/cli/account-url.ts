@@ -14,12 +14,20 @@ interface AccountLogin {
   password: string;
 }
 
+function decodeCredential(text: string): string {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    throw new UsageError('USER and PASSWORD must be percent-encoded, with "%" as "%25"');
+  }
+}
+
 export function parseAccountUrl(text: string): AccountLogin {
   const url = URL.canParse(text) ? new URL(text) : null;
   if (url?.protocol !== 'imaps:' || url.username === '' || url.password === '') {
     throw new UsageError('URL must have the form imaps://USER:PASSWORD@HOST:PORT');
   }
-  const username = decodeURIComponent(url.username);
+  const username = decodeCredential(url.username);
   return {
     connection: {
       label: username.slice(0, MAX_MAILBOX_NAME_LENGTH),
@@ -30,7 +38,7 @@ export function parseAccountUrl(text: string): AccountLogin {
       port: url.port === '' ? DEFAULT_IMAP_PORT : Number(url.port),
       username,
     },
-    password: decodeURIComponent(url.password),
+    password: decodeCredential(url.password),
   };
 }
 

@@ -49,6 +49,12 @@ describe('encrypt', () => {
     });
   });
 
+  it('accepts --password after the command', async () => {
+    expect(await runCommand('encrypt', ...PASSWORD_ARGUMENTS)).toMatchObject([
+      { state: 'completed', fetchedCount: 1 },
+    ]);
+  });
+
   it('refuses a short password', async () => {
     await expect(runCommand('--password', 'short', 'encrypt')).rejects.toMatchObject({
       stderr: expect.stringContaining('shorter than 8 characters'),

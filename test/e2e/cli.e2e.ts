@@ -169,6 +169,12 @@ it('refuses to export over a directory', async () => {
   );
 });
 
+it('restores an empty archive without connecting', async () => {
+  expect(await runCommand('restore', 'imaps://nora:secret@localhost')).toMatchObject([
+    { state: 'completed', restoredCount: 0 },
+  ]);
+});
+
 it('counts the checked and the corrupt messages', async () => {
   await runCommand('import', writeMbox('a.mbox', [INVOICE, GREETING]));
   const relativePaths = fs.readdirSync(dataDirectory, { recursive: true });

@@ -1,18 +1,11 @@
 import { ArchiveError, getErrorText } from '../../../src/core/errors/archive-error';
 import { UsageError, type Command } from '../command';
-
-const EMPTY_SUMMARY = {
-  state: 'completed',
-  fetchedCount: 0,
-  addedCount: 0,
-  duplicateCount: 0,
-  failedCount: 0,
-  statusMessage: null,
-};
+import { EMPTY_SUMMARY } from '../run-summary';
 
 export const encryptCommand: Command = {
   synopsis: '',
   operandCount: 'none',
+  options: { password: { type: 'string' } },
 
   async *execute({ session, archive, options: { password } }) {
     if (typeof password !== 'string') throw new UsageError('encrypt requires --password');
