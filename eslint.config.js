@@ -63,10 +63,21 @@ module.exports = defineConfig([
         'error',
         { name: 'Buffer', message: 'Hermes has no Buffer. Use Uint8Array and the encoding port.' },
         { name: 'Blob', message: "React Native's Blob rejects typed arrays." },
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+          name,
+          message: 'All traffic goes through the TLS and HTTP ports, which tests observe.',
+        })),
       ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'parse', message: 'Hermes misreads mail dates.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
+          message: 'The app runs on phones only. The preview hands in stand-ins.',
+        },
       ],
     },
   },
