@@ -61,6 +61,37 @@ it('confirms a saved copy', async () => {
   expect(await screen.findByText('Saved to Files')).toBeOnTheScreen();
 });
 
+describe('while the share sheet is being presented', () => {
+  async function startSharing() {
+    const app = await openExportSheet();
+    let finishSharing;
+    app.device.sharing.shareFile.mockReturnValueOnce(
+      new Promise((resolve) => (finishSharing = resolve)),
+    );
+    await pressButton('Export and share');
+    await screen.findByText('1 message exported');
+    return { ...app, finishSharing };
+  }
+
+  it('stays open', async () => {
+    const { device, finishSharing } = await startSharing();
+    device.sharing.saveFile.mockResolvedValueOnce(true);
+
+    await pressButton('Done');
+    await act(async () => finishSharing());
+    await pressButton('Save to Files');
+
+    expect(await screen.findByText('Saved to Files')).toBeOnTheScreen();
+  });
+
+  it('offers no second dialog', async () => {
+    await startSharing();
+
+    expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Save to Files' })).toBeDisabled();
+  });
+});
+
 it('keeps the file ready when the share sheet fails', async () => {
   const app = await openExportSheet();
   app.device.sharing.shareFile.mockRejectedValueOnce(new Error('No activity'));

@@ -10,6 +10,7 @@ import { type ErrorCode, getErrorCode } from '../../core/errors/archive-error';
 import { ErrorBanner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { formatBytes, formatPlural } from '../../ui/format';
+import { SHARE_ICON } from '../../ui/share-icon';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
 import { RunCountBar } from '../runs/run-count-bar';
 import { PlaintextNote, SkippedMessagesBanner, TransferStatus } from './export-notices';
@@ -36,6 +37,13 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
   const [singleMessageFormat, setSingleMessageFormat] = useState<ExportFormat>('mbox');
   const plan = planQuery.data;
   const isSingleMessage = scope?.type === 'messages' && scope.messageIds.length === 1;
+
+  // A transfer is pending from the request for the system's dialog until that dialog closes. If the
+  // sheet closed meanwhile, iOS would dismiss the dialog instead and leave the sheet's modal over
+  // the screen.
+  function closeUnlessTransferring(): void {
+    if (!transferMutation.isPending) onClose();
+  }
 
   function getConfirmationContent(): SheetContentProps {
     const error = writeMutation.error ?? planQuery.error;
@@ -91,13 +99,13 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
 
   function getResultContent(result: ExportResult): SheetContentProps {
     const { file, sizeBytes, exportedCount, issues } = result;
-    const transferFile = (method: 'share' | 'save') => transferMutation.mutate({ file, method });
+    const pendingMethod = transferMutation.isPending ? transferMutation.variables.method : null;
     return {
       icon: issues.length === 0 ? Check : TriangleAlert,
       tone: issues.length === 0 ? 'accent' : 'warning',
       title: `${formatPlural(exportedCount, 'message')} exported`,
       explanation: `${file.path.slice(file.path.lastIndexOf('/') + 1)} · ${formatBytes(sizeBytes)}`,
-      action: { label: 'Done', onPress: onClose },
+      action: { label: 'Done', onPress: closeUnlessTransferring },
       children: (
         <>
           {issues.length > 0 && <SkippedMessagesBanner issues={issues} />}
@@ -110,10 +118,17 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
             label="Save to Files"
             variant="tonal"
             icon={Download}
-            isBusy={transferMutation.isPending && transferMutation.variables.method === 'save'}
-            onPress={() => transferFile('save')}
+            isBusy={pendingMethod === 'save'}
+            isDisabled={pendingMethod === 'share'}
+            onPress={() => transferMutation.mutate({ file, method: 'save' })}
           />
-          <Button label="Share" icon={Share} onPress={() => transferFile('share')} />
+          <Button
+            label="Share"
+            icon={SHARE_ICON}
+            isBusy={pendingMethod === 'share'}
+            isDisabled={pendingMethod === 'save'}
+            onPress={() => transferMutation.mutate({ file, method: 'share' })}
+          />
         </ButtonRow>
       ),
     };
@@ -125,7 +140,9 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
     return plan?.messageIds.length === 0 ? getEmptyContent() : getConfirmationContent();
   }
 
-  return <BottomSheet isOpen={scope !== null} onClose={onClose} {...getContent()} />;
+  return (
+    <BottomSheet isOpen={scope !== null} onClose={closeUnlessTransferring} {...getContent()} />
+  );
 }
 
 function getTitle(scope: ExportScope | null, plan: ExportPlan | undefined): string {

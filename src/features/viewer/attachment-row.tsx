@@ -2,8 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mail from 'lucide-react-native/icons/mail';
-import Share from 'lucide-react-native/icons/share';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 
 import type { Attachment } from '../../core/archive/viewer/attachments';
@@ -11,10 +9,10 @@ import { IconButton } from '../../ui/button';
 import { formatBytes } from '../../ui/format';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
+import { SHARE_ICON } from '../../ui/share-icon';
 import { useTheme } from '../../ui/theme';
 import { IS_ANDROID, SPACING } from '../../ui/tokens';
 
-export const SHARE_ICON = IS_ANDROID ? Share2 : Share;
 const KIND_ICONS = { image: ImageIcon, message: Mail, file: FileText };
 
 export interface AttachmentCommand {
