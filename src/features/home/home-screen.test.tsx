@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 import { buildMessage } from '../../../test/build-message';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
-import { pressButton } from '../../../test/screens/user-actions';
+import { fireWhenFound, pressButton } from '../../../test/screens/user-actions';
 import { addServerMessages } from '../../../test/test-account';
 import { addMessages } from '../../../test/test-archive';
 import { findOrCreateMailbox } from '../../core/archive/mailboxes/create-mailbox';
@@ -39,6 +39,14 @@ it('counts the mail inside a collapsed mailbox', async () => {
   await pressButton('Collapse Receipts');
 
   expect(screen.getByLabelText('Receipts, 2 messages')).toBeOnTheScreen();
+});
+
+it('opens the menu of a mailbox on a long press', async () => {
+  await renderWithAccount({ archivedSubjects });
+
+  await fireWhenFound(() => screen.findByLabelText('Inbox, 2 messages'), 'longPress');
+
+  expect(await screen.findByRole('button', { name: 'Export mbox' })).toBeOnTheScreen();
 });
 
 it('starts collapsed when the tree is large', async () => {

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import type { MailboxNode } from '../../core/archive/mailboxes/mailbox-tree';
+import { useServices } from '../../services/services';
 import { ErrorBanner } from '../../ui/banner';
 import { QueryView } from '../../ui/query-view';
 import type { HeaderAction } from '../../ui/screen/header-button';
@@ -12,6 +15,7 @@ import { SearchButton } from '../../ui/search-field';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { BackupReminder } from '../backup/backup-reminder';
+import { MailboxSheets, type MailboxSheetRequest } from '../mailboxes/mailbox-sheets';
 import { showRun } from '../runs/start-run';
 import { useActiveRunId } from '../session/archive-context';
 import { ArchivePanel } from './archive-panel';
@@ -27,19 +31,35 @@ const HEADER_ACTIONS: HeaderAction[] = [
 
 export function HomeScreen() {
   const query = useOverview();
+  const { device } = useServices();
+  const [sheetRequest, setSheetRequest] = useState<MailboxSheetRequest | null>(null);
+
+  function openMenu(mailbox: MailboxNode): void {
+    device.playHaptic('selection');
+    setSheetRequest({ name: 'menu', mailbox });
+  }
+
   const hasMailboxes = query.data !== undefined && query.data.mailboxTree.length > 0;
   return (
     <TabScreen title="Archive" actions={hasMailboxes ? HEADER_ACTIONS : []}>
-      <QueryView query={query}>{(overview) => <HomeContent overview={overview} />}</QueryView>
+      <QueryView query={query}>
+        {(overview) => <HomeContent overview={overview} onOpenMenu={openMenu} />}
+      </QueryView>
+      <MailboxSheets request={sheetRequest} onChange={setSheetRequest} />
     </TabScreen>
   );
 }
 
-function HomeContent({ overview }: { overview: Overview }) {
+interface HomeContentProps {
+  overview: Overview;
+  onOpenMenu: (mailbox: MailboxNode) => void;
+}
+
+function HomeContent({ overview, onOpenMenu }: HomeContentProps) {
   const { colors } = useTheme();
   const activeRunId = useActiveRunId();
   const { mainAction, error } = useMainAction(overview.accounts);
-  const mailboxItems = useMailboxItems(overview);
+  const mailboxItems = useMailboxItems(overview, onOpenMenu);
 
   const banner = error !== null && (
     <ErrorBanner error={error} action={{ label: 'Retry', onPress: mainAction.onPress }} />

@@ -3,26 +3,23 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { MailboxNode } from '../../core/archive/mailboxes/mailbox-tree';
 import type { Account } from '../../core/storage/accounts';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { formatCount, formatPlural } from '../../ui/format';
-import { ListRow } from '../../ui/list-row';
-import { getMailboxIcon } from '../../ui/mailbox-icon';
 import { goBack } from '../../ui/navigation';
 import { QueryView } from '../../ui/query-view';
 import type { HeaderAction } from '../../ui/screen/header-button';
 import { createGroupItems, ItemList } from '../../ui/screen/item-list';
 import { StackScreen } from '../../ui/screen/screen';
-import { SectionTitle } from '../../ui/section';
-import { IS_ANDROID, MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
+import { IS_ANDROID } from '../../ui/tokens';
 import { useOverview } from '../home/queries';
-import { groupMailboxes, listVisibleRows, type MailboxSection } from './mailbox-sections';
+import { MailboxRow, MailboxSectionRow } from './mailbox-row';
+import { getRowMailbox, groupMailboxes, listVisibleRows } from './mailbox-sections';
 import { MailboxSheets, type MailboxSheetRequest } from './mailbox-sheets';
 
+const LABEL_SUFFIX = ', options';
 const CREATE_REQUEST: MailboxSheetRequest = { name: 'create', mailbox: null };
 const DONE_ACTION: HeaderAction = {
   label: 'Done',
@@ -79,54 +76,29 @@ interface MailboxListProps {
 
 function MailboxList({ tree, accounts, onSelect }: MailboxListProps) {
   const items = groupMailboxes(tree, accounts).flatMap((section) => {
-    const root = tree.find(({ id }) => id === section.rootId);
+    const { root } = section;
     const header = {
       key: section.key,
       type: 'section',
-      render: () => <SectionRow section={section} onPress={root && (() => onSelect(root))} />,
+      render: () => (
+        <MailboxSectionRow
+          section={section}
+          icon={Ellipsis}
+          aria-label={`${section.title}${LABEL_SUFFIX}`}
+          onPress={root && (() => onSelect(root))}
+        />
+      ),
     };
     const rows = listVisibleRows(section.nodes, () => true);
-    const rowItems = createGroupItems(section.key, rows, ({ node, depth, isExpanded }) => (
-      <ListRow
-        aria-label={`${node.name}, ${formatPlural(node.messageCount, 'message')}, options`}
-        icon={getMailboxIcon(node.role, isExpanded)}
-        title={node.name}
-        value={formatCount(node.messageCount)}
-        depth={depth}
-        numberOfLines={1}
+    const rowItems = createGroupItems(section.key, rows, (row) => (
+      <MailboxRow
+        row={row}
+        labelSuffix={LABEL_SUFFIX}
         trailingIcon={Ellipsis}
-        // The node in a root's own row omits the children, which its actions include.
-        onPress={() => onSelect(node.id === root?.id ? root : node)}
+        onPress={() => onSelect(getRowMailbox(section, row))}
       />
     ));
     return [header, ...rowItems];
   });
   return <ItemList items={items} />;
 }
-
-function SectionRow({ section, onPress }: { section: MailboxSection; onPress?: () => void }) {
-  return (
-    <View style={styles.section}>
-      <SectionTitle title={section.title} detail={section.detail} />
-      {onPress && (
-        <IconButton
-          label={`${section.title}, options`}
-          icon={Ellipsis}
-          size={22}
-          onPress={onPress}
-        />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  section: {
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: SPACING.sm,
-    marginBottom: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
-  },
-});

@@ -7,7 +7,7 @@ export interface MailboxSection {
   /** The account's username. */
   detail?: string;
   /** The account's root mailbox. */
-  rootId?: string;
+  root?: MailboxNode;
   nodes: MailboxNode[];
 }
 
@@ -31,7 +31,7 @@ export function groupMailboxes(tree: MailboxNode[], accounts: Account[]): Mailbo
       key: `section/${root.id}`,
       title: root.name,
       detail: username,
-      rootId: root.id,
+      root,
       nodes,
     };
   });
@@ -43,6 +43,11 @@ export function groupMailboxes(tree: MailboxNode[], accounts: Account[]): Mailbo
   }
   const title = accountSections.length > 0 ? 'Other mailboxes' : 'Mailboxes';
   return [...accountSections, { key: 'section/other', title, nodes: otherNodes }];
+}
+
+/** The node in a root's own row omits the children, which the mailbox's actions must include. */
+export function getRowMailbox({ root }: MailboxSection, { node }: MailboxTreeRow): MailboxNode {
+  return node.id === root?.id ? root : node;
 }
 
 /** Returns `nodes` and the descendants of the expanded ones, each parent before its children. */
