@@ -25,8 +25,9 @@ export const SERVER_ERROR_TEXTS = {
       'The server couldn’t prove who it is, so your password wasn’t sent. Check the host name.',
   },
   keychainUnavailable: {
-    title: 'Keychain unavailable',
-    explanation: 'This phone’s keychain can’t be used right now. Unlock the phone and try again.',
+    title: 'Secure storage unavailable',
+    explanation:
+      'This phone’s secure storage can’t be used right now. Unlock the phone and try again.',
   },
   credentialsMissing: {
     title: 'Password needed',

@@ -45,8 +45,8 @@ export function AccountsScreen() {
                 />
               ))}
               <Footnote>
-                Passwords are kept in this phone’s keychain. Deleting an account keeps its archived
-                mail.
+                Passwords are kept in this phone’s secure storage. Deleting an account keeps its
+                archived mail.
               </Footnote>
             </ScreenScroll>
           )

@@ -121,7 +121,7 @@ describe('Account Form', () => {
     }
   });
 
-  it('shows "Keychain unavailable" and saves no account', async () => {
+  it('shows "Secure storage unavailable" and saves no account', async () => {
     const app = await renderWithServer();
     jest.spyOn(app.ports.secrets, 'setSecret').mockRejectedValue(new Error('Keychain is locked'));
     await fillAccountForm();
@@ -129,7 +129,7 @@ describe('Account Form', () => {
 
     await pressButton('Save and choose mailboxes');
 
-    expect(await screen.findByText('Keychain unavailable')).toBeOnTheScreen();
+    expect(await screen.findByText('Secure storage unavailable')).toBeOnTheScreen();
     expect(await listSavedAccounts(app)).toEqual([]);
   });
 

@@ -119,7 +119,7 @@ export function AccountFields({
           control={control}
           name="password"
           label={values.provider === 'exchange' ? 'Password' : 'App-specific password'}
-          placeholder={hasStoredPassword ? 'Saved in the keychain' : undefined}
+          placeholder={hasStoredPassword ? 'Saved on this phone' : undefined}
           isPassword
           isInvalid={invalidFields === 'password'}
           autoComplete="current-password"

@@ -17,7 +17,7 @@ import { PasswordHelpSheet } from './password-help-sheet';
 const FORM_EXPLANATIONS: Partial<Record<ErrorCode, string>> = {
   offline: 'Connect to the internet, then try again. What you entered is kept.',
   keychainUnavailable:
-    'The account wasn’t saved, because this phone’s keychain can’t be used right now. Unlock the phone and try again.',
+    'The account wasn’t saved, because this phone’s secure storage can’t be used right now. Unlock the phone and try again.',
   connectionLost: 'Check your connection and try again.',
   serverTimeout: 'Check the host, the port and your connection, then try again.',
   serverDisconnected: 'Try again later.',
