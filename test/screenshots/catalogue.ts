@@ -2,7 +2,7 @@ import type { Flow } from './flow';
 import { accountFormFlow, accountsFlow } from './flows/accounts';
 import { backupFlow } from './flows/backup';
 import { edgeCaseMailboxesFlow, edgeCaseMailFlow } from './flows/edge-cases';
-import { emptyFlow, notFoundFlow } from './flows/empty';
+import { crashFlow, emptyFlow, notFoundFlow } from './flows/empty';
 import { decryptionFlow, encryptionFlow, openingFlow } from './flows/encryption';
 import { freeUpSpaceFlow } from './flows/free-up-space';
 import { homeFlow } from './flows/home';
@@ -36,4 +36,5 @@ export const FLOWS: Flow[] = [
   edgeCaseMailboxesFlow,
   openingFlow,
   notFoundFlow,
+  crashFlow,
 ];

@@ -28,6 +28,30 @@ export const emptyFlow: Flow = {
   },
 };
 
+export const crashFlow: Flow = {
+  name: 'crash',
+  async execute(driver) {
+    await driver.waitFor('No mail archived yet');
+    const descriptor = await driver.page.evaluateHandle(() =>
+      Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format'),
+    );
+    // Every count then throws during a render.
+    await driver.page.evaluate(() => {
+      Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null });
+    });
+    await driver.pressControl('Settings', 'tab');
+    await driver.captureScene('screen', 'Something went wrong');
+    // React logs the error that the boundary caught.
+    driver.app.consoleProblems.length = 0;
+
+    await descriptor.evaluate((original) => {
+      Object.defineProperty(Intl.NumberFormat.prototype, 'format', original!);
+    });
+    await driver.pressControl('Try again');
+    await driver.waitFor(driver.getControl('Settings', 'tab'));
+  },
+};
+
 export const notFoundFlow: Flow = {
   name: 'not-found',
   path: '/unknown',
