@@ -56,6 +56,14 @@ describe('createSnippet', () => {
     expect(formatSnippet('She said “the” twice', '"the"')).toBe('She said “[the]” twice');
   });
 
+  it('prefers a match that is spelled as typed', () => {
+    expect(formatSnippet(`A cafe. ${'x'.repeat(200)} The café`, 'café')).toBe('…The [café]');
+  });
+
+  it('finds a match that needs folding after blocks of ASCII', () => {
+    expect(formatSnippet(`${'x'.repeat(1000)} The café`, 'cafe')).toBe('…The [café]');
+  });
+
   it('returns null without a match', () => {
     expect(createSnippet('Start', createMatchers('art'))).toBeNull();
   });

@@ -23,6 +23,9 @@ export interface TextSegment {
 
 /** Splits a short `text` into segments that alternate between matching and not matching. */
 export function highlightText(text: string, matchers: readonly TermMatcher[]): TextSegment[] {
+  if (matchers.length === 0) {
+    return text === '' ? [] : [{ text, isMatch: false }];
+  }
   const segments: TextSegment[] = [];
   let offset = 0;
   function extendTo(endIndex: number, isMatch: boolean): void {
@@ -49,6 +52,10 @@ export function highlightText(text: string, matchers: readonly TermMatcher[]): T
 /** A block may start or end inside a word, so a match at its edge is left to its neighbour. */
 function findMatchInBlock(text: string, offset: number, matchers: readonly TermMatcher[]): number {
   const block = text.slice(offset, offset + BLOCK_LENGTH + BLOCK_OVERLAP);
+  // Folding leaves ASCII as it is, so a match in such a block would have been a literal one.
+  if (isAscii(block)) {
+    return -1;
+  }
   const match = findMatches(block, matchers).find(
     ({ startIndex }) => (offset === 0 || startIndex > 0) && startIndex <= BLOCK_LENGTH,
   );
@@ -56,7 +63,7 @@ function findMatchInBlock(text: string, offset: number, matchers: readonly TermM
 }
 
 function findMatchIndex(text: string, matchers: readonly TermMatcher[]): number {
-  // Folding is slow, so a match that is spelled as typed comes first.
+  // Folding is slow, so a match that needs none comes first.
   const lowerCaseText = convertToLowerCase(text);
   for (const matcher of matchers) {
     const matchIndex = findLiteralMatch(lowerCaseText, matcher);

@@ -87,7 +87,7 @@ function replaceWithIndexForms(text: string): string {
     .replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
 }
 
-export function removeTokenSeparators(indexText: string): string {
+function removeTokenSeparators(indexText: string): string {
   return indexText.replaceAll(TOKEN_SEPARATOR, '');
 }
 

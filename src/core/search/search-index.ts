@@ -1,11 +1,10 @@
 import type { Address, ParsedMessage } from '../mime/types';
-import type { Database, SqlStatement } from '../ports/database';
-import { JSON_LIST } from '../storage/sql';
+import type { SqlStatement } from '../ports/database';
 import { truncateText } from '../truncate-text';
-import { convertToIndexText, removeTokenSeparators, type IndexedText } from './index-text';
+import { convertToIndexText, type IndexedText } from './index-text';
 
 /** The whole body is indexed, but a snippet comes from this many characters at its start. */
-const MAX_SNIPPET_SOURCE_LENGTH = 50_000;
+export const MAX_SNIPPET_SOURCE_LENGTH = 50_000;
 /** Past this many messages, rewriting a full index is faster than erasing word by word. */
 const MAX_SECURE_DELETE_COUNT = 50;
 
@@ -52,11 +51,11 @@ export function createIndexStatements(
 export function createReindexStatements(
   messageId: number,
   message: ParsedMessage,
-  bodyText: string,
+  body: IndexedText,
 ): SqlStatement[] {
   return [
     { sql: 'DELETE FROM message_search WHERE rowid = ?', parameters: [messageId] },
-    ...createIndexStatements(messageId, message, convertToIndexText(bodyText)),
+    ...createIndexStatements(messageId, message, body),
   ];
 }
 
@@ -75,29 +74,4 @@ export function createErasingDeletion(
     sql: `INSERT INTO message_search (message_search, rank) VALUES ('secure-delete', ${value})`,
   });
   return [setSecureDelete(1), deletion, setSecureDelete(0)];
-}
-
-interface SnippetSource {
-  body: string;
-  filenames: string;
-}
-
-/** Returns the displayable text of each message, keyed by its id. */
-export async function getSnippetSources(
-  database: Database,
-  messageIds: readonly number[],
-): Promise<Map<number, SnippetSource>> {
-  const rows = await database.query<SnippetSource & { id: number }>(
-    `SELECT rowid AS id,
-      ifnull(original_body, substr(body, 1, ${MAX_SNIPPET_SOURCE_LENGTH})) AS body,
-      ifnull(original_filenames, filenames) AS filenames
-    FROM message_search WHERE rowid IN ${JSON_LIST}`,
-    [JSON.stringify(messageIds)],
-  );
-  return new Map(
-    rows.map(({ id, body, filenames }) => [
-      id,
-      { body: removeTokenSeparators(body), filenames: removeTokenSeparators(filenames) },
-    ]),
-  );
 }

@@ -6,7 +6,8 @@ import { truncateText } from '../truncate-text';
 import { createSnippet, highlightText, type TextSegment } from './highlight';
 import { listPositiveTerms, parseQuery, type QueryNode } from './parse-query';
 import { createMatchExpression, createQueryCondition } from './query-sql';
-import { getSnippetSources, RELEVANCE_RANK, type SearchColumn } from './search-index';
+import { RELEVANCE_RANK, type SearchColumn } from './search-index';
+import { getSnippetSources } from './snippet-sources';
 import { createTermMatcher, type TermMatcher } from './term-matcher';
 
 /** More than a row can show of a subject or a name. */
@@ -87,7 +88,7 @@ export async function getSearchResults(
   const needsSources = bodyMatchers.length > 0 || filenameMatchers.length > 0;
   const [messages, sources] = await Promise.all([
     getMessages(database, pageIds),
-    getSnippetSources(database, needsSources ? pageIds : []),
+    getSnippetSources(database, needsSources ? pageIds : [], bodyMatchers[0]),
   ]);
 
   return messages.map((message) => {

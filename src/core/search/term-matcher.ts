@@ -5,8 +5,7 @@ import type { Term } from './parse-query';
 
 /** Skips ASCII and the commonest other characters that fold to themselves, which is for speed. */
 const FOLDABLE_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7fа-ик-яぁ-ゖァ-ヺ一-鿿가-힣]/g;
-/** In folded text, every character that is not ASCII belongs to a word. */
-const FOLDED_WORD_CHARACTER = /[a-z0-9\x80-\uffff]/;
+const FIRST_NON_ASCII_CHARACTER = '\x80';
 const FOLDED_SEPARATORS = /[^a-z0-9\x80-\uffff]+/;
 
 interface MatchRange {
@@ -14,12 +13,17 @@ interface MatchRange {
   endIndex: number;
 }
 
-/** A term prepared for locating in displayed text what the index has matched. */
-export interface TermMatcher {
+interface WordSequence {
   firstWord: string;
   /** Each must follow the previous one, after any separators. */
   laterWords: string[];
   isPrefix: boolean;
+}
+
+/** A term prepared for locating in displayed text what the index has matched. */
+export interface TermMatcher extends WordSequence {
+  /** The whole term in lower case, with its accents and punctuation. */
+  typedText: string;
 }
 
 interface FoldedText {
@@ -57,13 +61,19 @@ function toOriginalIndex({ shifts }: FoldedText, index: number): number {
 }
 
 export function createTermMatcher({ text, isPrefix }: Term): TermMatcher {
-  const words = foldText(normalizeText(text)).text.split(FOLDED_SEPARATORS).filter(Boolean);
+  const typedText = convertToLowerCase(normalizeText(text)).trim();
+  const words = foldText(typedText).text.split(FOLDED_SEPARATORS).filter(Boolean);
   const [firstWord = '', ...laterWords] = words;
-  return { firstWord, laterWords, isPrefix };
+  return { firstWord, laterWords, isPrefix, typedText };
 }
 
-function isWordCharacter(text: string, index: number): boolean {
-  return FOLDED_WORD_CHARACTER.test(text.charAt(index));
+/** In folded text, every character that is not ASCII belongs to a word. */
+function isWordCharacter(character: string): boolean {
+  return (
+    (character >= 'a' && character <= 'z') ||
+    (character >= '0' && character <= '9') ||
+    character >= FIRST_NON_ASCII_CHARACTER
+  );
 }
 
 function getCodePointBefore(text: string, index: number): string {
@@ -72,9 +82,13 @@ function getCodePointBefore(text: string, index: number): string {
 }
 
 function isInsideWord(text: string, index: number): boolean {
+  const previous = text.charAt(index - 1);
+  const next = text.charAt(index);
+  if (!isWordCharacter(previous) || !isWordCharacter(next)) {
+    return false;
+  }
   return (
-    isWordCharacter(text, index - 1) &&
-    isWordCharacter(text, index) &&
+    (previous < FIRST_NON_ASCII_CHARACTER && next < FIRST_NON_ASCII_CHARACTER) ||
     !isUnsegmented(
       getCodePointBefore(text, index) + String.fromCodePoint(text.codePointAt(index) ?? 0),
     )
@@ -82,13 +96,13 @@ function isInsideWord(text: string, index: number): boolean {
 }
 
 /** Returns the end of the match whose first word is at `startIndex`, or -1 if there is none. */
-function findMatchEnd(text: string, startIndex: number, matcher: TermMatcher): number {
+function findMatchEnd(text: string, startIndex: number, sequence: WordSequence): number {
   if (isInsideWord(text, startIndex)) {
     return -1;
   }
-  let index = startIndex + matcher.firstWord.length;
-  for (const word of matcher.laterWords) {
-    while (index < text.length && !isWordCharacter(text, index)) {
+  let index = startIndex + sequence.firstWord.length;
+  for (const word of sequence.laterWords) {
+    while (index < text.length && !isWordCharacter(text.charAt(index))) {
       index++;
     }
     if (isInsideWord(text, index) || !text.startsWith(word, index)) {
@@ -97,22 +111,32 @@ function findMatchEnd(text: string, startIndex: number, matcher: TermMatcher): n
     index += word.length;
   }
   // The whole word is highlighted, since a change of style inside it would break Arabic joining.
-  while (matcher.isPrefix && isInsideWord(text, index)) {
+  while (sequence.isPrefix && isInsideWord(text, index)) {
     index++;
   }
   return isInsideWord(text, index) ? -1 : index;
 }
 
-/**
- * Returns the index of the first match that needs no folding, or -1. It skips a match next to
- * punctuation that is not ASCII, which only folding tells from a letter.
- */
-export function findLiteralMatch(lowerCaseText: string, matcher: TermMatcher): number {
-  let index = matcher.firstWord === '' ? -1 : lowerCaseText.indexOf(matcher.firstWord);
-  while (index !== -1 && findMatchEnd(lowerCaseText, index, matcher) === -1) {
-    index = lowerCaseText.indexOf(matcher.firstWord, index + 1);
+function findWordSequence(text: string, sequence: WordSequence): number {
+  let index = sequence.firstWord === '' ? -1 : text.indexOf(sequence.firstWord);
+  while (index !== -1 && findMatchEnd(text, index, sequence) === -1) {
+    index = text.indexOf(sequence.firstWord, index + 1);
   }
   return index;
+}
+
+/**
+ * Returns the index of a match that needs no folding, or -1. One that is spelled as typed comes
+ * first. It skips a match next to punctuation that is not ASCII, which only folding tells from a
+ * letter.
+ */
+export function findLiteralMatch(lowerCaseText: string, matcher: TermMatcher): number {
+  const { typedText, firstWord, isPrefix } = matcher;
+  const typedSequence = { firstWord: typedText, laterWords: [], isPrefix };
+  const typedIndex = findWordSequence(lowerCaseText, typedSequence);
+  return typedIndex !== -1 || typedText === firstWord
+    ? typedIndex
+    : findWordSequence(lowerCaseText, matcher);
 }
 
 /** Returns the matches in a short `text`, ordered by their start. They may overlap. */
