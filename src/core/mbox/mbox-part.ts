@@ -1,7 +1,6 @@
 import { MAX_MESSAGE_BYTES } from '../limits';
-import { getHeader } from '../mime/header-block';
 import { parseMailDate } from '../mime/mail-date';
-import type { HeaderMap } from '../mime/types';
+import type { HeaderFields } from '../mime/header-fields';
 import type { Encoding } from '../ports/encoding';
 import { unescapeFromLines } from './from-escaping';
 import { hasMailHeader } from './identify-file';
@@ -25,7 +24,7 @@ export interface MboxPart extends Omit<Segment, 'pieces'> {
   /** The index in `bytes` of the first header field. */
   messageIndex: number;
   headerText: string;
-  headers: HeaderMap;
+  headers: HeaderFields;
   /** Where Content-Length says that the body ends in the stream. */
   declaredEndOffset: number | null;
 }
@@ -65,8 +64,8 @@ export function parsePart(
   };
 }
 
-function getContentLength(headers: HeaderMap): number | null {
-  const value = getHeader(headers, 'content-length');
+function getContentLength(headers: HeaderFields): number | null {
+  const value = headers.getValue('content-length');
   return /^\d+$/.test(value) && Number(value) <= MAX_MESSAGE_BYTES ? Number(value) : null;
 }
 

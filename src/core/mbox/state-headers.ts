@@ -1,7 +1,7 @@
 import { MAX_HEADER_BYTES } from '../limits';
-import { getHeader, readHeaderBlock } from '../mime/header-block';
+import { readHeaderBlock } from '../mime/header-block';
 import { decodeHeaderValue } from '../mime/header-text';
-import type { HeaderMap } from '../mime/types';
+import type { HeaderFields } from '../mime/header-fields';
 import type { Encoding } from '../ports/encoding';
 import { getLabelFlags, splitLabels } from './gmail-labels';
 
@@ -38,28 +38,28 @@ export function readHeaderText(bytes: Uint8Array, encoding: Encoding): string {
 }
 
 /** Parses only the fields that this module reads, since ingestion parses the whole header again. */
-export function parseStateHeaders(headerText: string): HeaderMap {
+export function parseStateHeaders(headerText: string): HeaderFields {
   const fields = `\n${headerText}`.match(STATE_FIELD) ?? [];
   return readHeaderBlock(fields.join(''), 1).headers;
 }
 
-export function getLabels(headers: HeaderMap, encoding: Encoding): string[] {
+export function getLabels(headers: HeaderFields, encoding: Encoding): string[] {
   // An encoded word may span the commas, so decoding comes first.
-  return splitLabels(decodeHeaderValue(getHeader(headers, 'x-gmail-labels'), encoding));
+  return splitLabels(decodeHeaderValue(headers.getValue('x-gmail-labels'), encoding));
 }
 
 /** Returns the IMAP flags. Fields of other apps in Takeout mail are stale, so its labels win. */
-export function getFlags(headers: HeaderMap, labels: readonly string[]): string[] {
-  if (headers.has('x-gmail-labels')) {
+export function getFlags(headers: HeaderFields, labels: readonly string[]): string[] {
+  if (headers.hasField('x-gmail-labels')) {
     return getLabelFlags(labels);
   }
-  if (headers.has('x-mozilla-status')) {
+  if (headers.hasField('x-mozilla-status')) {
     const status = getMozillaStatus(headers);
     return Object.entries(MOZILLA_FLAG_BITS).flatMap(([flag, bit]) => (status & bit ? flag : []));
   }
-  const xStatus = getHeader(headers, 'x-status');
+  const xStatus = headers.getValue('x-status');
   return [
-    ...(getHeader(headers, 'status').includes('R') ? ['\\Seen'] : []),
+    ...(headers.getValue('status').includes('R') ? ['\\Seen'] : []),
     ...Object.entries(X_STATUS_LETTERS).flatMap(([flag, letter]) =>
       xStatus.includes(letter) ? flag : [],
     ),
@@ -67,15 +67,15 @@ export function getFlags(headers: HeaderMap, labels: readonly string[]): string[
 }
 
 /** True for an entry of an mbox file that the app which wrote it does not show as mail. */
-export function isHiddenEntry(headers: HeaderMap, headerText: string): boolean {
+export function isHiddenEntry(headers: HeaderFields, headerText: string): boolean {
   // Thunderbird leaves a deleted or moved message in the file until it compacts the mailbox.
   const isExpunged =
-    !headers.has('x-gmail-labels') && (getMozillaStatus(headers) & MOZILLA_EXPUNGED_BIT) !== 0;
+    !headers.hasField('x-gmail-labels') && (getMozillaStatus(headers) & MOZILLA_EXPUNGED_BIT) !== 0;
   // UW-IMAP, Pine and Dovecot keep the mailbox's UID state in a pseudo-message.
-  const isMetadata = headers.has('x-imap') && headerText.includes('FOLDER INTERNAL DATA');
+  const isMetadata = headers.hasField('x-imap') && headerText.includes('FOLDER INTERNAL DATA');
   return isExpunged || isMetadata;
 }
 
-function getMozillaStatus(headers: HeaderMap): number {
-  return parseInt(getHeader(headers, 'x-mozilla-status'), 16) || 0;
+function getMozillaStatus(headers: HeaderFields): number {
+  return parseInt(headers.getValue('x-mozilla-status'), 16) || 0;
 }

@@ -1,29 +1,21 @@
 import { ArchiveError } from '../errors/archive-error';
 import { MAX_HEADER_BYTES } from '../limits';
-import type { HeaderMap } from './types';
+import { HeaderFields } from './header-fields';
 
+const BLANK_LINES = ['\n', '\r\n', '\r'];
 const FIELD_NAME = /^[!-9;-~]+$/;
 const PARAMETER_START = /^[\w*-]+=/;
 const COMMON_FIELD =
   /^(?:from|to|cc|subject|date|message-id|mime-version|received|content-[\w-]+|x-[\w-]+):/i;
 
 export interface HeaderBlock {
-  headers: HeaderMap;
+  headers: HeaderFields;
   bodyOffset: number;
 }
 
 export function findLineEnd(text: string, offset: number): number {
   const index = text.indexOf('\n', offset);
   return index === -1 ? text.length : index;
-}
-
-function assertHeaderLength(length: number): void {
-  if (length > MAX_HEADER_BYTES) {
-    throw new ArchiveError(
-      'headersTooLarge',
-      `Header length ${length} exceeds MAX_HEADER_BYTES ${MAX_HEADER_BYTES}`,
-    );
-  }
 }
 
 /** Returns the offset of the next common field in the same paragraph, or -1. */
@@ -51,25 +43,11 @@ function findNextCommonField(text: string, startOffset: number): number {
  * Otherwise the blank line is missing, and the body starts there.
  */
 export function readHeaderBlock(text: string, startOffset: number): HeaderBlock {
-  const headers = new Map<string, string[]>();
-  let name = '';
-  let value = '';
-  let offset = startOffset;
+  const names: string[] = [];
+  const fieldOffsets: number[] = [];
   let nextCommonFieldOffset = -1;
 
-  function addField(): void {
-    if (name === '') {
-      return;
-    }
-    const values = headers.get(name);
-    if (values) {
-      values.push(trimAsciiWhitespace(value));
-    } else {
-      headers.set(name, [trimAsciiWhitespace(value)]);
-    }
-  }
-
-  function continuesField(line: string): boolean {
+  function continuesField(line: string, offset: number): boolean {
     if (text.slice(offset - ';\r\n'.length, offset).includes(';') && PARAMETER_START.test(line)) {
       return true;
     }
@@ -79,72 +57,35 @@ export function readHeaderBlock(text: string, startOffset: number): HeaderBlock 
     return nextCommonFieldOffset !== -1;
   }
 
+  let offset = startOffset;
+  let blankLineLength = 0;
   while (offset < text.length) {
-    const lineEnd = findLineEnd(text, offset);
-    const line = text.slice(offset, text[lineEnd - 1] === '\r' ? lineEnd - 1 : lineEnd);
-    if (line === '') {
-      offset = lineEnd + 1;
-      break;
-    }
-    if (name !== '' && (line[0] === ' ' || line[0] === '\t')) {
-      value += line;
-    } else {
+    const nextOffset = text.indexOf('\n', offset) + 1 || text.length;
+    const firstCharacter = text[offset];
+    if ((firstCharacter !== ' ' && firstCharacter !== '\t') || names.length === 0) {
+      const line = text.slice(offset, nextOffset);
       const colonIndex = line.indexOf(':');
-      const lineName = colonIndex === -1 ? '' : line.slice(0, colonIndex).trimEnd();
-      if (FIELD_NAME.test(lineName)) {
-        addField();
-        name = lineName.toLowerCase();
-        value = line.slice(colonIndex + 1);
-      } else if (continuesField(line)) {
-        value += ` ${line}`;
-      } else {
+      const name = colonIndex === -1 ? '' : line.slice(0, colonIndex).trimEnd();
+      if (FIELD_NAME.test(name)) {
+        names.push(name.toLowerCase());
+        fieldOffsets.push(offset);
+      } else if (BLANK_LINES.includes(line)) {
+        blankLineLength = line.length;
+        break;
+      } else if (!continuesField(line, offset)) {
         break;
       }
     }
-    assertHeaderLength(lineEnd - startOffset);
-    offset = lineEnd + 1;
-  }
-  addField();
-  return { headers, bodyOffset: Math.min(offset, text.length) };
-}
-
-/** `String.trim` also removes 0xA0, which is the last byte of UTF-8 characters such as "à". */
-export function trimAsciiWhitespace(value: string): string {
-  if (!value.includes('\xa0')) {
-    return value.trim();
-  }
-  let startIndex = 0;
-  let endIndex = value.length;
-  while (startIndex < endIndex && value.charCodeAt(startIndex) <= 0x20) {
-    startIndex++;
-  }
-  while (endIndex > startIndex && value.charCodeAt(endIndex - 1) <= 0x20) {
-    endIndex--;
-  }
-  return value.slice(startIndex, endIndex);
-}
-
-/** Returns the first value of the field `name` (lower case), or an empty string. */
-export function getHeader(headers: HeaderMap, name: string): string {
-  return headers.get(name)?.[0] ?? '';
-}
-
-/** Replaces each comment (RFC 5322, section 3.2.2) with a space. */
-export function removeComments(value: string): string {
-  if (!value.includes('(')) {
-    return value;
-  }
-  let result = '';
-  let depth = 0;
-  for (const token of value.split(/(\\.|[()])/)) {
-    if (token === '(') {
-      result += depth === 0 ? ' ' : '';
-      depth++;
-    } else if (token === ')' && depth > 0) {
-      depth--;
-    } else if (depth === 0) {
-      result += token;
+    offset = nextOffset;
+    if (offset - startOffset > MAX_HEADER_BYTES) {
+      throw new ArchiveError(
+        'headersTooLarge',
+        `Header length ${offset - startOffset} exceeds MAX_HEADER_BYTES ${MAX_HEADER_BYTES}`,
+      );
     }
   }
-  return result;
+  return {
+    headers: new HeaderFields(text.slice(0, offset), names, fieldOffsets),
+    bodyOffset: Math.min(offset + blankLineLength, text.length),
+  };
 }

@@ -1,6 +1,6 @@
 import type { Encoding } from '../ports/encoding';
 import { decodeCharset } from './charset';
-import { removeComments, trimAsciiWhitespace } from './header-block';
+import { removeComments, trimAsciiWhitespace } from './header-syntax';
 import { decodeHeaderValue } from './header-text';
 
 /** A Content-Type or Content-Disposition value. */

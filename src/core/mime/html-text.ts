@@ -1,5 +1,5 @@
 import { SECTION_LENGTH, type Steps } from '../steps';
-import { trimAsciiWhitespace } from './header-block';
+import { trimAsciiWhitespace } from './header-syntax';
 
 /** Elements that start a new line or cell. Any other element, known or not, is inline. */
 const SEPARATING_ELEMENTS = new Set(
@@ -9,49 +9,36 @@ const SEPARATING_ELEMENTS = new Set(
 );
 /** Elements whose content is not rendered. They hold all the text of a valid head element. */
 const UNRENDERED_ELEMENTS = ['script', 'style', 'title'];
-/** Indexed by the code of the character after "<". */
-const STARTS_MARKUP = Array.from({ length: 128 }, (_value, code) =>
-  /[a-z/!?]/i.test(String.fromCharCode(code)),
-);
-const TAG_NAME = /^<\/?([a-z][\w:-]*)/i;
+/** Indexed by the code of the character after "<". In "a < b" there is no markup. */
+const STARTS_MARKUP = createAsciiTable(/[a-z/!?]/i);
+/** The letters of "img" and of the unrendered elements, which rule out most others cheaply. */
+const IS_SPECIAL_FIRST_LETTER = createAsciiTable(/[ist]/i);
+const IS_SPECIAL_SECOND_LETTER = createAsciiTable(/[mcti]/i);
+const TAG_NAME = /<\/?[a-z][\w:-]{0,12}/iy;
 const ALT_ATTRIBUTE = /\salt\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]*))/i;
-const MAX_TAG_NAME_LENGTH = 12;
 const MIN_OPEN_VALUE_LENGTH = '<a alt="'.length;
 const SPACE = 0x20;
-const LOWER_CASE_BIT = 0x20;
+const EXCLAMATION_MARK = 0x21;
+const SLASH = 0x2f;
+
+function createAsciiTable(pattern: RegExp): boolean[] {
+  return Array.from({ length: 128 }, (_value, code) => pattern.test(String.fromCharCode(code)));
+}
 
 /** Returns the lower-case name of the start or end tag at `index`, or an empty string. */
 function readTagName(html: string, index: number): string {
-  const match = TAG_NAME.exec(html.slice(index, index + MAX_TAG_NAME_LENGTH + '</'.length));
-  return match?.[1]?.toLowerCase() ?? '';
-}
-
-/** Returns the index of the next tag or comment, or the length of `html`. In "a < b" there is none. */
-function findMarkup(html: string, offset: number): number {
-  let index = html.indexOf('<', offset);
-  while (index !== -1 && !STARTS_MARKUP[html.charCodeAt(index + 1)]) {
-    index = html.indexOf('<', index + 1);
-  }
-  return index === -1 ? html.length : index;
-}
-
-/** Rules out all but "<im", "<sc", "<st" and "<ti" cheaply, since this runs for every tag. */
-function mayBeImageOrUnrendered(html: string, index: number): boolean {
-  const first = html.charCodeAt(index + 1) | LOWER_CASE_BIT;
-  const second = html.charCodeAt(index + 2) | LOWER_CASE_BIT;
-  if (first === 0x73) {
-    return second === 0x63 || second === 0x74;
-  }
-  return first === 0x74 ? second === 0x69 : first === 0x69 && second === 0x6d;
+  TAG_NAME.lastIndex = index;
+  const nameIndex = html[index + 1] === '/' ? index + '</'.length : index + '<'.length;
+  return TAG_NAME.test(html) ? html.slice(nameIndex, TAG_NAME.lastIndex).toLowerCase() : '';
 }
 
 function readAltText(tag: string): string {
-  const [, doubleQuoted, singleQuoted, unquoted] = ALT_ATTRIBUTE.exec(tag) ?? [];
-  return doubleQuoted ?? singleQuoted ?? unquoted ?? '';
+  const match = ALT_ATTRIBUTE.exec(tag);
+  return match?.[1] ?? match?.[2] ?? match?.[3] ?? '';
 }
 
-/** Returns the index of the ">" that ends the tag, skipping one inside a quoted attribute value. */
-function findTagEnd(html: string, startIndex: number): number {
+/** Returns the index of the ">" that ends a start tag, skipping one inside a quoted value, or -1. */
+function findStartTagEnd(html: string, startIndex: number): number {
   const endIndex = html.indexOf('>', startIndex);
   if (endIndex - startIndex < MIN_OPEN_VALUE_LENGTH || html[endIndex - 1] === '"') {
     return endIndex;
@@ -64,14 +51,10 @@ function findTagEnd(html: string, startIndex: number): number {
   return closingQuoteIndex === -1 ? endIndex : html.indexOf('>', closingQuoteIndex);
 }
 
-/** Returns the offset after the tag or comment at `index`. */
-function skipMarkup(html: string, index: number): number {
-  if (html[index + 1] === '!' && html.startsWith('<!--', index)) {
-    const commentEndIndex = html.indexOf('-->', index + '<!'.length);
-    return commentEndIndex === -1 ? html.length : commentEndIndex + '-->'.length;
-  }
-  const endIndex = findTagEnd(html, index);
-  return endIndex === -1 ? html.length : endIndex + 1;
+/** Returns the index of the ">" that ends a comment, or -1. */
+function findCommentEnd(html: string, startIndex: number): number {
+  const index = html.indexOf('-->', startIndex + '<!'.length);
+  return index === -1 ? -1 : index + '--'.length;
 }
 
 /** Returns the index of the end tag of the element `name`, or the length of `html`. */
@@ -101,41 +84,68 @@ function separatesWords(html: string, startIndex: number, endIndex: number): boo
  * a preview does not start with "Logo".
  */
 export function* stripTags(html: string): Steps<string> {
-  let text = '';
   const altTexts = new Set<string>();
+  let text = '';
   let endsWithSpace = true;
   let offset = 0;
   let sectionEndIndex = SECTION_LENGTH;
-  while (offset < html.length) {
-    if (offset > sectionEndIndex) {
-      yield;
-      sectionEndIndex = offset + SECTION_LENGTH;
-    }
-    const markupIndex = findMarkup(html, offset);
-    if (markupIndex > offset) {
-      const content = trimAsciiWhitespace(html.slice(offset, markupIndex));
-      if (!endsWithSpace && html.charCodeAt(offset) <= SPACE) {
-        text += ' ';
-        endsWithSpace = true;
-      }
-      if (content !== '') {
-        endsWithSpace = html.charCodeAt(markupIndex - 1) <= SPACE;
-        text += endsWithSpace ? `${content} ` : content;
-      }
-    }
 
-    offset = skipMarkup(html, markupIndex);
-    const name = mayBeImageOrUnrendered(html, markupIndex) ? readTagName(html, markupIndex) : '';
-    if (name === 'img') {
-      altTexts.add(readAltText(html.slice(markupIndex, offset)));
-    }
-    if (name !== '' && UNRENDERED_ELEMENTS.includes(name) && html[offset - 2] !== '/') {
-      offset = findEndTag(html, name, offset);
-    } else if (!endsWithSpace && separatesWords(html, markupIndex, offset)) {
+  /** Appends the text from `offset` to `endIndex`, with one space for the whitespace at each end. */
+  function appendText(endIndex: number): void {
+    if (!endsWithSpace && html.charCodeAt(offset) <= SPACE) {
       text += ' ';
       endsWithSpace = true;
     }
+    const content = trimAsciiWhitespace(html.slice(offset, endIndex));
+    if (content !== '') {
+      endsWithSpace = html.charCodeAt(endIndex - 1) <= SPACE;
+      text += endsWithSpace ? `${content} ` : content;
+    }
   }
+
+  // This loop runs for every tag of every newsletter, so its common cases call few functions.
+  let index = html.indexOf('<');
+  while (index !== -1) {
+    if (index > sectionEndIndex) {
+      yield;
+      sectionEndIndex = index + SECTION_LENGTH;
+    }
+    const firstCode = html.charCodeAt(index + 1);
+    if (!STARTS_MARKUP[firstCode]) {
+      index = html.indexOf('<', index + 1);
+      continue;
+    }
+    if (index > offset) appendText(index);
+
+    let endIndex: number;
+    let name = '';
+    if (firstCode === SLASH) {
+      endIndex = html.indexOf('>', index);
+    } else if (firstCode === EXCLAMATION_MARK && html.startsWith('<!--', index)) {
+      endIndex = findCommentEnd(html, index);
+    } else {
+      endIndex = findStartTagEnd(html, index);
+      if (
+        IS_SPECIAL_FIRST_LETTER[firstCode] &&
+        IS_SPECIAL_SECOND_LETTER[html.charCodeAt(index + 2)]
+      ) {
+        name = readTagName(html, index);
+      }
+    }
+    offset = endIndex === -1 ? html.length : endIndex + 1;
+
+    if (name === 'img') {
+      altTexts.add(readAltText(html.slice(index, offset)));
+    }
+    if (name !== '' && UNRENDERED_ELEMENTS.includes(name) && html[offset - 2] !== '/') {
+      offset = findEndTag(html, name, offset);
+    } else if (!endsWithSpace && separatesWords(html, index, offset)) {
+      text += ' ';
+      endsWithSpace = true;
+    }
+    index = html[offset] === '<' ? offset : html.indexOf('<', offset);
+  }
+  appendText(html.length);
   altTexts.delete('');
   return [text, ...altTexts].join(' ');
 }

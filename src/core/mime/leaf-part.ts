@@ -1,5 +1,5 @@
 import type { Encoding } from '../ports/encoding';
-import { getHeader, removeComments } from './header-block';
+import { removeComments } from './header-syntax';
 import { decodeParameter, joinParameter, parseParameterizedValue } from './header-parameters';
 import type { PartNode } from './part-tree';
 import type { LeafPart } from './types';
@@ -29,7 +29,7 @@ function getTextFormat({
 }
 
 function getTransferEncoding({ headers }: PartNode): string {
-  const value = getHeader(headers, 'content-transfer-encoding').toLowerCase();
+  const value = headers.getValue('content-transfer-encoding').toLowerCase();
   // Senders misspell these with spaces, underscores, quotes and trailing parameters.
   if (/quoted.?printable/.test(value)) {
     return 'quoted-printable';
@@ -45,7 +45,7 @@ export function createLeafPart(
   encoding: Encoding,
   headerCharset: string | null,
 ): LeafPart {
-  const disposition = parseParameterizedValue(getHeader(node.headers, 'content-disposition'));
+  const disposition = parseParameterizedValue(node.headers.getValue('content-disposition'));
   const filename =
     decodeParameter(disposition, 'filename', encoding, headerCharset) ||
     decodeParameter(node.contentType, 'name', encoding, headerCharset);
@@ -56,7 +56,7 @@ export function createLeafPart(
     textFormat: getTextFormat(node),
     hasAttachmentDisposition: disposition.token === 'attachment',
     filename: filename || null,
-    contentId: parseIdentifier(getHeader(node.headers, 'content-id')),
+    contentId: parseIdentifier(node.headers.getValue('content-id')),
     startOffset: node.startOffset,
     endOffset: node.endOffset,
   };

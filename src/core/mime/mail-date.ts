@@ -1,4 +1,4 @@
-import { removeComments } from './header-block';
+import { removeComments } from './header-syntax';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MAX_DATE_LENGTH = 200;

@@ -1,13 +1,14 @@
 import { getErrorCode } from '../errors/archive-error';
 import type { Encoding } from '../ports/encoding';
 import { decodePartBytes } from './decode-part';
-import { findLineEnd, getHeader, readHeaderBlock, type HeaderBlock } from './header-block';
+import { findLineEnd, readHeaderBlock, type HeaderBlock } from './header-block';
 import { decodeHeaderValue, parseAddresses } from './header-text';
 import { createLeafPart, getDeclaredCharset, parseIdentifier } from './leaf-part';
 import { parseMailDate } from './mail-date';
 import { assignPartRoles } from './part-roles';
 import { listLeafNodes, scanPartTree, type PartNode } from './part-tree';
-import type { HeaderMap, LeafPart, ParsedMessage } from './types';
+import type { HeaderFields } from './header-fields';
+import type { LeafPart, ParsedMessage } from './types';
 
 const UTF8_BOM = '\xef\xbb\xbf';
 const MAX_PREFIX_LENGTH = 1000;
@@ -70,12 +71,17 @@ function findHeaderCharset(root: PartNode, leafNodes: PartNode[]): string | null
 }
 
 /** Each relay prepends its Received field, so the first readable one is the newest. */
-function findDate(headers: HeaderMap, encoding: Encoding): number | null {
-  let date = parseMailDate(decodeHeaderValue(getHeader(headers, 'date'), encoding));
-  for (const value of headers.get('received') ?? []) {
-    date ??= parseMailDate(value.slice(value.lastIndexOf(';') + 1));
-  }
-  return date;
+function findDate(headers: HeaderFields, encoding: Encoding): number | null {
+  const parseReceivedDate = (value: string) =>
+    parseMailDate(value.slice(value.lastIndexOf(';') + 1));
+  return (
+    parseMailDate(decodeHeaderValue(headers.getValue('date'), encoding)) ??
+    headers
+      .getValues('received')
+      .map(parseReceivedDate)
+      .find((date) => date !== null) ??
+    null
+  );
 }
 
 /**
@@ -101,15 +107,15 @@ export function parseMessage(
     encoding.decodeLatin1(decodePartBytes({ rawMessage }, part, encoding));
   const roles = root && assignPartRoles(root, leafParts, readContent);
   const readAddresses = (name: string) =>
-    (headers.get(name) ?? []).flatMap((value) => parseAddresses(value, encoding, charset));
+    headers.getValues(name).flatMap((value) => parseAddresses(value, encoding, charset));
   const senders = readAddresses('from');
-  const subject = decodeHeaderValue(getHeader(headers, 'subject'), encoding, charset);
+  const subject = decodeHeaderValue(headers.getValue('subject'), encoding, charset);
 
   return {
     rawMessage,
     charsetOverride,
     headers,
-    messageId: parseIdentifier(getHeader(headers, 'message-id')),
+    messageId: parseIdentifier(headers.getValue('message-id')),
     subject: subject.replace(/[\s\0]+/g, ' ').trim(),
     from: senders.find(({ address }) => address !== '') ?? senders[0] ?? null,
     to: readAddresses('to'),

@@ -1,14 +1,14 @@
 import { MAX_MIME_DEPTH, MAX_MIME_PART_COUNT } from '../limits';
-import { findLineEnd, getHeader, readHeaderBlock, type HeaderBlock } from './header-block';
+import { findLineEnd, readHeaderBlock, type HeaderBlock } from './header-block';
 import {
   joinParameter,
   parseParameterizedValue,
   type ParameterizedValue,
 } from './header-parameters';
-import type { HeaderMap } from './types';
+import type { HeaderFields } from './header-fields';
 
 export interface PartNode {
-  headers: HeaderMap;
+  headers: HeaderFields;
   contentType: ParameterizedValue;
   mimeType: string;
   /** Byte range of the content in the raw message. */
@@ -68,7 +68,7 @@ export function scanPartTree(messageText: string, messageHeader: HeaderBlock): P
     defaultType: string,
     depth: number,
   ): PartNode | null {
-    const contentType = parseParameterizedValue(getHeader(headers, 'content-type'));
+    const contentType = parseParameterizedValue(headers.getValue('content-type'));
     const node: PartNode = {
       headers,
       contentType,

@@ -1,10 +1,10 @@
+import type { HeaderFields } from './header-fields';
+
 export interface Address {
   /** Decoded display name, or an empty string. */
   name: string;
   address: string;
 }
-
-export type HeaderMap = ReadonlyMap<string, readonly string[]>;
 
 /** A part with no child parts. An attached message is a leaf. */
 export interface LeafPart {
@@ -30,8 +30,7 @@ export interface ParsedMessage {
   rawMessage: Uint8Array;
   /** The user's choice, which replaces the charset of every text part and raw 8-bit header. */
   charsetOverride: string | null;
-  /** Unfolded, trimmed, undecoded values (one character per byte), keyed by lower-case name. */
-  headers: HeaderMap;
+  headers: HeaderFields;
   /** Without angle brackets, comments and whitespace. Null if the header is missing or empty. */
   messageId: string | null;
   subject: string;

@@ -21,7 +21,7 @@ export function computeDedupKey(ports: Ports, message: ParsedMessage): string {
   if (message.messageId !== null) {
     return ports.crypto.hashSha256(ports.encoding.encodeUtf8(message.messageId));
   }
-  const headerValues = ['from', 'date', 'subject'].map((name) => message.headers.get(name)?.[0]);
+  const headerValues = ['from', 'date', 'subject'].map((name) => message.headers.getValue(name));
   const size = normalizeLines(ports.encoding.decodeLatin1(message.rawMessage)).length;
   return hashJson(ports, [...headerValues, size]);
 }
@@ -49,7 +49,7 @@ function hashPart(ports: Ports, message: ParsedMessage, part: LeafPart): string 
 export function computeContentHash(ports: Ports, message: ParsedMessage): string | null {
   if (!message.isBodyParsed) return null;
   return hashJson(ports, [
-    CONTENT_HEADER_NAMES.map((name) => message.headers.get(name)),
+    CONTENT_HEADER_NAMES.map((name) => message.headers.getValues(name)),
     message.leafParts.map((part) => hashPart(ports, message, part)),
   ]);
 }

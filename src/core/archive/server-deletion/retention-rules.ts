@@ -42,7 +42,7 @@ export function checkContent(encoding: Encoding, rawMessage: Uint8Array): ErrorC
   if (isPlaceholderMessage(rawMessage, encoding)) return 'placeholderMessage';
   const { headers, leafParts } = parseMessage(rawMessage, encoding);
   // In Gmail's confidential mode, the body is only a link.
-  if (headers.has('x-gm-locker')) return 'messageIncomplete';
+  if (headers.hasField('x-gm-locker')) return 'messageIncomplete';
   const hasScanStub = leafParts.some(({ filename }) => SCAN_STUB_FILENAME.test(filename ?? ''));
   return hasScanStub ? 'messageIncomplete' : null;
 }

@@ -40,10 +40,10 @@ export function isPlaceholderMessage(rawMessage: Uint8Array, encoding: Encoding)
   if (rawMessage.length > MAX_PLACEHOLDER_BYTES) return false;
   const { subject, messageId, headers } = parseMessage(rawMessage, encoding);
   // The subject is localized. The sender and the missing headers are not.
-  const isFromServer = headers.get('from')?.[0]?.includes('Microsoft Exchange') ?? false;
+  const isFromServer = headers.getValue('from').includes('Microsoft Exchange');
   return (
     PLACEHOLDER_SUBJECT.test(subject) ||
-    (isFromServer && messageId === null && !headers.has('date'))
+    (isFromServer && messageId === null && !headers.hasField('date'))
   );
 }
 
