@@ -1,14 +1,18 @@
 import type { Encoding } from '../ports/encoding';
+import { includeByteOrderMark } from './separator';
 
 const FROM = 'From ';
 const ESCAPE_BYTE = '>'.charCodeAt(0);
 
-/** Returns the offset of each line that matches /^>*From /, without a search by expression. */
+/**
+ * Returns the offset of each line that matches /^>*From /, without a search by expression. A byte
+ * order mark may precede "From ", because the reader accepts one before a separator.
+ */
 function findFromLines(bytes: Uint8Array, encoding: Encoding): number[] {
   const text = encoding.decodeLatin1(bytes);
   const lineOffsets: number[] = [];
   for (let index = text.indexOf(FROM); index !== -1; index = text.indexOf(FROM, index + 1)) {
-    let lineOffset = index;
+    let lineOffset = includeByteOrderMark(text, index);
     while (text[lineOffset - 1] === '>') {
       lineOffset--;
     }

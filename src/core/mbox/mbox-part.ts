@@ -6,7 +6,7 @@ import { unescapeFromLines } from './from-escaping';
 import { hasMailHeader } from './identify-file';
 import type { MailItem } from './mail-item';
 import type { Segment } from './segment-splitter';
-import { findSeparatorDateText, MBOXRD_SEPARATOR_PREFIX } from './separator';
+import { findSeparatorDateText, MBOXRD_SEPARATOR_PREFIX, removeByteOrderMark } from './separator';
 import {
   getFlags,
   getLabels,
@@ -42,9 +42,10 @@ export function parsePart(
   encoding: Encoding,
 ): MboxPart {
   const leadingText = bytes ? readHeaderText(bytes, encoding) : '';
-  const separatorLine = hasSeparator ? leadingText.slice(0, leadingText.indexOf('\n') + 1) : '';
+  const separatorLength = hasSeparator ? leadingText.indexOf('\n') + 1 : 0;
+  const separatorLine = removeByteOrderMark(leadingText.slice(0, separatorLength));
   const isMboxrd = separatorLine.startsWith(MBOXRD_SEPARATOR_PREFIX);
-  const followingText = leadingText.slice(separatorLine.length);
+  const followingText = leadingText.slice(separatorLength);
   const headerText = isMboxrd ? followingText : followingText.replace(SECOND_SEPARATOR, '');
   const headers = parseStateHeaders(headerText);
   const contentLength = isMboxrd ? null : getContentLength(headers);

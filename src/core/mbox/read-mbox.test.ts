@@ -46,6 +46,7 @@ describe('separators', () => {
     'From - Di Mrz 14 08:30:00 2023',
     'From  Tue Mar 14 08:30:00 2023',
     'From MAILER-DAEMON',
+    '\xef\xbb\xbfFrom mara@example.com Tue Mar 14 08:30:00 2023',
   ])('splits at %s', async (separator) => {
     expect(await readTexts(`${SEPARATOR}${FIRST}\n${separator}\n${SECOND}\n`)).toEqual([
       FIRST,

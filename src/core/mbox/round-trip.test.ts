@@ -11,6 +11,7 @@ const TIME = Date.UTC(2023, 2, 7, 8, 30);
 const bodyLine = fc.oneof(
   fc.constantFrom('', '\r', 'From ', 'From here', '>From there', '>>From afar', '> From', '>'),
   fc.constantFrom(SEPARATOR.trimEnd(), 'From: ines@example.com', 'x'.repeat(1100)),
+  fc.constantFrom(`\xef\xbb\xbf${SEPARATOR.trimEnd()}`, '>\xef\xbb\xbfFrom there'),
   fc.uint8Array({ maxLength: 30 }).map(toText),
 );
 
@@ -36,25 +37,42 @@ function* splitChunks(bytes, chunkSizes) {
   }
 }
 
+async function readInChunks(mbox, sizes) {
+  const stream = { chunks: splitChunks(mbox, sizes), startOffset: 0, readRange: null };
+  const messages = [];
+  for await (const items of readMbox(stream, nodeEncoding)) {
+    messages.push(...items.map((item) => toText(item.rawMessage)));
+  }
+  return messages;
+}
+
+const chunkSizes = fc.array(fc.integer({ min: 1, max: 3000 }), { minLength: 1 });
+
 it('reads back the bytes that it wrote, with a final newline, over any chunk size', async () => {
-  const chunkSizes = fc.array(fc.integer({ min: 1, max: 3000 }), { minLength: 1 });
   const property = fc.asyncProperty(fc.array(rawMessage), chunkSizes, async (messages, sizes) => {
     const mbox = concatenateBytes(
       messages.map((message) => formatMboxEntry(nodeEncoding, toBytes(message), TIME)),
     );
 
-    const stream = { chunks: splitChunks(mbox, sizes), startOffset: 0, readRange: null };
-    const readMessages = [];
-    for await (const items of readMbox(stream, nodeEncoding)) {
-      readMessages.push(...items.map((item) => toText(item.rawMessage)));
-    }
-
-    expect(readMessages).toEqual(
+    expect(await readInChunks(mbox, sizes)).toEqual(
       messages.map((text) => (text.endsWith('\n') ? text : `${text}\n`)),
     );
   });
 
   await fc.assert(property, { seed: 20230307, numRuns: 300 });
+});
+
+it('splits concatenated files that each start with a byte order mark', async () => {
+  const property = fc.asyncProperty(fc.array(rawMessage), chunkSizes, async (messages, sizes) => {
+    const entries = messages.map((text) => formatMboxEntry(nodeEncoding, toBytes(text), TIME));
+    const markedEntries = entries.flatMap((entry) => [toBytes('\xef\xbb\xbf'), entry]);
+
+    expect(await readInChunks(concatenateBytes(markedEntries), sizes)).toEqual(
+      await readInChunks(concatenateBytes(entries), sizes),
+    );
+  });
+
+  await fc.assert(property, { seed: 20230307, numRuns: 100 });
 });
 
 it('writes a separator in asctime form, escaped lines and a blank line', () => {

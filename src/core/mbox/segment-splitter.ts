@@ -1,6 +1,7 @@
 import { concatenateBytes } from '../bytes';
 import type { Encoding } from '../ports/encoding';
 import {
+  includeByteOrderMark,
   isSeparatorAt,
   SEPARATOR_LOOKAHEAD_LENGTH,
   SEPARATOR_LOOKBEHIND_LENGTH,
@@ -18,6 +19,7 @@ export interface Segment {
 }
 
 const FROM = 'From ';
+const MAX_CARRY_LENGTH = SEPARATOR_LOOKBEHIND_LENGTH + SEPARATOR_LOOKAHEAD_LENGTH;
 
 function createSegment(startOffset: number, hasSeparator: boolean): Segment {
   return {
@@ -49,13 +51,10 @@ export class SegmentSplitter {
 
   /** Returns the segments that `chunk` completes. */
   push(chunk: Uint8Array): Segment[] {
-    const window = concatenateBytes([this.carry, chunk]);
-    const endIndex = Math.max(
-      SEPARATOR_LOOKBEHIND_LENGTH,
-      window.length - SEPARATOR_LOOKAHEAD_LENGTH,
-    );
-    this.carry = window.subarray(endIndex - SEPARATOR_LOOKBEHIND_LENGTH);
-    return this.splitWindow(window, endIndex);
+    const chunkStart = chunk.subarray(0, MAX_CARRY_LENGTH);
+    const segments = this.pushWindow(concatenateBytes([this.carry, chunkStart]));
+    // The carry is now `chunkStart`, so the rest of a long chunk needs no copy.
+    return chunk.length > MAX_CARRY_LENGTH ? segments.concat(this.pushWindow(chunk)) : segments;
   }
 
   /** Returns the remaining segments at the end of the stream. */
@@ -64,12 +63,24 @@ export class SegmentSplitter {
     return [...segments, this.segment];
   }
 
+  /** `window` starts with the carry. */
+  private pushWindow(window: Uint8Array): Segment[] {
+    const endIndex = Math.max(
+      SEPARATOR_LOOKBEHIND_LENGTH,
+      window.length - SEPARATOR_LOOKAHEAD_LENGTH,
+    );
+    this.carry = window.subarray(endIndex - SEPARATOR_LOOKBEHIND_LENGTH);
+    return this.splitWindow(window, endIndex);
+  }
+
   private splitWindow(window: Uint8Array, endIndex: number): Segment[] {
     const text = this.encoding.decodeLatin1(window);
     const completedSegments: Segment[] = [];
     let pieceIndex = SEPARATOR_LOOKBEHIND_LENGTH;
-    let index = text.indexOf(FROM, SEPARATOR_LOOKBEHIND_LENGTH);
-    while (index !== -1 && index < endIndex) {
+    let fromIndex = text.indexOf(FROM, SEPARATOR_LOOKBEHIND_LENGTH);
+    for (; fromIndex !== -1; fromIndex = text.indexOf(FROM, fromIndex + FROM.length)) {
+      const index = includeByteOrderMark(text, fromIndex);
+      if (index < SEPARATOR_LOOKBEHIND_LENGTH || index >= endIndex) continue;
       if (text[index - 1] === '>') {
         this.segment.mayHaveEscapedLines = true;
       } else if (isSeparatorAt(text, index)) {
@@ -78,7 +89,6 @@ export class SegmentSplitter {
         this.segment = createSegment(this.segment.endOffset, true);
         pieceIndex = index;
       }
-      index = text.indexOf(FROM, index + FROM.length);
     }
     this.appendPiece(window.subarray(pieceIndex, endIndex));
     return completedSegments;

@@ -4,6 +4,8 @@
  */
 export const MBOXRD_SEPARATOR_PREFIX = 'From mboxrd@z ';
 
+const BYTE_ORDER_MARK = '\xef\xbb\xbf';
+
 /** The characters from the start of a line that `isSeparatorAt` needs to see. */
 export const SEPARATOR_LOOKAHEAD_LENGTH = 1024;
 /** The characters before a line that `isSeparatorAt` needs to see. */
@@ -32,6 +34,18 @@ const TRANSPORT_FIELD = /^(?:Message-ID|Received|Return-Path|Delivered-To|MIME-V
 const PART_HEADER = /^\n--.*\r?\n(?:.+\r?\n)+\r?\n$/;
 const MESSAGE_OR_PATCH_TYPE = /^Content-Type: *(?:message\/rfc822|text\/x-(?:patch|diff))/im;
 
+/**
+ * Returns the index of the byte order mark before the "From " at `fromIndex`, or else `fromIndex`.
+ * Concatenating files that start with one leaves it before a separator.
+ */
+export function includeByteOrderMark(text: string, fromIndex: number): number {
+  return text.endsWith(BYTE_ORDER_MARK, fromIndex) ? fromIndex - BYTE_ORDER_MARK.length : fromIndex;
+}
+
+export function removeByteOrderMark(line: string): string {
+  return line.startsWith(BYTE_ORDER_MARK) ? line.slice(BYTE_ORDER_MARK.length) : line;
+}
+
 /** An attached message or Git patch may start with a separator of its own. */
 function startsAttachment(text: string, index: number): boolean {
   const lookbehind = text.slice(Math.max(0, index - SEPARATOR_LOOKBEHIND_LENGTH), index);
@@ -46,7 +60,7 @@ function startsAttachment(text: string, index: number): boolean {
 /**
  * Many writers leave body lines that start with "From " unescaped, so such a line separates
  * messages only if its form and its neighbours agree. The less regular the line, the more must
- * follow it. `index` is the position of "From " in `text`.
+ * follow it. `index` is that of "From " in `text`, or of a byte order mark before it.
  */
 export function isSeparatorAt(text: string, index: number): boolean {
   if (index > 0 && (text[index - 1] !== '\n' || startsAttachment(text, index))) {
@@ -54,7 +68,7 @@ export function isSeparatorAt(text: string, index: number): boolean {
   }
   const lookahead = text.slice(index, index + SEPARATOR_LOOKAHEAD_LENGTH);
   const lineLength = lookahead.indexOf('\n') + 1 || lookahead.length;
-  const line = lookahead.slice(0, lineLength).trimEnd();
+  const line = removeByteOrderMark(lookahead.slice(0, lineLength)).trimEnd();
   const followingText = lookahead.slice(lineLength);
   const followsBlankLine =
     index < 2 || text[index - 2] === '\n' || text.startsWith('\n\r', index - 3);
