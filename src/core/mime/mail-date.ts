@@ -17,6 +17,8 @@ const ZONE_OFFSET_HOURS = new Map(
 /** Such as "Tue, 14 Mar 2023 08:30:00 +0100 (CET)". */
 const STANDARD_DATE =
   /^(?:(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun), )? ?(\d\d?) (\w{3}) (19\d\d|2\d{3}) ([01]\d|2[0-3]):([0-5]\d):([0-5]\d) ([+-][01]\d[0-5]\d)(?: \(\w+\))?$/;
+/** Such as "Tue Mar 14 08:30:00 2023". Gmail's separators have a zone before the year. */
+const ASCTIME_DATE = /^\w{3} (\w{3}) +(\d+) (\S+)(?: \+0000)? (\d{4})$/;
 const TIME = /(\d{1,2}) ?: ?(\d{1,2})(?: ?: ?(\d{1,2})(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?/;
 const DOTTED_TIME = /(?:^| )(\d{1,2})\.(\d{2})\.(\d{2})(?= |$)/;
 const NUMERIC_ZONE = /([+-])(\d{1,2}):?(\d{2})?(?!\d)/;
@@ -128,5 +130,6 @@ function parseIrregularDate(value: string): number | null {
  * the Unix epoch, or null if `value` names no valid day from 1900 to 9999.
  */
 export function parseMailDate(value: string): number | null {
-  return parseStandardDate(value) ?? parseIrregularDate(value);
+  const standardValue = value.replace(ASCTIME_DATE, '$2 $1 $4 $3 +0000');
+  return parseStandardDate(standardValue) ?? parseIrregularDate(value);
 }

@@ -11,11 +11,14 @@ const HALFWIDTH_VOICING_MARKS = ['\uff9e', '\uff9f'];
 const HALFWIDTH_KATAKANA = /[\uff66-\uff9f]+/g;
 /** The end of Latin Extended-A, up to which the tokenizer's tables are relied on. */
 const LAST_TOKENIZER_CODE_POINT = 0x17f;
-const COMMON_PUNCTUATION = /[\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/;
 
-/** The `u` flag would make the search four times slower without a JIT. */
-const NON_ASCII_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g;
-const BLOCK_LENGTH = 128;
+/**
+ * A code point other than ASCII and the common punctuation that the tokenizer handles. The `u` flag
+ * would make the search four times slower without a JIT.
+ */
+const UNCOMMON_CHARACTER =
+  /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f\xa0\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/g;
+const BLOCK_LENGTH = 256;
 const SECTION_LENGTH = 16 * 1024;
 const MAX_COMPOSED_LENGTH = 4096;
 
@@ -27,7 +30,7 @@ function computeIndexForm(character: string): string | null {
   const folded = foldCharacter(character);
   if (folded === null) {
     // The tokenizer knows Unicode 6.1 and takes any later symbol, such as an emoji, for a letter.
-    const isKnown = codePoint <= LAST_TOKENIZER_CODE_POINT || COMMON_PUNCTUATION.test(character);
+    const isKnown = codePoint <= LAST_TOKENIZER_CODE_POINT;
     return isKnown ? null : TOKEN_SEPARATOR + character + TOKEN_SEPARATOR;
   }
   if (isUnsegmented(folded)) {
@@ -82,7 +85,7 @@ export function normalizeText(text: string): string {
 /** Skips blocks of ASCII natively, since most mail has only a few other characters. */
 function replaceWithIndexForms(text: string): string {
   return splitText(text, BLOCK_LENGTH)
-    .map((block) => (isAscii(block) ? block : block.replace(NON_ASCII_CHARACTER, getIndexForm)))
+    .map((block) => (isAscii(block) ? block : block.replace(UNCOMMON_CHARACTER, getIndexForm)))
     .join('')
     .replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
 }
