@@ -42,6 +42,15 @@ it('highlights the match and shows its mailbox', async () => {
   expect(screen.getByLabelText(/, Recipe, .*, in Inbox$/)).toBeOnTheScreen();
 });
 
+it('offers a year in the query as a date filter', async () => {
+  await renderSearch();
+  await typeQuery('invoice 2023');
+
+  await pressButton(/^“invoice” from 2023/);
+
+  await waitForListedSubjects(['Invoice 2291']);
+});
+
 it('announces the count', async () => {
   await renderSearch();
 

@@ -14,6 +14,7 @@ import { useListing, type Listing } from '../messages/queries';
 import { useRecentSearchAddition } from './queries';
 import { ResultSummary } from './result-summary';
 import { NothingToSearch, SearchSuggestions } from './search-suggestions';
+import { YearSuggestion } from './year-suggestion';
 
 export function SearchScreen() {
   const [text, setText] = useState('');
@@ -79,14 +80,22 @@ export function SearchScreen() {
         </View>
       }
       belowChips={
-        listing &&
-        listing.messageIds.length > 0 && (
-          <ResultSummary
-            matchCount={listing.messageIds.length}
-            order={listing.request.query === '' ? null : order}
-            onOrderChange={setOrder}
+        <>
+          <YearSuggestion
+            request={request}
+            onSelect={(yearQuery, dateRange) => {
+              setText(yearQuery);
+              setFilters({ ...filters, dateRange });
+            }}
           />
-        )
+          {listing && listing.messageIds.length > 0 && (
+            <ResultSummary
+              matchCount={listing.messageIds.length}
+              order={listing.request.query === '' ? null : order}
+              onOrderChange={setOrder}
+            />
+          )}
+        </>
       }
       renderEmpty={renderEmpty}
       onOpenMessage={saveSearch}

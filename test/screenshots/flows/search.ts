@@ -13,6 +13,8 @@ export const searchFlow: Flow = {
     await driver.pressControl('Sort: Newest first');
     await driver.captureScene('sort', 'Best match');
     await driver.closeSheet();
+    await driver.fillField('Search all mail', 'invoice 2024');
+    await driver.captureScene('year-suggestion', '“invoice” from 2024');
     await driver.pressControl('Clear search');
     await driver.captureScene('recent', 'Recent searches');
     await driver.pressControl('Has attachments');
