@@ -61,6 +61,16 @@ it('leaves out a selected message that a filter hides', async () => {
   expect(listServerSubjects(user)).toEqual(['Lease', 'Note']);
 });
 
+it('offers a backup after a removal', async () => {
+  await renderScreen();
+  await pressButton('Select all');
+  await pressButton('Remove 2 from server…');
+
+  await pressButton('Remove');
+
+  expect(await screen.findByText('2 messages may now exist only on this phone')).toBeOnTheScreen();
+});
+
 it('warns about starred mail', async () => {
   await renderScreen();
   await pressControl('checkbox', /^Lease/);

@@ -58,6 +58,7 @@ export function CountGrid({ run }: { run: Run }) {
             role="group"
             aria-label={`${formatCount(count)} ${label.toLowerCase()}`}
             style={{
+              flexGrow: 1,
               width: `${100 / columnCount}%`,
               borderLeftColor: colors.separator,
               borderLeftWidth: index % columnCount === 0 ? 0 : HAIRLINE_WIDTH,

@@ -1,11 +1,12 @@
 import { router, type Href } from 'expo-router';
-import Server from 'lucide-react-native/icons/server';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock-keyhole';
+import Server from 'lucide-react-native/icons/server';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
-import type { Run } from '../../core/archive/runs/run';
+import { sumCounts, type Run } from '../../core/archive/runs/run';
 import type { Account } from '../../core/storage/accounts';
-import { formatBytes } from '../../ui/format';
+import { formatBytes, formatPlural } from '../../ui/format';
 import type { IconComponent } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { isUsageHigh } from '../../ui/progress-bar';
@@ -42,6 +43,12 @@ function listCredentialSteps(account: Account): NextStep[] {
   return [{ icon: KeyRound, title, subtitle: account.username, href: `/account/${account.id}` }];
 }
 
+function listBackupSteps(run: Run, unprotectedCount: number): NextStep[] {
+  if (sumCounts(run.sources).removedCount === 0 || unprotectedCount === 0) return [];
+  const subtitle = `${formatPlural(unprotectedCount, 'message')} may now exist only on this phone`;
+  return [{ icon: ShieldAlert, title: 'Back up', subtitle, href: '/backup' }];
+}
+
 function listNextSteps(run: Run, { accounts, isEncrypted }: RunDetails): NextStep[] {
   if (run.state !== 'completed' && run.state !== 'limitReached') return [];
   if (run.kind === 'sync') {
@@ -56,7 +63,7 @@ function listNextSteps(run: Run, { accounts, isEncrypted }: RunDetails): NextSte
 
 /** The steps follow the current state, not the run's, so each disappears once it is done. */
 export function createNextStepItems(run: Run, details: RunDetails): ListItem[] {
-  const steps = listNextSteps(run, details);
+  const steps = [...listBackupSteps(run, details.unprotectedCount), ...listNextSteps(run, details)];
   if (steps.length === 0) return [];
   return [
     createItem('next-header', <SectionHeader title="What’s next" />),

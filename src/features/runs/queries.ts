@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Archive } from '../../core/archive/archive';
+import { getBackupStatus } from '../../core/archive/backup/backup-status';
 import type { Run, RunIssue } from '../../core/archive/runs/run';
 import { listAccounts, type Account } from '../../core/storage/accounts';
 import { countMessages } from '../../core/storage/messages';
@@ -47,6 +48,8 @@ export interface RunDetails {
   /** The messages that the run added and that are still in the archive. */
   remainingAddedCount: number;
   isEncrypted: boolean;
+  /** The messages that may exist only on this phone and are in no backup. */
+  unprotectedCount: number;
 }
 
 async function readRunDetails({ database, files }: Archive, runId: string): Promise<RunDetails> {
@@ -56,6 +59,7 @@ async function readRunDetails({ database, files }: Archive, runId: string): Prom
     messageCount: await countMessages(database),
     remainingAddedCount: await countMessages(database, { runId }),
     isEncrypted: files.isEncrypted,
+    unprotectedCount: (await getBackupStatus(database)).unprotectedCount,
   };
 }
 

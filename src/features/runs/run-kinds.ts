@@ -44,7 +44,7 @@ export const RUN_KIND_TEXTS: Record<RunKind, RunKindText> = {
     resultVerb: 'added',
     emptyTitle: 'No new messages',
     failurePhrase: 'couldn’t be imported',
-    failureNote: 'Your file hasn’t been changed. Keep it, as it still holds these parts.',
+    failureNote: 'Your file hasn’t been changed. Keep it, because this mail is only there.',
     sourcesTitle: 'Files',
     cancelNote: SAVED_MAIL_IS_KEPT,
   },

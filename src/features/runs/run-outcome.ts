@@ -121,7 +121,7 @@ function explainCompletion(run: Run): string {
   const lines = [`Finished in ${formatDuration((run.endedAt ?? run.startedAt) - run.startedAt)}.`];
   const { removedCount, retainedCount } = sumCounts(run.sources);
   if (countFailedSources(run.sources) > 0) {
-    lines.push('Part of it didn’t finish. See below.');
+    lines.push('Some steps had problems. See below.');
   }
   if (run.kind === 'serverDeletion') {
     lines.push('Your archive keeps every copy.');

@@ -54,10 +54,14 @@ export function describeTimeLeft(ratio: number, elapsedMs: number): string | nul
 
 /** Says what the run is doing at this moment. */
 export function describeStep({ kind, phase, sources }: Run): string {
+  const source = sources.find(({ state }) => state === 'running');
+  // The phase lasts until every mailbox has been scanned, which takes minutes on a large account.
+  if (phase === 'connecting' && source !== undefined) {
+    return 'Looking for new mail…';
+  }
   if (phase !== null) {
     return PHASE_TEXTS[phase];
   }
-  const source = sources.find(({ state }) => state === 'running');
   if (source === undefined) {
     return 'Getting ready…';
   }

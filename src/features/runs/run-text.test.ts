@@ -1,6 +1,6 @@
 import { ZERO_COUNTS } from '../../core/archive/runs/run';
 import { describeOutcome, describeSourceCounts, summarizeRun } from './run-outcome';
-import { computeProgress, describeTimeLeft, getPollDelay } from './run-progress';
+import { computeProgress, describeStep, describeTimeLeft, getPollDelay } from './run-progress';
 
 function createSource({ counts = {}, ...fields } = {}) {
   return {
@@ -19,6 +19,18 @@ function createRun(sources, fields = {}) {
   const times = { startedAt: 0, endedAt: 420_000 };
   return { kind: 'sync', state: 'completed', errorCode: null, ...times, sources, ...fields };
 }
+
+describe('describeStep', () => {
+  it('says "Connecting…" until a mailbox is being scanned', () => {
+    expect(describeStep(createRun([createSource()], { phase: 'connecting' }))).toBe('Connecting…');
+  });
+
+  it('says that it looks for new mail during the scan', () => {
+    const run = createRun([createSource({ state: 'running' })], { phase: 'connecting' });
+
+    expect(describeStep(run)).toBe('Looking for new mail…');
+  });
+});
 
 describe('describeOutcome', () => {
   it('says that an import stopped before the end of the file at the limit', () => {
