@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon, type IconComponent } from './icon';
+import { Icon, InlineIcon, type IconComponent } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, type ColorName } from './tokens';
@@ -42,7 +42,8 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
+  const hasIcon = icon !== undefined && !(isCompact && isNarrow);
   const { background, foreground } = BUTTON_COLORS[variant];
   const contentColor = isDisabled ? 'textSecondary' : foreground;
   return (
@@ -59,7 +60,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isBusy && styles.invisible]}>
-        {icon && <Icon icon={icon} size={18} color={contentColor} strokeWidth={2} />}
+        {hasIcon && <InlineIcon icon={icon} size={18} color={contentColor} strokeWidth={2} />}
         <Text
           variant={isCompact ? 'subhead' : 'body'}
           weight="semibold"
@@ -90,7 +91,7 @@ interface InlineButtonProps extends Action {
 export function InlineButton({ label, onPress, icon, color = 'accent' }: InlineButtonProps) {
   return (
     <Touchable onPress={() => onPress()} style={styles.inlineButton}>
-      {icon && <Icon icon={icon} size={18} color={color} />}
+      {icon && <InlineIcon icon={icon} size={18} color={color} />}
       <Text variant="subhead" weight="semibold" color={color} style={styles.label}>
         {label}
       </Text>

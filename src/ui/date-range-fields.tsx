@@ -16,6 +16,7 @@ import { RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
 const NO_DAY_TEXT = 'Any date';
+const TEXT_INSET = 14;
 
 /** `fields` are outlined, for sheets and forms. A `card` suits a grouped screen. */
 type Variant = 'fields' | 'card';
@@ -33,21 +34,27 @@ export function DateRangeFields({
   errorText,
   variant = 'fields',
 }: DateRangeFieldsProps) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
+  const isStacked = isLargeText || isNarrow;
   useAnnouncement(errorText);
   const card = { backgroundColor: colors.surface, borderRadius: RADIUS.group };
-  const shared = { variant, isInvalid: errorText !== undefined };
+  const shared = { variant, isStacked, isInvalid: errorText !== undefined };
   return (
     <View style={styles.labelled}>
-      <View style={[!isLargeText && styles.row, variant === 'card' ? card : styles.spaced]}>
+      <View style={[!isStacked && styles.row, variant === 'card' ? card : styles.spaced]}>
         <DayField
           {...shared}
           label="From"
           day={range.fromDay}
           onChange={(fromDay) => onChange({ ...range, fromDay })}
         />
-        {variant === 'card' && !isLargeText && (
-          <View style={[styles.divider, { backgroundColor: colors.separator }]} />
+        {variant === 'card' && (
+          <View
+            style={[
+              isStacked ? styles.horizontalDivider : styles.verticalDivider,
+              { backgroundColor: colors.separator },
+            ]}
+          />
         )}
         <DayField
           {...shared}
@@ -66,18 +73,19 @@ interface DayFieldProps {
   day: string | null;
   onChange: (day: string | null) => void;
   variant: Variant;
+  isStacked: boolean;
   isInvalid: boolean;
 }
 
-function DayField({ label, day, onChange, variant, isInvalid }: DayFieldProps) {
-  const { colors, isLargeText } = useTheme();
+function DayField({ label, day, onChange, variant, isStacked, isInvalid }: DayFieldProps) {
+  const { colors } = useTheme();
   const { DatePicker } = useServices().device;
   const [isPicking, setIsPicking] = useState(false);
   const dayText = day === null ? NO_DAY_TEXT : formatDay(day);
   const outline = { borderWidth: 1, borderColor: colors[isInvalid ? 'danger' : 'outline'] };
 
   return (
-    <View style={[styles.labelled, !isLargeText && styles.flexible]}>
+    <View style={[styles.labelled, !isStacked && styles.flexible]}>
       {variant === 'fields' && <FieldLabel>{label}</FieldLabel>}
       <View style={[styles.box, variant === 'fields' && outline]}>
         <Touchable
@@ -125,14 +133,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   spaced: { gap: SPACING.sm },
   flexible: { flex: 1 },
-  divider: { width: StyleSheet.hairlineWidth, marginVertical: SPACING.md },
+  horizontalDivider: { height: StyleSheet.hairlineWidth, marginLeft: TEXT_INSET },
+  verticalDivider: { width: StyleSheet.hairlineWidth, marginVertical: SPACING.md },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
   button: {
     flex: 1,
     minHeight: FIELD_HEIGHT - 2,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
+    paddingLeft: TEXT_INSET,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },

@@ -4,7 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Action } from './button';
-import { Icon } from './icon';
+import { InlineIcon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
@@ -40,7 +40,7 @@ export function FilterChip({ label, onPress, isActive, onClear, hasMenu }: Filte
         >
           {label}
         </Text>
-        {hasMenu && !isActive && <Icon icon={ChevronDown} size={14} color="textSecondary" />}
+        {hasMenu && !isActive && <InlineIcon icon={ChevronDown} size={14} color="textSecondary" />}
       </Touchable>
       {isActive && (
         <Touchable
@@ -48,7 +48,7 @@ export function FilterChip({ label, onPress, isActive, onClear, hasMenu }: Filte
           onPress={() => onClear()}
           style={styles.clearButton}
         >
-          <Icon icon={X} size={15} strokeWidth={2.2} />
+          <InlineIcon icon={X} size={15} strokeWidth={2.2} />
         </Touchable>
       )}
     </View>

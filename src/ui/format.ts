@@ -36,7 +36,8 @@ export function formatBytes(byteCount: number): string {
     return formatPlural(byteCount, 'byte');
   }
   const format = unit === 'KB' || amount >= 100 ? COUNT_FORMAT : DECIMAL_FORMAT;
-  return `${format.format(amount)} ${unit}`;
+  // A no-break space keeps the unit on the number's line.
+  return `${format.format(amount)}\u00A0${unit}`;
 }
 
 export const NO_SUBJECT_TEXT = 'No subject';

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, type Action } from './button';
-import { Icon } from './icon';
+import { InlineIcon } from './icon';
 import { Text } from './text';
 import { Input, type InputProps } from './text-field';
 import { useTheme } from './theme';
@@ -21,7 +21,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.field, { backgroundColor: colors.fill }]}>
-      <Icon icon={Search} size={18} color="textSecondary" />
+      <InlineIcon icon={Search} size={18} color="textSecondary" />
       <Input
         role="searchbox"
         aria-label={label}
@@ -49,7 +49,7 @@ export function SearchButton({ label, onPress }: Action) {
   const { colors } = useTheme();
   return (
     <Touchable onPress={() => onPress()} style={[styles.field, { backgroundColor: colors.fill }]}>
-      <Icon icon={Search} size={18} color="textSecondary" />
+      <InlineIcon icon={Search} size={18} color="textSecondary" />
       <Text color="textSecondary" numberOfLines={1} style={styles.placeholder}>
         {label}
       </Text>

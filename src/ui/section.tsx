@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { InlineButton, type Action } from './button';
-import { Icon, type IconComponent } from './icon';
+import { InlineIcon, type IconComponent } from './icon';
 import { Text } from './text';
 import { SPACING, type TextColorName } from './tokens';
 
@@ -69,7 +69,7 @@ export function Footnote({
 }: FootnoteProps) {
   return (
     <View style={[styles.footnote, isCentered && styles.centered]}>
-      {icon && <Icon icon={icon} size={15} color={color} />}
+      {icon && <InlineIcon icon={icon} size={15} color={color} />}
       <Text
         variant="footnote"
         color={color}

@@ -7,7 +7,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAnnouncement } from './announce';
 import { IconButton } from './button';
-import { Icon, type IconComponent } from './icon';
+import { InlineIcon, type IconComponent } from './icon';
 import { Footnote } from './section';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -90,7 +90,7 @@ export function TextField({
           },
         ]}
       >
-        {leadingIcon && <Icon icon={leadingIcon} size={18} color="textSecondary" />}
+        {leadingIcon && <InlineIcon icon={leadingIcon} size={18} color="textSecondary" />}
         <Input
           aria-label={label}
           aria-invalid={hasError}
@@ -105,7 +105,7 @@ export function TextField({
           }}
           {...inputProps}
         />
-        {trailingIcon && <Icon icon={trailingIcon} size={18} color="textSecondary" />}
+        {trailingIcon && <InlineIcon icon={trailingIcon} size={18} color="textSecondary" />}
         {isPassword && (
           <View style={styles.revealButton}>
             <IconButton

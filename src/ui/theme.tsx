@@ -6,6 +6,7 @@ import {
   LARGE_TEXT_SCALE,
   LIGHT_COLORS,
   MAX_TEXT_SCALE,
+  NARROW_WIDTH,
   ON_PANEL_COLORS,
   type Colors,
 } from './tokens';
@@ -15,6 +16,7 @@ interface Theme {
   isDark: boolean;
   textScale: number;
   isLargeText: boolean;
+  isNarrow: boolean;
 }
 
 /** The text scale, where 2 is 200%. The default, null, selects the system's `fontScale`. */
@@ -24,7 +26,8 @@ const ThemeContext = createContext<Theme | null>(null);
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const isDark = useColorScheme() === 'dark';
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const isNarrow = width < NARROW_WIDTH;
   const textScale = Math.min(useContext(TextScaleContext) ?? fontScale, MAX_TEXT_SCALE);
   const theme = useMemo(
     () => ({
@@ -32,8 +35,9 @@ export function ThemeProvider({ children }: PropsWithChildren) {
       isDark,
       textScale,
       isLargeText: textScale > LARGE_TEXT_SCALE,
+      isNarrow,
     }),
-    [isDark, textScale],
+    [isDark, textScale, isNarrow],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -55,7 +55,7 @@ export const DARK_COLORS: Colors = {
   warningContainer: '#362A10',
   warningFill: '#F0BE62',
   highlight: '#5B4A0F',
-  scrim: '#00000078',
+  scrim: '#000000B3',
   ripple: '#ECF1EF29',
 };
 
@@ -117,6 +117,9 @@ export const HAIRLINE_WIDTH = StyleSheet.hairlineWidth;
 export const MAX_TEXT_SCALE = 2;
 /** Above this text scale, layouts stack and drop decoration. */
 export const LARGE_TEXT_SCALE = 1.3;
+
+/** Below this window width, layouts drop decoration to keep their text on one line. */
+export const NARROW_WIDTH = 375;
 
 /** Centres content at a readable width on tablets. */
 export const CONTENT_COLUMN = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { StyleSheet, View } from 'react-native';
 
 import type { AccountOverview } from '../../core/archive/accounts/account-overview';
@@ -10,6 +9,7 @@ import { Icon } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';
 import { Chevron } from '../../ui/list-row';
 import { isUsageHigh, ProgressBar } from '../../ui/progress-bar';
+import { MENU_ICON } from '../../ui/platform-icons';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -41,7 +41,7 @@ export function AccountCard({
             <Text variant="headline" numberOfLines={2} style={styles.flexible}>
               {account.label}
             </Text>
-            <Icon icon={Ellipsis} />
+            <Icon icon={MENU_ICON} />
           </View>
           <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
             {account.username}

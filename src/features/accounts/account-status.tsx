@@ -12,7 +12,7 @@ import { getErrorText } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
 import { capitalizeText, formatCount } from '../../ui/format';
 import { formatRecentTime, formatShortDate } from '../../ui/format-date';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { InlineIcon, type IconComponent } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SPACING, type TextColorName } from '../../ui/tokens';
 import { useArchive } from '../session/archive-context';
@@ -76,7 +76,7 @@ interface StatusLineProps extends PropsWithChildren {
 function StatusLine({ icon, color, children }: StatusLineProps) {
   return (
     <View style={styles.line}>
-      <Icon icon={icon} size={15} color={color} />
+      <InlineIcon icon={icon} size={15} color={color} />
       <Text variant="footnote" color="textSecondary" style={styles.text}>
         {children}
       </Text>

@@ -77,7 +77,7 @@ describe('while the share sheet is being presented', () => {
     const { device, finishSharing } = await startSharing();
     device.sharing.saveFile.mockResolvedValueOnce(true);
 
-    await pressButton('Done');
+    await pressButton('Close');
     await act(async () => finishSharing());
     await pressButton('Save to Files');
 

@@ -10,7 +10,7 @@ import { type ErrorCode, getErrorCode } from '../../core/errors/archive-error';
 import { ErrorBanner } from '../../ui/banner';
 import { Button, ButtonRow } from '../../ui/button';
 import { formatBytes, formatPlural } from '../../ui/format';
-import { SHARE_ICON } from '../../ui/share-icon';
+import { SHARE_ICON } from '../../ui/platform-icons';
 import { BottomSheet, type SheetContentProps } from '../../ui/sheet/bottom-sheet';
 import { RunCountBar } from '../runs/run-count-bar';
 import { PlaintextNote, SkippedMessagesBanner, TransferStatus } from './export-notices';
@@ -105,7 +105,7 @@ export function ExportSheet({ scope, onClose }: ExportSheetProps) {
       tone: issues.length === 0 ? 'accent' : 'warning',
       title: `${formatPlural(exportedCount, 'message')} exported`,
       explanation: `${file.path.slice(file.path.lastIndexOf('/') + 1)} · ${formatBytes(sizeBytes)}`,
-      action: { label: 'Done', onPress: closeUnlessTransferring },
+      action: pendingMethod === null ? { label: 'Done', onPress: onClose } : undefined,
       children: (
         <>
           {issues.length > 0 && <SkippedMessagesBanner issues={issues} />}

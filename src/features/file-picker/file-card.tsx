@@ -18,11 +18,12 @@ interface FileCardProps {
 }
 
 export function FileCard({ icon, tone, title, subtitle, onChange }: FileCardProps) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
+  const hasIcon = !isLargeText && !(isNarrow && onChange);
   return (
     <Group>
       <View style={[styles.card, isLargeText && styles.stacked]}>
-        {!isLargeText && <IconTile icon={icon} tone={tone} />}
+        {hasIcon && <IconTile icon={icon} tone={tone} />}
         <View accessible style={isLargeText ? styles.stackedTexts : styles.texts}>
           <Text variant="headline" numberOfLines={isLargeText ? 4 : 2}>
             {title}

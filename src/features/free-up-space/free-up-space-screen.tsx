@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { Account } from '../../core/storage/accounts';
@@ -7,13 +7,9 @@ import { formatBytes } from '../../ui/format';
 import { QueryView } from '../../ui/query-view';
 import { AccountNotFound } from '../accounts/account-not-found';
 import { useAccounts } from '../accounts/queries';
+import { ServerErrorState } from '../accounts/server-error-state';
 import { FreeUpSpaceFrame } from './free-up-space-frame';
-import {
-  LoadingState,
-  NothingToRemoveState,
-  RunActiveState,
-  ServerErrorState,
-} from './free-up-space-states';
+import { LoadingState, NothingToRemoveState, RunActiveState } from './free-up-space-states';
 import { MessagePicker } from './message-picker';
 import { useLatestServerRun, useRemovableMail } from './queries';
 
@@ -72,7 +68,13 @@ function ServerMailView({ account, firstUsedBytes, onFirstQuota }: ServerMailVie
         {isFetching ? (
           <LoadingState />
         ) : (
-          <ServerErrorState account={account} error={error} onRetry={() => void refetch()} />
+          <ServerErrorState
+            account={account}
+            error={error}
+            offlineExplanation="Connect to see what’s still on the server."
+            onEditAccount={() => router.push(`/account/${account.id}`)}
+            onRetry={() => void refetch()}
+          />
         )}
       </FreeUpSpaceFrame>
     );

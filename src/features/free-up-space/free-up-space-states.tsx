@@ -1,15 +1,10 @@
-import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Server from 'lucide-react-native/icons/server';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
 import type { Quota } from '../../core/imap/commands/quota';
 import type { Account } from '../../core/storage/accounts';
-import { useAnnouncement } from '../../ui/announce';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState, StatusHeading } from '../../ui/empty-state';
@@ -17,7 +12,6 @@ import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { getCredentialFixLabel } from '../accounts/account-errors';
 import { showRun, useStartRun } from '../runs/start-run';
 import { createSyncRequest } from '../runs/sync-request';
 import { QuotaPanel } from './space-panel';
@@ -41,33 +35,6 @@ export function RunActiveState({ runId }: { runId: string }) {
       explanation="You can choose mail to remove as soon as it ends."
     >
       <Button label="Show progress" variant="tonal" onPress={() => showRun(runId)} />
-    </EmptyState>
-  );
-}
-
-interface ServerErrorStateProps {
-  account: Account;
-  error: unknown;
-  onRetry: () => void;
-}
-
-export function ServerErrorState({ account, error, onRetry }: ServerErrorStateProps) {
-  const code = getErrorCode(error);
-  const { title, explanation } = getErrorText(code);
-  const isOffline = code === 'offline';
-  const fixLabel = getCredentialFixLabel(account, code);
-  useAnnouncement(title);
-  return (
-    <EmptyState
-      icon={isOffline ? WifiOff : CircleAlert}
-      tone={isOffline ? 'warning' : 'danger'}
-      title={title}
-      explanation={isOffline ? 'Connect to see what’s still on the server.' : explanation}
-    >
-      {fixLabel !== null && (
-        <Button label={fixLabel} onPress={() => router.push(`/account/${account.id}`)} />
-      )}
-      <Button label="Try again" variant="tonal" onPress={onRetry} />
     </EmptyState>
   );
 }

@@ -83,7 +83,7 @@ export function MessagePicker({ account, mail, banner }: MessagePickerProps) {
           title="Largest first"
           detail={
             starredCount > 0 && unstarredIds.length > 0 && !isLargeText
-              ? `Select all skips ${formatCount(starredCount)} starred`
+              ? `“Select all” skips ${formatCount(starredCount)} starred`
               : undefined
           }
           action={getSelectionAction()}

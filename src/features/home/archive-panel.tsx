@@ -6,7 +6,7 @@ import type { Run } from '../../core/archive/runs/run';
 import { Button, ButtonRow } from '../../ui/button';
 import { formatCount } from '../../ui/format';
 import { formatRecentTime } from '../../ui/format-date';
-import { Icon } from '../../ui/icon';
+import { InlineIcon } from '../../ui/icon';
 import { Figure, Panel } from '../../ui/panel';
 import { isUsageHigh } from '../../ui/progress-bar';
 import { SplitRow } from '../../ui/split-row';
@@ -80,7 +80,7 @@ function LastRunLink({ run }: { run: Run }) {
   const color = tone === 'accent' ? 'textSecondary' : TONES[tone].foreground;
   return (
     <Touchable onPress={() => showRun(run.id)} style={styles.lastRun}>
-      <Icon icon={icon} size={15} color={color} />
+      <InlineIcon icon={icon} size={15} color={color} />
       <Text variant="footnote" color={color} style={styles.lastRunText}>
         Last run {formatRecentTime(run.startedAt, clock.getTime())} · {summarizeRun(run)}
       </Text>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -26,7 +25,7 @@ import { useMainAction } from './use-main-action';
 
 const HEADER_ACTIONS: HeaderAction[] = [
   { label: 'New mailbox', icon: FolderPlus, onPress: () => router.push('/mailboxes?create=1') },
-  { label: 'Edit', androidIcon: Pencil, onPress: () => router.push('/mailboxes') },
+  { label: 'Edit', onPress: () => router.push('/mailboxes') },
 ];
 
 export function HomeScreen() {

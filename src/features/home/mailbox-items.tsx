@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { flattenMailboxTree, type MailboxNode } from '../../core/archive/mailboxes/mailbox-tree';
 import { IconButton } from '../../ui/button';
 import { createGroupItems, type ListItem } from '../../ui/screen/item-list';
-import { SPACING } from '../../ui/tokens';
+import { IS_ANDROID, MIN_TARGET_SIZE, SPACING } from '../../ui/tokens';
 import { MailboxRow, MailboxSectionRow } from '../mailboxes/mailbox-row';
 import {
   getRowMailbox,
@@ -35,6 +35,7 @@ export function useMailboxItems(
     const isExpanded = expandedStates[section.key] ?? true;
     const nodes = isExpanded ? section.nodes : [];
     const rows = listVisibleRows(nodes, (mailboxId) => expandedStates[mailboxId] ?? isSmallTree);
+    const hasNesting = section.nodes.some(({ children }) => children.length > 0);
     return [
       {
         key: section.key,
@@ -51,6 +52,7 @@ export function useMailboxItems(
       ...createGroupItems(section.key, rows, (row) => (
         <CollapsibleRow
           row={row}
+          hasNesting={hasNesting}
           onToggle={() => setExpanded(row.node.id, !row.isExpanded)}
           onOpenMenu={() => onOpenMenu(getRowMailbox(section, row))}
         />
@@ -61,11 +63,13 @@ export function useMailboxItems(
 
 interface CollapsibleRowProps {
   row: MailboxTreeRow;
+  /** Whether any row of the section has a disclosure button. */
+  hasNesting: boolean;
   onToggle: () => void;
   onOpenMenu: () => void;
 }
 
-function CollapsibleRow({ row, onToggle, onOpenMenu }: CollapsibleRowProps) {
+function CollapsibleRow({ row, hasNesting, onToggle, onOpenMenu }: CollapsibleRowProps) {
   const { node, isExpanded } = row;
   const hasChildren = node.children.length > 0;
   return (
@@ -77,7 +81,7 @@ function CollapsibleRow({ row, onToggle, onOpenMenu }: CollapsibleRowProps) {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onOpenMenu}
       accessory={
-        hasChildren && (
+        hasChildren ? (
           <View style={styles.disclosure}>
             <IconButton
               label={`${isExpanded ? 'Collapse' : 'Expand'} ${node.name}`}
@@ -86,6 +90,8 @@ function CollapsibleRow({ row, onToggle, onOpenMenu }: CollapsibleRowProps) {
               onPress={onToggle}
             />
           </View>
+        ) : (
+          IS_ANDROID && hasNesting && <View style={styles.disclosure} />
         )
       }
     />
@@ -93,6 +99,6 @@ function CollapsibleRow({ row, onToggle, onOpenMenu }: CollapsibleRowProps) {
 }
 
 const styles = StyleSheet.create({
-  // Keeps the count in line with those of rows that have a chevron.
-  disclosure: { marginLeft: -SPACING.sm },
+  // Keeps the counts in one column. Android has no chevrons, so its other rows reserve the width.
+  disclosure: { width: MIN_TARGET_SIZE, marginLeft: -SPACING.sm },
 });

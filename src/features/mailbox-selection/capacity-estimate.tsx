@@ -9,7 +9,7 @@ import type { ArchiveOrder } from '../../core/storage/accounts';
 import { useAnnouncement } from '../../ui/announce';
 import { InlineButton } from '../../ui/button';
 import { formatCount, formatPlural } from '../../ui/format';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { InlineIcon, type IconComponent } from '../../ui/icon';
 import { ProgressBar, type ProgressSegment } from '../../ui/progress-bar';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
@@ -138,7 +138,7 @@ function Heading({ icon, color, title, detail }: HeadingProps) {
   return (
     <View style={styles.heading}>
       <View style={styles.title}>
-        <Icon icon={icon} size={18} color={color} />
+        <InlineIcon icon={icon} size={18} color={color} />
         <Text
           variant="subhead"
           weight="semibold"

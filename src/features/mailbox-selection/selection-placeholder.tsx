@@ -1,18 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { disableServerDeletion } from '../../core/archive/accounts/edit-account';
-import { getErrorCode } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
 import { ErrorBanner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { SwitchRow } from '../../ui/choice-rows';
 import { Group } from '../../ui/group';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { Footnote } from '../../ui/section';
 import { SkeletonRows } from '../../ui/skeleton';
 import { useToast } from '../../ui/toast';
-import { getCredentialFixLabel } from '../accounts/account-errors';
+import { ServerErrorState } from '../accounts/server-error-state';
 import { useArchive } from '../session/archive-context';
 import { DELETION_SWITCH_TITLE } from './selection-options';
 
@@ -25,54 +24,55 @@ interface SelectionPlaceholderProps {
 
 /** Shown until the server has listed its mailboxes. Deletion can be turned off without them. */
 export function SelectionPlaceholder({ account, error, onRetry }: SelectionPlaceholderProps) {
+  return (
+    <>
+      <DeletionSwitch account={account} />
+      {error === null ? (
+        <ScreenScroll>
+          <Footnote isCentered>Getting the mailboxes from {account.host}…</Footnote>
+          <SkeletonRows />
+        </ScreenScroll>
+      ) : (
+        <ServerErrorState
+          account={account}
+          error={error}
+          offlineExplanation="The list of mailboxes comes from the server. Connect to the internet, then try again."
+          onEditAccount={() => router.replace(`/account/${account.id}`)}
+          onRetry={onRetry}
+        />
+      )}
+    </>
+  );
+}
+
+function DeletionSwitch({ account }: { account: Account }) {
   const archive = useArchive();
   const showToast = useToast();
   const disableDeletion = useMutation({
     mutationFn: () => disableServerDeletion(archive, account.id),
     onSuccess: () => showToast('Mail now stays on the server'),
   });
-  const errorCode = error && getErrorCode(error);
-  const fixLabel = getCredentialFixLabel(account, errorCode);
-  const editAccount = () => router.replace(`/account/${account.id}`);
-
+  if (!account.deleteAfterArchive && !disableDeletion.isSuccess) {
+    return null;
+  }
   return (
-    <ScreenScroll>
-      {errorCode !== null && (
-        <>
-          <ErrorBanner
-            code={errorCode}
-            explanation={
-              errorCode === 'offline'
-                ? 'The list of mailboxes comes from the server. Connect to the internet, then try again.'
-                : undefined
-            }
-            action={fixLabel === null ? undefined : { label: fixLabel, onPress: editAccount }}
-          />
-          <Button label="Try again" variant="tonal" onPress={onRetry} />
-        </>
-      )}
-      {(account.deleteAfterArchive || disableDeletion.isSuccess) && (
-        <Group>
-          <SwitchRow
-            title={DELETION_SWITCH_TITLE}
-            subtitle={
-              account.deleteAfterArchive
-                ? 'Turning this off needs no connection'
-                : 'Turning this on needs the list of mailboxes'
-            }
-            isChecked={account.deleteAfterArchive}
-            isDisabled={!disableDeletion.isIdle && !disableDeletion.isError}
-            onChange={() => disableDeletion.mutate()}
-          />
-        </Group>
-      )}
+    <ScreenScroll style={styles.deletionSwitch}>
+      <Group>
+        <SwitchRow
+          title={DELETION_SWITCH_TITLE}
+          subtitle={
+            account.deleteAfterArchive
+              ? 'Turning this off needs no connection'
+              : 'Turning this on needs the list of mailboxes'
+          }
+          isChecked={account.deleteAfterArchive}
+          isDisabled={!disableDeletion.isIdle && !disableDeletion.isError}
+          onChange={() => disableDeletion.mutate()}
+        />
+      </Group>
       {disableDeletion.isError && <ErrorBanner error={disableDeletion.error} />}
-      {errorCode === null && (
-        <>
-          <Footnote isCentered>Getting the mailboxes from {account.host}…</Footnote>
-          <SkeletonRows />
-        </>
-      )}
     </ScreenScroll>
   );
 }
+
+const styles = StyleSheet.create({ deletionSwitch: { flexGrow: 0 } });

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -9,6 +8,7 @@ import type { Account } from '../../core/storage/accounts';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { goBack } from '../../ui/navigation';
+import { MENU_ICON } from '../../ui/platform-icons';
 import { QueryView } from '../../ui/query-view';
 import type { HeaderAction } from '../../ui/screen/header-button';
 import { createGroupItems, ItemList } from '../../ui/screen/item-list';
@@ -83,7 +83,7 @@ function MailboxList({ tree, accounts, onSelect }: MailboxListProps) {
       render: () => (
         <MailboxSectionRow
           section={section}
-          icon={Ellipsis}
+          icon={MENU_ICON}
           aria-label={`${section.title}${LABEL_SUFFIX}`}
           onPress={root && (() => onSelect(root))}
         />
@@ -94,7 +94,7 @@ function MailboxList({ tree, accounts, onSelect }: MailboxListProps) {
       <MailboxRow
         row={row}
         labelSuffix={LABEL_SUFFIX}
-        trailingIcon={Ellipsis}
+        trailingIcon={MENU_ICON}
         onPress={() => onSelect(getRowMailbox(section, row))}
       />
     ));

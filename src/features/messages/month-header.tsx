@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatPlural } from '../../ui/format';
 import { formatMonth } from '../../ui/format-date';
-import { Icon } from '../../ui/icon';
+import { InlineIcon } from '../../ui/icon';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -33,7 +33,7 @@ export function MonthHeader({ month, onPress }: MonthHeaderProps) {
             <Text variant="subhead" weight="semibold" color="accent" style={styles.shrinking}>
               {title}
             </Text>
-            <Icon icon={ChevronDown} size={15} strokeWidth={2.2} />
+            <InlineIcon icon={ChevronDown} size={15} strokeWidth={2.2} />
           </View>
           <Text variant="footnote" color="textSecondary" isTabular>
             {countText}

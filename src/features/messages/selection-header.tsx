@@ -1,5 +1,3 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import ListX from 'lucide-react-native/icons/list-x';
 import X from 'lucide-react-native/icons/x';
 
 import { useAnnouncement } from '../../ui/announce';
@@ -24,10 +22,9 @@ export function SelectionHeader({ selectedIds, listedIds, onChange }: SelectionH
 
   const allAction: HeaderAction =
     !isEmpty && selectedIds.length === listedIds.length
-      ? { label: 'Deselect all', androidIcon: ListX, onPress: () => onChange([]) }
+      ? { label: 'Deselect all', onPress: () => onChange([]) }
       : {
           label: 'Select all',
-          androidIcon: CheckCheck,
           isDisabled: listedIds.length === 0,
           onPress: () => onChange(listedIds),
         };

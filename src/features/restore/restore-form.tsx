@@ -1,3 +1,4 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Folder from 'lucide-react-native/icons/folder';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { View } from 'react-native';
@@ -34,7 +35,7 @@ export function RestoreForm(props: RestoreFormProps) {
         icon={destination.path === INBOX.path ? Inbox : Folder}
         title="Mailbox"
         value={formatMailboxName(destination)}
-        hasChevron
+        trailingIcon={ChevronsUpDown}
         isDisabled={isDisabled}
         onPress={props.onChooseMailbox}
       />

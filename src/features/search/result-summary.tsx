@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../ui/announce';
 import { RadioRow } from '../../ui/choice-rows';
 import { formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
-import { Icon } from '../../ui/icon';
+import { InlineIcon } from '../../ui/icon';
 import { BottomSheet } from '../../ui/sheet/bottom-sheet';
 import { SplitRow } from '../../ui/split-row';
 import { Text } from '../../ui/text';
@@ -52,7 +52,7 @@ export function ResultSummary({ matchCount, order, onOrderChange }: ResultSummar
             <Text variant="footnote" weight="semibold" color="accent">
               {ORDER_TEXTS[order].title}
             </Text>
-            <Icon icon={ChevronDown} size={14} strokeWidth={2.2} />
+            <InlineIcon icon={ChevronDown} size={14} strokeWidth={2.2} />
           </Touchable>
         )}
       </SplitRow>

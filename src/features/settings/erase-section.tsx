@@ -55,8 +55,8 @@ function OnlyCopyBanner({ totals, onExport }: OnlyCopyBannerProps) {
     return (
       <Banner
         tone="neutral"
-        title="No message exists only here"
-        explanation="Each was still on its server when you last archived."
+        title="Your servers had every message"
+        explanation="That was so when you last archived. Some may have been deleted there since."
         action={action}
       />
     );

@@ -16,7 +16,7 @@ interface SenderRowProps {
 }
 
 export function SenderRow({ sender, maxSizeBytes, onPress }: SenderRowProps) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
   const name = sender.name || sender.address;
   const count = formatPlural(sender.messageCount, 'message');
   const size = formatBytes(sender.sizeBytes);
@@ -32,8 +32,13 @@ export function SenderRow({ sender, maxSizeBytes, onPress }: SenderRowProps) {
       {!isLargeText && <Avatar name={sender.name} address={sender.address} />}
       <View style={styles.content}>
         <View style={!isLargeText && styles.line}>
-          <View style={!isLargeText && styles.description}>
-            <Text variant="subhead" weight="medium" numberOfLines={isLargeText ? 2 : 1}>
+          <View style={!isLargeText && [styles.flexible, !isNarrow && styles.description]}>
+            <Text
+              variant="subhead"
+              weight="medium"
+              numberOfLines={isLargeText ? 2 : 1}
+              style={styles.name}
+            >
               {name}
             </Text>
             <Text variant="footnote" color="textSecondary" isTabular>
@@ -62,12 +67,8 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  description: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
-  },
+  flexible: { flex: 1 },
+  description: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  name: { flexShrink: 1 },
   bar: { height: 4, minWidth: 4, borderRadius: RADIUS.round },
 });

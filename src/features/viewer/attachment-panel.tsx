@@ -8,7 +8,7 @@ import type { MessageReference } from '../../core/archive/viewer/read-message';
 import { ErrorBanner } from '../../ui/banner';
 import { formatBytes, formatPlural } from '../../ui/format';
 import { Group } from '../../ui/group';
-import { Icon } from '../../ui/icon';
+import { InlineIcon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { DURATION_MS, HAIRLINE_WIDTH, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../ui/tokens';
@@ -79,7 +79,7 @@ export function AttachmentPanel({ reference, attachments, isCollapsed }: Attachm
             {totalSize}
           </Text>
         )}
-        <Icon icon={ChevronUp} size={18} color="textSecondary" />
+        <InlineIcon icon={ChevronUp} size={18} color="textSecondary" />
       </Touchable>
       <View onLayout={(event) => setRowsHeight(event.nativeEvent.layout.height)}>
         {hasRows && (

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/button';
 import { formatBytes } from '../../ui/format';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
-import { SHARE_ICON } from '../../ui/share-icon';
+import { SHARE_ICON } from '../../ui/platform-icons';
 import { useTheme } from '../../ui/theme';
 import { IS_ANDROID, SPACING } from '../../ui/tokens';
 

@@ -7,6 +7,11 @@ export function formatAddress({ name, address }: Address): string {
   return name && address ? `${name} <${address}>` : name || address;
 }
 
+/** Adds a zero-width space, so that a long address wraps before its domain and not inside it. */
+export function allowBreakAtDomain(address: string): string {
+  return address.replace('@', '@\u200B');
+}
+
 /** "Nora, Elias" for a few recipients, otherwise "Nora and 199 others". */
 export function summarizeRecipients(recipients: Address[]): string {
   const names = recipients.map(({ name, address }) => name || address);

@@ -7,7 +7,7 @@ import { useServices } from '../../services/services';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-screen';
 import { StackScreen } from '../../ui/screen/screen';
-import { SHARE_ICON } from '../../ui/share-icon';
+import { SHARE_ICON } from '../../ui/platform-icons';
 import { useTheme } from '../../ui/theme';
 import { ErrorNotice } from './message-notices';
 import { useViewerRoute } from './navigation';

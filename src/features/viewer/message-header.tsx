@@ -11,7 +11,7 @@ import { formatFullDate } from '../../ui/format-date';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
-import { summarizeRecipients } from './format-address';
+import { allowBreakAtDomain, summarizeRecipients } from './format-address';
 
 const LABEL_WIDTH = 52;
 const SERVER_STATE_TEXTS = {
@@ -54,7 +54,7 @@ export function MessageHeader({ fields, status, onShowDetails }: MessageHeaderPr
             </Text>
             {name !== '' && address !== '' && (
               <Text variant="footnote" color="textSecondary" numberOfLines={3}>
-                {address}
+                {allowBreakAtDomain(address)}
               </Text>
             )}
           </View>
@@ -103,16 +103,21 @@ interface HeaderRowProps extends PropsWithChildren {
 
 function HeaderRow({ label, numberOfLines, children }: HeaderRowProps) {
   const { textScale, isLargeText } = useTheme();
+  // A label column would leave too little width, and a line per label too little room for the body.
+  if (isLargeText) {
+    return (
+      <Text variant="footnote" numberOfLines={numberOfLines}>
+        <Text variant="footnote" color="textSecondary">{`${label} `}</Text>
+        {children}
+      </Text>
+    );
+  }
   return (
-    <View accessible style={!isLargeText && styles.row}>
+    <View accessible style={styles.row}>
       <Text variant="footnote" color="textSecondary" style={{ width: LABEL_WIDTH * textScale }}>
         {label}
       </Text>
-      <Text
-        variant="footnote"
-        numberOfLines={numberOfLines}
-        style={!isLargeText && styles.flexible}
-      >
+      <Text variant="footnote" numberOfLines={numberOfLines} style={styles.flexible}>
         {children}
       </Text>
     </View>

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../ui/announce';
 import { ErrorBanner } from '../../ui/banner';
 import { type Action, InlineButton } from '../../ui/button';
 import { formatPlural } from '../../ui/format';
-import { Icon, type IconComponent } from '../../ui/icon';
+import { InlineIcon, type IconComponent } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
@@ -28,7 +28,7 @@ function Notice({ icon, text, action }: NoticeProps) {
   return (
     <View style={[styles.notice, action && styles.withAction, isLargeText && styles.stacked]}>
       <View style={[styles.content, !isLargeText && styles.flexible]}>
-        <Icon icon={icon} size={16} color="textSecondary" />
+        <InlineIcon icon={icon} size={16} color="textSecondary" />
         <Text variant="footnote" color="textSecondary" style={styles.flexible}>
           {text}
         </Text>

@@ -36,7 +36,7 @@ describe('the header', () => {
     );
 
     expect(await screen.findByRole('heading', { name: 'Lease' })).toBeOnTheScreen();
-    for (const text of ['Hana', 'hana@example.com', 'Bob Recipient', 'Eli', 'Inbox']) {
+    for (const text of ['Hana', 'hana@\u200Bexample.com', 'Bob Recipient', 'Eli', 'Inbox']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
     expect(screen.getByTestId('html-view').props.html).not.toContain('Lease');

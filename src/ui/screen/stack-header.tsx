@@ -87,7 +87,7 @@ function NavigationBar({
         )}
       </View>
       <View style={[styles.spacer, { maxWidth: Math.max(0, imbalance) }]} />
-      <View onLayout={(event) => setTrailingWidth(getWidth(event))}>
+      <View onLayout={(event) => setTrailingWidth(getWidth(event))} style={styles.trailing}>
         <HeaderButtons actions={actions} />
       </View>
     </View>
@@ -123,6 +123,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   navigationBarTitle: { flexGrow: 1, flexShrink: 1 },
+  // Keeps the screen margin after a long title.
+  trailing: { minWidth: SPACING.md },
   spacer: { flexGrow: 1000 },
   backButton: {
     minHeight: MIN_TARGET_SIZE,

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, ScrollView } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '../theme';
@@ -26,6 +27,17 @@ function Sheets({ openTitle }) {
 function sendModalEvent(eventName) {
   fireEvent(screen.UNSAFE_getByType(Modal), eventName);
 }
+
+it('scrolls to its end, where a text field is, once the keyboard has opened', () => {
+  render(<Sheets openTitle="First" />);
+  const [, onKeyboardShown] = KeyboardEvents.addListener.mock.calls.findLast(
+    ([eventName]) => eventName === 'keyboardDidShow',
+  );
+
+  onKeyboardShown();
+
+  expect(screen.UNSAFE_getByType(ScrollView).instance.scrollToEnd).toHaveBeenCalled();
+});
 
 describe('a sheet that iOS is dismissing', () => {
   beforeEach(async () => {

@@ -8,8 +8,10 @@ import { Text } from '../text';
 import { useTheme } from '../theme';
 import { HAIRLINE_WIDTH, SPACING, type Tone } from '../tokens';
 import { SheetModal } from './sheet-modal';
+import { useSheetScroll } from './use-sheet-scroll';
 
 const LIST_HEIGHT_RATIO = 0.55;
+const MAX_LIST_HEIGHT = 480;
 
 export interface SheetContentProps {
   title: string;
@@ -76,12 +78,14 @@ function SheetContent({ header, footer, hasList, children, ...heading }: SheetCo
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight - SPACING.md > viewportHeight;
   const windowHeight = useWindowDimensions().height;
+  const scrollRef = useSheetScroll(isOverflowing);
   const headerContent = header ?? <SheetHeading {...heading} />;
   if (hasList) {
+    const height = Math.min(windowHeight * LIST_HEIGHT_RATIO, MAX_LIST_HEIGHT);
     return (
       <View style={[styles.content, styles.shrinking]}>
         {headerContent}
-        <View style={[styles.list, { height: windowHeight * LIST_HEIGHT_RATIO }]}>{children}</View>
+        <View style={[styles.list, { height }]}>{children}</View>
         {footer}
       </View>
     );
@@ -89,6 +93,8 @@ function SheetContent({ header, footer, hasList, children, ...heading }: SheetCo
   return (
     <>
       <ScrollView
+        ref={scrollRef}
+        persistentScrollbar
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
@@ -130,7 +136,7 @@ function SheetHeading({ title, explanation, icon, tone, action }: SheetContentPr
         <Text role="heading" variant="title" style={styles.shrinking}>
           {title}
         </Text>
-        {!hasIcon && actionButton}
+        {!hasIcon && actionButton && <View style={styles.trailing}>{actionButton}</View>}
       </View>
       {Boolean(explanation) && (
         <Text variant="subhead" color="textSecondary">
@@ -165,6 +171,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.lg,
   },
-  wrapping: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  // An action that does not fit goes above the title, and not between it and its explanation.
+  wrapping: { flexWrap: 'wrap-reverse', rowGap: SPACING.xs },
+  trailing: { marginLeft: 'auto' },
   iconRow: { marginBottom: 6 },
 });

@@ -95,13 +95,16 @@ export function SheetModal({ label, isOpen, onClose, onHidden, children }: Sheet
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={[styles.root, !isOpen && styles.inert]}>
+        {/* On a tablet the scrim also shows beside the sheet, outside the Close button. */}
         <Animated.View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
         />
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={styles.root}
+          style={styles.column}
         >
           <Pressable
             role="button"
@@ -133,10 +136,10 @@ export function SheetModal({ label, isOpen, onClose, onHidden, children }: Sheet
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  column: { ...CONTENT_COLUMN, flex: 1 },
   // A second press during the closing animation would repeat the action.
   inert: { pointerEvents: 'none' },
   sheet: {
-    ...CONTENT_COLUMN,
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

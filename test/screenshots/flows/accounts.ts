@@ -41,6 +41,10 @@ export const accountFormFlow: Flow = {
     await driver.captureScene('saved', 'Not archived yet');
     await chooseAccountAction(driver, 'Free up space');
     await driver.captureScene('nothing-to-remove', 'Nothing to remove');
+    await driver.pressControl('Back');
+    driver.host.setConditions({ isOffline: true });
+    await chooseAccountAction(driver, 'Choose mailboxes');
+    await driver.captureScene('server-deletion-offline', 'No connection');
   },
 };
 

@@ -2,12 +2,17 @@ import { createThrottlingFault } from '../../imap-server/profiles/exchange';
 import type { Flow } from '../flow';
 import { addServerMail, getSampleUser } from '../steps';
 
+const LONG_PRESS_DURATION_MS = 1000;
+
 export const homeFlow: Flow = {
   name: 'home',
   seed: 'typical',
   async execute(driver) {
     const { host } = driver;
     await driver.captureScene('archive', 'Room for');
+    await driver.getControl(/^Receipts, /).click({ delay: LONG_PRESS_DURATION_MS });
+    await driver.captureScene('mailbox-menu', 'New mailbox inside');
+    await driver.closeSheet();
     host.setConditions({ isOffline: true });
     await driver.pressControl('Archive now');
     await driver.captureScene('offline', 'No connection');

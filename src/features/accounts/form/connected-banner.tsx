@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatMailboxName, type ServerMailbox } from '../../../core/archive/server/server-mailbox';
 import { Banner } from '../../../ui/banner';
 import { formatCount, formatPlural } from '../../../ui/format';
-import { Icon } from '../../../ui/icon';
+import { InlineIcon } from '../../../ui/icon';
 import { getMailboxIcon } from '../../../ui/mailbox-icon';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
@@ -24,7 +24,7 @@ export function ConnectedBanner({ mailboxes }: { mailboxes: ServerMailbox[] }) {
       <View style={styles.grid}>
         {mailboxes.slice(0, maxListedCount).map((mailbox) => (
           <View key={mailbox.path} style={[styles.cell, { width: isLargeText ? '100%' : '50%' }]}>
-            <Icon icon={getMailboxIcon(mailbox.role)} size={15} />
+            <InlineIcon icon={getMailboxIcon(mailbox.role)} size={15} />
             <Text variant="footnote" numberOfLines={1} style={styles.name}>
               {formatMailboxName(mailbox)}
             </Text>
