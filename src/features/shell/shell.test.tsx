@@ -155,13 +155,15 @@ describe('sheets', () => {
     expect(onConfirm).toHaveBeenCalledTimes(1);
   });
 
-  it('accepts composed accents for a required text with decomposed ones', async () => {
-    const requiredText = 'Entwu\u0308rfe';
+  it.each([
+    ['decomposed accents', 'Entwu\u0308rfe', 'Entw\u00fcrfe'],
+    ['typographic quotes', 'Nora’s “old” mail', 'Nora\'s "old" mail'],
+  ])('accepts keyboard text for a required text with %s', async (_name, requiredText, text) => {
     await renderScreen(() => (
       <ConfirmationSheet isOpen title="Delete?" requiredText={requiredText} confirmLabel="Delete" />
     ));
 
-    await typeText(`Type ${requiredText} to confirm`, 'Entw\u00fcrfe');
+    await typeText(`Type ${requiredText} to confirm`, text);
 
     expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
   });

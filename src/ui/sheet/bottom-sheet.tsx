@@ -148,7 +148,7 @@ function SheetHeading({ title, explanation, icon, tone, action }: SheetContentPr
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexGrow: 0, flexShrink: 1 },
+  shrinking: { flexGrow: 0, flexShrink: 1, minWidth: 0 },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,

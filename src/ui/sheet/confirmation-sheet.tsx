@@ -37,9 +37,8 @@ export function ConfirmationSheet({
   if (!sheet.isOpen && typedText !== '') {
     setTypedText('');
   }
-  // A name taken from an Apple file name has decomposed accents, which no keyboard types.
   const isConfirmable =
-    requiredText === undefined || typedText.normalize('NFC') === requiredText.normalize('NFC');
+    requiredText === undefined || toKeyboardText(typedText) === toKeyboardText(requiredText);
 
   return (
     <BottomSheet
@@ -81,4 +80,9 @@ export function ConfirmationSheet({
       {error !== null && <ErrorBanner error={error} />}
     </BottomSheet>
   );
+}
+
+/** A name can hold decomposed accents and typographic quotes, which a keyboard does not type. */
+function toKeyboardText(text: string): string {
+  return text.normalize('NFC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
