@@ -47,3 +47,14 @@ export function* convertSections(
   }
   return result + convertSection(text.slice(offset), true);
 }
+
+/** Like `convertSections`, for a conversion that needs whole lines. */
+export function convertLines(
+  text: string,
+  convertSection: (lines: string) => string,
+): Steps<string> {
+  return convertSections(text, convertSection, (minimumIndex) => {
+    const lineEnd = text.indexOf('\n', minimumIndex);
+    return lineEnd === -1 ? -1 : lineEnd + 1;
+  });
+}

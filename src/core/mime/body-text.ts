@@ -7,7 +7,7 @@ import { decodeCharsetInSteps, isAsciiCompatible } from './charset';
 import { decodePartBytes, decodePartText, readPartContent } from './decode-part';
 import { stripTags } from './html-text';
 import { isAttachedMessage } from './leaf-part';
-import { parseMessage } from './parse-message';
+import { parseMessageInSteps } from './parse-message';
 import type { LeafPart, ParsedMessage } from './types';
 
 const UTF16_BYTE_ORDER_MARKS = ['\xff\xfe', '\xfe\xff'];
@@ -41,7 +41,7 @@ function* extractAttachedText(
 ): Steps<string> {
   let message: ParsedMessage;
   try {
-    message = parseMessage(rawMessage, encoding);
+    message = yield* parseMessageInSteps(rawMessage, encoding);
   } catch (error) {
     if (getErrorCode(error) === 'headersTooLarge') {
       return '';

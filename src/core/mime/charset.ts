@@ -2,7 +2,7 @@ import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/en
 import { imapDecode } from 'emailjs-utf7';
 
 import type { Encoding } from '../ports/encoding';
-import { completeSteps, convertSections, type Steps } from '../steps';
+import { completeSteps, convertLines, convertSections, type Steps } from '../steps';
 
 // postal-mime's decodeWords uses the global TextDecoder, and Expo's decodes only UTF-8.
 Object.assign(globalThis, { TextDecoder });
@@ -73,7 +73,7 @@ export function* decodeCharsetInSteps(
 ): Steps<string> {
   const charset = resolveCharset(label);
   if (charset === 'utf-7') {
-    return yield* convertSections(byteText, decodeUtf7, (index) => byteText.indexOf('\n', index));
+    return yield* convertLines(byteText, decodeUtf7);
   }
   if (!ASCII_INCOMPATIBLE_CHARSETS.includes(charset) && isAscii(byteText)) {
     return byteText;

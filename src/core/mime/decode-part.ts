@@ -51,16 +51,24 @@ function findMetaCharset(html: string): string | null {
   return charset === undefined || /utf-?16|unicode/i.test(charset) ? null : charset;
 }
 
+/** Like `decodePartBytes`, with one character per byte. */
+export function* decodePartByteText(
+  message: RawMessageOwner,
+  part: LeafPart,
+  encoding: Encoding,
+): Steps<string> {
+  return part.transferEncoding === 'quoted-printable'
+    ? yield* decodeQuotedPrintable(encoding.decodeLatin1(getContent(message, part)))
+    : encoding.decodeLatin1(decodePartBytes(message, part, encoding));
+}
+
 /** Returns the content of a text part, one character per byte, and the charset to decode it with. */
 export function* readPartContent(
   message: ParsedMessage,
   part: LeafPart,
   encoding: Encoding,
 ): Steps<{ byteText: string; charset: string | null }> {
-  const byteText =
-    part.transferEncoding === 'quoted-printable'
-      ? yield* decodeQuotedPrintable(encoding.decodeLatin1(getContent(message, part)))
-      : encoding.decodeLatin1(decodePartBytes(message, part, encoding));
+  const byteText = yield* decodePartByteText(message, part, encoding);
   const charset =
     message.charsetOverride ??
     part.charset ??

@@ -10,8 +10,9 @@ export function* unwrapFlowedText(text: string, deletesSpace: boolean): Steps<st
   let paragraphDepth = 0;
   let lineCount = 0;
 
-  for (const line of text.replaceAll('\r\n', '\n').split('\n')) {
+  for (const rawLine of text.split('\n')) {
     if (++lineCount % STEP_LINE_COUNT === 0) yield;
+    const line = rawLine.endsWith('\r') ? rawLine.slice(0, -1) : rawLine;
     let depth = 0;
     while (line[depth] === '>') {
       depth++;

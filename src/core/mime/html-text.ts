@@ -76,6 +76,26 @@ function separatesWords(html: string, startIndex: number, endIndex: number): boo
   );
 }
 
+/** Joins the text between tags, with at most one space at each joint. */
+class TextBuilder {
+  text = '';
+  endsWithSpace = true;
+
+  appendSpace(): void {
+    this.text += ' ';
+    this.endsWithSpace = true;
+  }
+
+  appendText(text: string): void {
+    if (!this.endsWithSpace && text.charCodeAt(0) <= SPACE) this.appendSpace();
+    const content = trimAsciiWhitespace(text);
+    if (content === '') return;
+    this.text += content;
+    this.endsWithSpace = false;
+    if (text.charCodeAt(text.length - 1) <= SPACE) this.appendSpace();
+  }
+}
+
 /**
  * Returns the rendered text of `html` with its entities undecoded, and a space wherever markup
  * separates words. Only ASCII is inspected, so `html` may hold one character per byte.
@@ -85,23 +105,9 @@ function separatesWords(html: string, startIndex: number, endIndex: number): boo
  */
 export function* stripTags(html: string): Steps<string> {
   const altTexts = new Set<string>();
-  let text = '';
-  let endsWithSpace = true;
+  const builder = new TextBuilder();
   let offset = 0;
   let sectionEndIndex = SECTION_LENGTH;
-
-  /** Appends the text from `offset` to `endIndex`, with one space for the whitespace at each end. */
-  function appendText(endIndex: number): void {
-    if (!endsWithSpace && html.charCodeAt(offset) <= SPACE) {
-      text += ' ';
-      endsWithSpace = true;
-    }
-    const content = trimAsciiWhitespace(html.slice(offset, endIndex));
-    if (content !== '') {
-      endsWithSpace = html.charCodeAt(endIndex - 1) <= SPACE;
-      text += endsWithSpace ? `${content} ` : content;
-    }
-  }
 
   // This loop runs for every tag of every newsletter, so its common cases call few functions.
   let index = html.indexOf('<');
@@ -115,7 +121,7 @@ export function* stripTags(html: string): Steps<string> {
       index = html.indexOf('<', index + 1);
       continue;
     }
-    if (index > offset) appendText(index);
+    if (index > offset) builder.appendText(html.slice(offset, index));
 
     let endIndex: number;
     let name = '';
@@ -139,13 +145,12 @@ export function* stripTags(html: string): Steps<string> {
     }
     if (name !== '' && UNRENDERED_ELEMENTS.includes(name) && html[offset - 2] !== '/') {
       offset = findEndTag(html, name, offset);
-    } else if (!endsWithSpace && separatesWords(html, index, offset)) {
-      text += ' ';
-      endsWithSpace = true;
+    } else if (!builder.endsWithSpace && separatesWords(html, index, offset)) {
+      builder.appendSpace();
     }
     index = html[offset] === '<' ? offset : html.indexOf('<', offset);
   }
-  appendText(html.length);
+  builder.appendText(html.slice(offset));
   altTexts.delete('');
-  return [text, ...altTexts].join(' ');
+  return [builder.text, ...altTexts].join(' ');
 }

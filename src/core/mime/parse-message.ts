@@ -1,6 +1,7 @@
 import { getErrorCode } from '../errors/archive-error';
 import type { Encoding } from '../ports/encoding';
-import { decodePartBytes } from './decode-part';
+import { completeSteps, type Steps } from '../steps';
+import { decodePartByteText } from './decode-part';
 import { findLineEnd, readHeaderBlock, type HeaderBlock } from './header-block';
 import { decodeHeaderValue, parseAddresses } from './header-text';
 import { createLeafPart, getDeclaredCharset, parseIdentifier } from './leaf-part';
@@ -88,11 +89,11 @@ function findDate(headers: HeaderFields, encoding: Encoding): number | null {
  * Parses the headers and locates the parts of `rawMessage`. Throws `headersTooLarge` past
  * MAX_HEADER_BYTES; any other input yields a result.
  */
-export function parseMessage(
+export function* parseMessageInSteps(
   rawMessage: Uint8Array,
   encoding: Encoding,
   charsetOverride: string | null = null,
-): ParsedMessage {
+): Steps<ParsedMessage> {
   const text = readMessageText(rawMessage, encoding);
   const header = readHeaderBlock(text, findHeaderOffset(text));
   const { headers } = header;
@@ -103,9 +104,8 @@ export function parseMessage(
   const leafParts = new Map(
     leafNodes.map((node) => [node, createLeafPart(node, encoding, charset)]),
   );
-  const readContent = (part: LeafPart) =>
-    encoding.decodeLatin1(decodePartBytes({ rawMessage }, part, encoding));
-  const roles = root && assignPartRoles(root, leafParts, readContent);
+  const readContent = (part: LeafPart) => decodePartByteText({ rawMessage }, part, encoding);
+  const roles = root && (yield* assignPartRoles(root, leafParts, readContent));
   const readAddresses = (name: string) =>
     headers.getValues(name).flatMap((value) => parseAddresses(value, encoding, charset));
   const senders = readAddresses('from');
@@ -129,4 +129,12 @@ export function parseMessage(
     bodyParts: roles?.bodyParts ?? [],
     attachments: roles?.attachments ?? [],
   };
+}
+
+export function parseMessage(
+  rawMessage: Uint8Array,
+  encoding: Encoding,
+  charsetOverride: string | null = null,
+): ParsedMessage {
+  return completeSteps(parseMessageInSteps(rawMessage, encoding, charsetOverride));
 }

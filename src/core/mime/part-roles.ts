@@ -1,3 +1,4 @@
+import type { Steps } from '../steps';
 import type { PartNode } from './part-tree';
 import type { LeafPart } from './types';
 
@@ -60,11 +61,11 @@ function collectContentIds(html: string, contentIds: Set<string>): void {
  * Decides which leaves are displayed and which are listed. An image is left out of the list only
  * if a displayed HTML part refers to it, so that the user can reach every image.
  */
-export function assignPartRoles(
+export function* assignPartRoles(
   root: PartNode,
   leafParts: ReadonlyMap<PartNode, LeafPart>,
-  readContent: (part: LeafPart) => string,
-): PartRoles {
+  readContent: (part: LeafPart) => Steps<string>,
+): Steps<PartRoles> {
   const parts = [...leafParts.values()];
   const renderings = new Set<LeafPart>();
 
@@ -94,7 +95,9 @@ export function assignPartRoles(
     part.contentId !== null && !part.hasAttachmentDisposition && part.mimeType.startsWith('image/');
   const embeddedIds = new Set<string>();
   if (files.some(isInlineImage)) {
-    bodyParts.filter(isHtml).forEach((part) => collectContentIds(readContent(part), embeddedIds));
+    for (const part of bodyParts.filter(isHtml)) {
+      collectContentIds(yield* readContent(part), embeddedIds);
+    }
   }
   const isEmbedded = (part: LeafPart) =>
     isInlineImage(part) && embeddedIds.has(part.contentId ?? '');

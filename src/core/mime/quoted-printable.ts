@@ -1,6 +1,6 @@
-import { convertSections, type Steps } from '../steps';
+import { convertLines, type Steps } from '../steps';
 
-const HEX_DIGITS = [...'0123456789ABCDEFabcdef'];
+const HEX_DIGITS = Array.from('0123456789ABCDEFabcdef');
 /** Maps the two characters after an equals sign to the byte that they stand for, if any. */
 const REPLACEMENTS = new Map(
   HEX_DIGITS.flatMap((high) =>
@@ -24,24 +24,20 @@ function skipSoftLineBreak(text: string, index: number): number {
 
 /** An equals sign that starts neither an escape nor a soft line break is kept, as RFC 2045 advises. */
 function decodeLines(text: string): string {
-  let result = '';
+  const pieces: string[] = [];
   let offset = 0;
   for (let index = text.indexOf('='); index !== -1; index = text.indexOf('=', index + 1)) {
     const replacement = REPLACEMENTS.get(text.slice(index + 1, index + 3));
     const endOffset = replacement === undefined ? skipSoftLineBreak(text, index) : index + 3;
     if (endOffset !== -1) {
-      result += text.slice(offset, index) + (replacement ?? '');
+      pieces.push(text.slice(offset, index), replacement ?? '');
       offset = endOffset;
     }
   }
-  return result + text.slice(offset);
+  return pieces.join('') + text.slice(offset);
 }
 
 /** Both `byteText` and the result hold one character per byte. */
 export function decodeQuotedPrintable(byteText: string): Steps<string> {
-  const findLineStart = (index: number) => {
-    const lineEnd = byteText.indexOf('\n', index);
-    return lineEnd === -1 ? -1 : lineEnd + 1;
-  };
-  return convertSections(byteText, decodeLines, findLineStart);
+  return convertLines(byteText, decodeLines);
 }

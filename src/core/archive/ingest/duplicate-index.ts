@@ -1,6 +1,8 @@
-import { parseMessage } from '../../mime/parse-message';
+import { parseMessageInSteps } from '../../mime/parse-message';
 import type { ParsedMessage } from '../../mime/types';
+import type { Ports } from '../../ports';
 import type { SqlStatement } from '../../ports/database';
+import { executeSteps, type Steps } from '../../steps';
 import type { StoredFile } from '../../storage/file-store';
 import { createUpdateStatement, JSON_LIST } from '../../storage/sql';
 import type { Archive } from '../archive';
@@ -29,6 +31,10 @@ interface DuplicateSearch {
   statements: SqlStatement[];
 }
 
+function* hashRawContent(ports: Ports, rawMessage: Uint8Array): Steps<string | null> {
+  return yield* computeContentHash(ports, yield* parseMessageInSteps(rawMessage, ports.encoding));
+}
+
 /** The messages that share one key, indexed so that a search does not grow with their number. */
 class KeyGroup {
   readonly entriesByRawHash = new Map<string, IndexEntry>();
@@ -49,7 +55,11 @@ class KeyGroup {
 export class DuplicateIndex {
   private readonly groupsByKey = new Map<string, KeyGroup>();
 
-  constructor(private readonly archive: Archive) {}
+  /** `onProgress` is awaited while a long message is compared. */
+  constructor(
+    private readonly archive: Archive,
+    private readonly onProgress: () => Promise<void>,
+  ) {}
 
   async loadKeys(dedupKeys: readonly string[]): Promise<void> {
     const newKeys = dedupKeys.filter((dedupKey) => !this.groupsByKey.has(dedupKey));
@@ -79,7 +89,10 @@ export class DuplicateIndex {
     if (group === undefined || identicalEntry !== null) {
       return { duplicate: identicalEntry, contentHash: null, statements: [] };
     }
-    const contentHash = computeContentHash(this.archive.ports, parsed);
+    const contentHash = await executeSteps(
+      computeContentHash(this.archive.ports, parsed),
+      this.onProgress,
+    );
     if (contentHash === null) return { duplicate: null, contentHash, statements: [] };
     const statements = await this.hashEntries(group);
     const duplicate = group.entriesByContentHash.get(contentHash) ?? null;
@@ -93,7 +106,7 @@ export class DuplicateIndex {
       // A damaged file proves nothing about its content, so it matches nothing.
       const rawMessage = await files.readFile(entry).catch(() => null);
       entry.contentHash =
-        rawMessage && computeContentHash(ports, parseMessage(rawMessage, ports.encoding));
+        rawMessage && (await executeSteps(hashRawContent(ports, rawMessage), this.onProgress));
       if (entry.contentHash !== null) {
         group.add(entry);
         statements.push(

@@ -1,8 +1,9 @@
 import { isInInterval, toTimeInterval, type TimeInterval } from '../../date-range';
 import { ArchiveError, getErrorCode } from '../../errors/archive-error';
 import { MAX_MESSAGE_BYTES } from '../../limits';
-import { parseMessage } from '../../mime/parse-message';
+import { parseMessageInSteps } from '../../mime/parse-message';
 import { splitIntoBatches } from '../../split-batches';
+import { executeSteps, type Steps } from '../../steps';
 import type { Archive } from '../archive';
 import { isRunEndingError } from '../runs/run';
 import { computeDedupKey } from './message-identity';
@@ -17,10 +18,10 @@ const BATCH_LIMITS = {
   getBytes: (message: IncomingMessage) => message.rawMessage.length,
 };
 
-function prepareMessage<Incoming extends IncomingMessage>(
+function* prepareMessage<Incoming extends IncomingMessage>(
   { ports }: Archive,
   incoming: Incoming,
-): PreparedMessage<Incoming> {
+): Steps<PreparedMessage<Incoming>> {
   const { rawMessage } = incoming;
   if (rawMessage.length > MAX_MESSAGE_BYTES) {
     throw new ArchiveError(
@@ -28,12 +29,12 @@ function prepareMessage<Incoming extends IncomingMessage>(
       `Message length ${rawMessage.length} exceeds ${MAX_MESSAGE_BYTES}`,
     );
   }
-  const parsed = parseMessage(rawMessage, ports.encoding);
+  const parsed = yield* parseMessageInSteps(rawMessage, ports.encoding);
   return {
     incoming,
     parsed,
     date: parsed.date ?? incoming.internalDate ?? ports.clock.getTime(),
-    dedupKey: computeDedupKey(ports, parsed),
+    dedupKey: yield* computeDedupKey(ports, parsed),
     rawHash: ports.crypto.hashSha256(rawMessage),
   };
 }
@@ -69,7 +70,8 @@ class Ingestion<Incoming extends IncomingMessage> {
     for (const incoming of batch) {
       await this.options.run.checkpoint();
       try {
-        messages.push(prepareMessage(this.archive, incoming));
+        const steps = prepareMessage(this.archive, incoming);
+        messages.push(await executeSteps(steps, () => this.options.run.checkpoint()));
       } catch (error) {
         this.recordFailure(error, incoming, null);
       }

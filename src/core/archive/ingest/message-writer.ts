@@ -33,7 +33,7 @@ export class MessageWriter<Incoming extends IncomingMessage> {
     private messageCount: number,
     private lastMessageId: number,
   ) {
-    this.duplicateIndex = new DuplicateIndex(archive);
+    this.duplicateIndex = new DuplicateIndex(archive, () => options.run.checkpoint());
   }
 
   /** The counters stay true because only the active run adds or deletes messages. */

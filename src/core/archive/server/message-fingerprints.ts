@@ -3,6 +3,7 @@ import type { ImapConnection } from '../../imap/connection';
 import { parseMessage } from '../../mime/parse-message';
 import type { Ports } from '../../ports';
 import type { Encoding } from '../../ports/encoding';
+import { completeSteps } from '../../steps';
 import { computeContentHash, computeDedupKey } from '../ingest/message-identity';
 
 /** Converts line endings to CRLF and adds the final one, without which Yahoo refuses APPEND. */
@@ -21,8 +22,9 @@ export function computeFingerprints(ports: Ports, wireMessage: Uint8Array): stri
   const rawHash = crypto.hashSha256(servedMessage);
   try {
     const parsed = parseMessage(servedMessage, encoding);
-    const contentHash = computeContentHash(ports, parsed);
-    return contentHash ? [rawHash, computeDedupKey(ports, parsed) + contentHash] : [rawHash];
+    const contentHash = completeSteps(computeContentHash(ports, parsed));
+    const dedupKey = completeSteps(computeDedupKey(ports, parsed));
+    return contentHash ? [rawHash, dedupKey + contentHash] : [rawHash];
   } catch {
     // A message that cannot be parsed matches only its own bytes.
     return [rawHash];
