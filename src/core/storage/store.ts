@@ -62,6 +62,8 @@ export async function openStore(
     if (hasFiles && (await getSchemaVersion(database)) === 0) throw missingDatabaseError;
     // Without this, the text of deleted mail stays in free pages.
     await database.query('PRAGMA secure_delete = ON');
+    // With the default of 2 MB, an import reads and decrypts four times as many pages.
+    await database.query('PRAGMA cache_size = -8000');
     await migrateDatabase(database);
     await fileSystem.fsyncPaths([directory, fileSystem.dataDirectory]);
   } catch (error) {
