@@ -1,5 +1,6 @@
 import { isInInterval, isOpenDateRange, toTimeInterval, type DateRange } from '../../date-range';
 import { ArchiveError, getErrorCode } from '../../errors/archive-error';
+import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
 import { searchAllUids, searchUidsNearTimeRange } from '../../imap/commands/search';
 import { examineMailbox } from '../../imap/commands/select';
 import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
@@ -18,6 +19,8 @@ export interface MailboxScan {
   uidsNearRange: number[];
   /** The server seems to hide some of the mailbox's messages. */
   isTruncated: boolean;
+  /** Holds those of `prefetchUids` for which the server sent metadata. */
+  metadataByUid: ReadonlyMap<number, MessageMetadata>;
 }
 
 function toMailboxError(cause: unknown): unknown {
@@ -37,10 +40,16 @@ async function readUids(
   connection: ImapConnection,
   path: string,
   dateRange: DateRange,
+  prefetchUids: readonly number[],
 ): Promise<MailboxScan> {
+  const metadataByUid = new Map<number, MessageMetadata>();
   const examination = examineMailbox(connection, path);
   const search = searchAllUids(connection);
-  await Promise.allSettled([examination, search]);
+  const prefetch = fetchMetadata(connection, prefetchUids, (metadata) =>
+    metadataByUid.set(metadata.uid, metadata),
+  );
+  await Promise.allSettled([examination, search, prefetch]);
+  // If EXAMINE failed, the other responses may describe the mailbox that was open before.
   const { uidValidity, messageCount } = await examination;
   const uids = await search;
 
@@ -55,22 +64,29 @@ async function readUids(
         )
       : uids;
   const isTruncated = uids.length < messageCount || isWindowSize(connection, messageCount);
-  return { uidValidity, uids, uidsNearRange, isTruncated };
+  return { uidValidity, uids, uidsNearRange, isTruncated, metadataByUid };
 }
 
-/** Lists a mailbox's UIDs in one round trip, or two with a date range. */
+/**
+ * Lists a mailbox's UIDs in one round trip, or two with a date range. The metadata of
+ * `prefetchUids` is requested in the same round trip, and a failure of that request is ignored.
+ */
 export function scanMailbox(
   session: ServerSession,
   path: string,
   dateRange: DateRange,
+  prefetchUids: readonly number[] = [],
 ): Promise<MailboxScan> {
-  return session.execute(
-    (connection) =>
-      readUids(connection, path, dateRange).catch((error: unknown) => {
-        throw toMailboxError(error);
-      }),
-    MAX_SCAN_ATTEMPT_COUNT,
-  );
+  let isFirstAttempt = true;
+  return session.execute(async (connection) => {
+    try {
+      return await readUids(connection, path, dateRange, isFirstAttempt ? prefetchUids : []);
+    } catch (error) {
+      // The metadata of one message may be what ended the connection.
+      isFirstAttempt = false;
+      throw toMailboxError(error);
+    }
+  }, MAX_SCAN_ATTEMPT_COUNT);
 }
 
 /** Opens the mailbox unless it is open. Throws `mailboxChanged` if its UIDs were reassigned. */

@@ -12,6 +12,7 @@ import { assertOnline } from '../server/assert-online';
 import { isExchange } from '../server/exchange';
 import { formatMailboxName, readServerMailboxes } from '../server/server-mailbox';
 import { withServerSession, type ServerSession } from '../server/server-session';
+import { BatchSizer } from './batch-sizer';
 import type { AccountSync, SyncMailbox } from './types';
 
 /** Lists the server's mailboxes with their rows, and adds a row for each new one. */
@@ -50,7 +51,8 @@ export function withAccountSync(
 ): Promise<void> {
   return withServerSession(archive, account, { run }, async (session) => {
     const server = await readAccountMailboxes(archive, session, account);
-    await task({ ...server, archive, run, account, session, mailboxErrors: [] });
+    const batchSizer = new BatchSizer();
+    await task({ ...server, archive, run, account, session, batchSizer, mailboxErrors: [] });
   });
 }
 

@@ -13,12 +13,7 @@ import { getGmailLabels } from '../server/server-mailbox';
 import { MailboxFetcher } from './mailbox-fetcher';
 import type { AccountSync, MailboxPlan, PendingMessage } from './types';
 
-/** Two batches are in memory at once: the one being stored and the one being received. */
-const BATCH_LIMITS = {
-  maxCount: 500,
-  maxBytes: 4 * 1024 * 1024,
-  getBytes: (message: PendingMessage) => message.sizeBytes,
-};
+const MAX_BATCH_COUNT = 500;
 
 export interface DownloadedMessage extends IncomingMessage {
   uid: number;
@@ -95,9 +90,11 @@ async function downloadBatch(
 ): Promise<DownloadedBatch> {
   const isTooLarge = (message: PendingMessage) => message.sizeBytes > MAX_MESSAGE_BYTES;
   const uids = batch.filter((message) => !isTooLarge(message)).map(({ uid }) => uid);
+  const { clock, encoding } = sync.archive.ports;
+  const startTime = clock.getTime();
   const { itemsByUid, errorCodesByUid, fatalError } = await fetcher.fetchItems(uids, fetchBodies);
+  const durationMs = clock.getTime() - startTime;
 
-  const { encoding } = sync.archive.ports;
   const messages: DownloadedMessage[] = [];
   const failures: Failure[] = [];
   for (const message of batch) {
@@ -117,6 +114,8 @@ async function downloadBatch(
       messages.push(toDownloadedMessage(message, body));
     }
   }
+  const byteCount = messages.reduce((total, { rawMessage }) => total + rawMessage.length, 0);
+  sync.batchSizer.recordDownload(byteCount, durationMs);
   await recordFailures(sync, fetcher, failures);
   return { messages, fatalError };
 }
@@ -127,7 +126,7 @@ async function downloadBatch(
  */
 export class MailboxDownload {
   private readonly fetcher: MailboxFetcher;
-  private readonly remainingBatches: PendingMessage[][];
+  private readonly remainingMessages: PendingMessage[];
   private activeBatch: Promise<DownloadedBatch> | undefined;
 
   constructor(
@@ -136,7 +135,7 @@ export class MailboxDownload {
     messages: readonly PendingMessage[],
   ) {
     this.fetcher = new MailboxFetcher(sync, mailbox);
-    this.remainingBatches = splitIntoBatches(messages, BATCH_LIMITS);
+    this.remainingMessages = [...messages];
     this.activeBatch = this.requestNextBatch();
   }
 
@@ -160,7 +159,13 @@ export class MailboxDownload {
   }
 
   private requestNextBatch(): Promise<DownloadedBatch> | undefined {
-    const batch = this.remainingBatches.shift();
-    return batch && downloadBatch(this.sync, this.fetcher, batch);
+    const [batch] = splitIntoBatches(this.remainingMessages.slice(0, MAX_BATCH_COUNT), {
+      maxCount: MAX_BATCH_COUNT,
+      maxBytes: this.sync.batchSizer.maxBytes,
+      getBytes: ({ sizeBytes }) => sizeBytes,
+    });
+    if (!batch) return undefined;
+    this.remainingMessages.splice(0, batch.length);
+    return downloadBatch(this.sync, this.fetcher, batch);
   }
 }

@@ -1,4 +1,4 @@
-import { OPEN_DATE_RANGE } from '../../date-range';
+import { isOpenDateRange, OPEN_DATE_RANGE } from '../../date-range';
 import { ArchiveError, getErrorCode } from '../../errors/archive-error';
 import { decodeMailboxName } from '../../imap/wire/mailbox-name';
 import {
@@ -14,6 +14,9 @@ import { readMetadata } from './read-metadata';
 import { reconcileLocations } from './reconcile-locations';
 import type { AccountSync, PendingMessage, SyncMailbox } from './types';
 
+/** Servers count UIDs from 1, so these cover most small mailboxes and fit in one command. */
+const LOWEST_UIDS = Array.from({ length: 1_000 }, (_, index) => index + 1);
+
 /** A message is filed where it is read first, so views come last and All Mail last of all. */
 function getReadRank({ isView, role }: SyncMailbox): number {
   return Number(isView) + Number(role === 'all');
@@ -25,7 +28,9 @@ async function findInMailbox(
   source: RunSource,
   excludedLabels: readonly string[],
 ): Promise<PendingMessage[]> {
-  const scan = await scanMailbox(sync.session, mailbox.path, sync.account);
+  const isEveryMessageNew = mailbox.selection.uidValidity === null && isOpenDateRange(sync.account);
+  const prefetchUids = isEveryMessageNew ? LOWEST_UIDS : [];
+  const scan = await scanMailbox(sync.session, mailbox.path, sync.account, prefetchUids);
   const recordedUids = await reconcileLocations(sync, mailbox.selection, scan);
   const { newUids, outOfRangeCount } = findNewUids(scan, recordedUids, sync.account);
   source.totalAmount = newUids.length;
@@ -33,7 +38,7 @@ async function findInMailbox(
   if (scan.isTruncated) source.errorCode = 'mailboxTruncated';
 
   const plan = { ...mailbox, uidValidity: scan.uidValidity, source };
-  const messages = await readMetadata(sync, plan, newUids);
+  const messages = await readMetadata(sync, plan, newUids, scan.metadataByUid);
   const includedMessages = messages.filter(
     ({ gmailLabels }) =>
       !mailbox.isView || !gmailLabels.some((label) => excludedLabels.includes(label)),

@@ -7,11 +7,15 @@ const PAGE_SIZE = 5_000;
 const fetchMetadataByUid: FetchCommand<MessageMetadata> = (connection, uids, onItem) =>
   fetchMetadata(connection, uids, (metadata) => onItem(metadata.uid, metadata));
 
-/** Fetches sizes, flags, dates and labels. A message without them is recorded as failed. */
+/**
+ * Fetches the sizes, flags, dates and labels that are not in `prefetchedMetadata`. A message without
+ * them is recorded as failed.
+ */
 export async function readMetadata(
   sync: AccountSync,
   mailbox: MailboxPlan,
   uids: readonly number[],
+  prefetchedMetadata: ReadonlyMap<number, MessageMetadata> = new Map(),
 ): Promise<PendingMessage[]> {
   const { run } = sync;
   const fetcher = new MailboxFetcher(sync, mailbox);
@@ -19,14 +23,15 @@ export async function readMetadata(
   for (let offset = 0; offset < uids.length; offset += PAGE_SIZE) {
     await run.checkpoint();
     const pageUids = uids.slice(offset, offset + PAGE_SIZE);
-    const result = await fetcher.fetchItems(pageUids, fetchMetadataByUid);
+    const missingUids = pageUids.filter((uid) => !prefetchedMetadata.has(uid));
+    const result = await fetcher.fetchItems(missingUids, fetchMetadataByUid);
     if (result.fatalError) throw result.fatalError.error;
     for (const errorCode of result.errorCodesByUid.values()) {
       run.addIssue(mailbox.source, 'failed', { errorCode });
       mailbox.source.completedAmount += 1;
     }
     for (const uid of pageUids) {
-      const metadata = result.itemsByUid.get(uid);
+      const metadata = prefetchedMetadata.get(uid) ?? result.itemsByUid.get(uid);
       if (metadata) messages.push({ mailbox, ...metadata });
     }
   }

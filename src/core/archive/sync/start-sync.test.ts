@@ -84,14 +84,14 @@ describe('a first sync', () => {
     });
   });
 
-  it('bounds a request for bodies by their size', async () => {
+  it('starts with a small request for bodies, then enlarges it', async () => {
     const { server, user, sync } = await openSyncFixture();
     const attachments = [{ filename: 'a.bin', content: new Uint8Array(1_200_000) }];
     for (const subject of 'ABC') user.addMessage('INBOX', buildMessage({ subject, attachments }));
     await sync();
     expect(server.getCommandTexts('UID FETCH').slice(1)).toEqual([
-      'UID FETCH 1:2 (UID BODY.PEEK[])',
-      'UID FETCH 3 (UID BODY.PEEK[])',
+      'UID FETCH 1 (UID BODY.PEEK[])',
+      'UID FETCH 2:3 (UID BODY.PEEK[])',
     ]);
   });
 });

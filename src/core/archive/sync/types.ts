@@ -6,6 +6,7 @@ import type { ActiveRun } from '../runs/active-run';
 import type { RunSource } from '../runs/run';
 import type { ServerMailbox } from '../server/server-mailbox';
 import type { ServerSession } from '../server/server-session';
+import type { BatchSizer } from './batch-sizer';
 
 /** A mailbox that the server lists, with what the archive records about it. */
 export interface SyncMailbox extends ServerMailbox {
@@ -18,6 +19,7 @@ export interface AccountSync {
   run: ActiveRun;
   account: Account;
   session: ServerSession;
+  batchSizer: BatchSizer;
   isExchange: boolean;
   mailboxes: SyncMailbox[];
   /** The errors of the mailboxes that failed or stopped while the run went on. */
