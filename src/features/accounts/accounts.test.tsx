@@ -63,6 +63,18 @@ describe('Account Form', () => {
     expect(screen.getByLabelText('Port (TLS)')).toHaveDisplayValue('993');
   });
 
+  it('explains each invalid field and does not connect', async () => {
+    const { server } = await renderWithServer();
+    await fillAccountForm({ host: 'not a host', port: 70_000, username: ' ' });
+
+    await pressButton('Test connection');
+
+    expect(await screen.findByText(/^Enter a server name/)).toBeOnTheScreen();
+    expect(screen.getByText('Enter a port from 1 to 65535.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter your username.')).toBeOnTheScreen();
+    expect(server.commandLog).toEqual([]);
+  });
+
   it('prefills the host only while the address has a known domain', async () => {
     await renderApp({ url: '/account/new' });
 
@@ -292,6 +304,14 @@ describe('Accounts', () => {
     await pressButton('Sign in again');
 
     expect(await screen.findByText('Sign in with Microsoft')).toBeOnTheScreen();
+  });
+
+  it('opens the saved values on "Edit account"', async () => {
+    await renderWithAccount({ url: '/accounts' });
+
+    await chooseAccountAction('Edit account');
+
+    expect(await screen.findByLabelText('Host')).toHaveDisplayValue(TEST_CONNECTION.host);
   });
 
   it('archives a deleted message again', async () => {

@@ -93,3 +93,14 @@ it('archives when the list is pulled down', async () => {
 
   expect(await screen.findByText('No new messages')).toBeOnTheScreen();
 });
+
+it.each([
+  ['Search all mail', '/search'],
+  ['Import mbox', '/import'],
+])('leads from "%s" to %s', async (label, expectedPathname) => {
+  const app = await renderApp({ seed: (archive) => addMessages(archive, [buildMessage()]) });
+
+  await pressButton(label);
+
+  expect(app.getPathname()).toBe(expectedPathname);
+});

@@ -42,6 +42,29 @@ it('imports into a new mailbox that is named after the file', async () => {
   expect(await listNonEmptyMailboxes(app)).toEqual(['Letters 2014']);
 });
 
+it('imports while offline', async () => {
+  const app = await renderImport();
+  jest.spyOn(app.ports.network, 'isOnline').mockResolvedValue(false);
+  await pickFiles(app, [writeLetters()]);
+
+  await pressButton('Import');
+
+  expect(await screen.findByText('2 messages added')).toBeOnTheScreen();
+});
+
+it('shows Run Progress during the import', async () => {
+  const app = await renderImport();
+  let finishWrite;
+  const write = new Promise((resolve) => (finishWrite = resolve));
+  jest.spyOn(app.ports.fileSystem, 'writeFile').mockReturnValueOnce(write);
+  await pickFiles(app, [writeLetters()]);
+
+  await pressButton('Import');
+
+  expect(await screen.findByText('Now importing letters-2014.mbox')).toBeOnTheScreen();
+  finishWrite();
+});
+
 it('stops with "Device storage low" below 200 MB of free space', async () => {
   const app = await renderImport();
   jest.spyOn(app.ports.fileSystem, 'getFreeBytes').mockResolvedValue(199_000_000);

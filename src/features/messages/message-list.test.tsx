@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { Platform } from 'react-native';
 
 import { pressAndroidBack } from '../../../test/screens/fake-system';
@@ -62,6 +63,14 @@ describe('listing', () => {
     await renderApp({ url: `/messages?${parameters}`, seed: (archive) => addMail(archive, MAIL) });
 
     await waitForListedSubjects(expectedSubjects);
+  });
+
+  it('shows the sender, subject and date of each row, and a paperclip for attachments', async () => {
+    await renderMail();
+
+    expect(await findRow('Recipe')).toHaveTextContent(/daniel@example\.com.*Mar 5.*Recipe/);
+    expect(within(await findRow('Recipe')).UNSAFE_queryByType(Paperclip)).toBeNull();
+    expect(within(await findRow('Lease')).UNSAFE_queryByType(Paperclip)).not.toBeNull();
   });
 
   it('marks a damaged message', async () => {
@@ -198,6 +207,16 @@ describe('Select all on more messages than are loaded', () => {
 
     expect(await screen.findByText('Moved 120 messages to Receipts')).toBeOnTheScreen();
     expect(await countByMailbox(app)).toEqual({ Inbox: 0, Receipts: 121 });
+  });
+
+  it('exports every one, also while offline', async () => {
+    const app = await selectAllMessages();
+    jest.spyOn(app.ports.network, 'isOnline').mockResolvedValue(false);
+
+    await pressButton('Export');
+    await pressButton('Export and share');
+
+    expect(await screen.findByText('120 messages exported')).toBeOnTheScreen();
   });
 
   it('deletes every one and no other', async () => {

@@ -31,6 +31,14 @@ describe('Run Progress', () => {
     expect(screen.getByLabelText('Clients, in progress, 0 of 3')).toBeOnTheScreen();
   });
 
+  it('counts the fetched, new, duplicate and failed messages', async () => {
+    await startStalledRun();
+
+    for (const label of ['1 fetched', '1 new', '0 duplicates', '0 failed']) {
+      expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
   it('accounts for every message after Cancel', async () => {
     await startStalledRun();
 

@@ -6,6 +6,8 @@ import { pressButton, typeText, waitUntilTextIsGone } from '../../../test/screen
 import { addOneMessage, renderUnlockedApp, unlockArchive } from '../../../test/screens/vault-steps';
 import { addTestAccount } from '../../../test/test-account';
 import { createVaultPorts, PASSWORD } from '../../../test/test-session';
+import { getStorageUsage } from '../../core/archive/insights/storage-usage';
+import { formatBytes } from '../../ui/format';
 
 const NEW_PASSWORD = 'battery staple';
 
@@ -147,6 +149,13 @@ describe('erasing', () => {
     expect(await screen.findByText('Export the whole archive')).toBeOnTheScreen();
   });
 
+  it('leaves an empty archive', async () => {
+    await typeText('Type erase to confirm', 'erase');
+    await pressButton('Erase archive');
+
+    expect(await screen.findByText('No mail archived yet')).toBeOnTheScreen();
+  });
+
   it('says that nothing was erased after a failure', async () => {
     jest.spyOn(app.ports.secrets, 'deleteSecret').mockRejectedValue(new Error('unavailable'));
 
@@ -168,4 +177,12 @@ it('asks which account to free space on when there are several', async () => {
   await pressButton(/^Work/);
 
   expect(app.getPathname()).toBe(`/account/${app.seedResult.id}/free-up-space`);
+});
+
+it('shows the storage that the archive uses', async () => {
+  const app = await renderPlaintextApp('/settings');
+
+  const { totalBytes } = await getStorageUsage(await app.getArchive());
+
+  expect(await screen.findByText(formatBytes(totalBytes))).toBeOnTheScreen();
 });

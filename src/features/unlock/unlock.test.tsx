@@ -58,6 +58,12 @@ describe('while locked', () => {
     expect(screen.queryByText(SUBJECT)).toBeNull();
   });
 
+  it('says that a lost password means a lost archive', async () => {
+    await renderLockedApp();
+
+    expect(screen.getByText(/A lost password means a lost archive/)).toBeOnTheScreen();
+  });
+
   it('keeps the lockout after a restart', async () => {
     const app = await renderLockedApp();
     for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {

@@ -26,12 +26,13 @@ const waitUntilBodyContains = (text) =>
   waitFor(() => expect(screen.getByTestId('html-view').props.html).toContain(text));
 
 describe('the header', () => {
-  it('shows the subject, sender, recipients and mailbox outside the mail’s HTML', async () => {
+  it('shows the subject, sender, recipients, date and mailbox outside the mail’s HTML', async () => {
     await renderMessage(
       buildMessage({
         subject: 'Lease',
         from: 'Hana <hana@example.com>',
         cc: 'Eli <eli@example.com>',
+        date: new Date(2014, 2, 10, 9, 30),
       }),
     );
 
@@ -39,6 +40,7 @@ describe('the header', () => {
     for (const text of ['Hana', 'hana@\u200Bexample.com', 'Bob Recipient', 'Eli', 'Inbox']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+    expect(screen.getByText(/Mar(ch)? 10, 2014/)).toBeOnTheScreen();
     expect(screen.getByTestId('html-view').props.html).not.toContain('Lease');
   });
 

@@ -1,4 +1,5 @@
 import { buildMessage } from '../../../../test/build-message';
+import { addServerMessages, openSyncFixture } from '../../../../test/test-account';
 import { addMessages, listMessages, openTestArchive } from '../../../../test/test-archive';
 import { createDistinctMailbox, createMailbox } from './create-mailbox';
 import { deleteMailbox, updateMailbox } from './edit-mailbox';
@@ -58,6 +59,14 @@ it('renames a mailbox and moves it to the top level', async () => {
   expect(await listPaths(archive)).toEqual(['Receipts', 'Trips']);
 });
 
+it('rejects a new name of 101 characters', async () => {
+  const { archive, childId } = await createNestedArchive();
+
+  await expect(updateMailbox(archive, childId, { name: 'x'.repeat(101) })).rejects.toMatchObject({
+    name: 'ValidationError',
+  });
+});
+
 it('refuses to move a mailbox into its own descendant', async () => {
   const { archive, parentId, childId } = await createNestedArchive();
 
@@ -73,4 +82,14 @@ it('deletes a mailbox with its descendants and only their messages', async () =>
 
   expect(await listPaths(archive)).toEqual(['Inbox']);
   expect(await listMessages(archive)).toMatchObject([{ subject: 'Elsewhere' }]);
+});
+
+it('does not archive the messages of a deleted mailbox again', async () => {
+  const { archive, user, sync } = await openSyncFixture();
+  addServerMessages(user, 'INBOX', ['Lease']);
+  await sync();
+
+  await deleteMailbox(archive, (await listMessages(archive))[0].mailboxId);
+
+  expect(await sync()).toMatchObject({ state: 'completed', fetchedCount: 0 });
 });

@@ -1,10 +1,12 @@
 import { buildMessage } from '../../../../test/build-message';
+import { addTestAccount } from '../../../../test/test-account';
 import {
   addMessages,
   listMessages,
   openTestArchive,
   reopenTestArchive,
 } from '../../../../test/test-archive';
+import { createAccountUpdate, getAccount } from '../../storage/accounts';
 import { fsyncMessageFiles } from '../../storage/file-maintenance';
 import { readRun } from '../../storage/runs';
 
@@ -29,6 +31,19 @@ it('marks an interrupted run as failed and keeps its counts', async () => {
     state: 'failed',
     errorCode: 'interrupted',
     sources: [{ counts: { addedCount: 2 } }],
+  });
+});
+
+it('marks the account of an interrupted run as failed', async () => {
+  const { archive } = await createInterruptedArchive();
+  const { id } = await addTestAccount(archive);
+  await archive.database.executeBatch([createAccountUpdate(id, { status: 'running' })]);
+
+  const { database } = await reopenTestArchive(archive);
+
+  expect(await getAccount(database, id)).toMatchObject({
+    status: 'error',
+    lastErrorCode: 'interrupted',
   });
 });
 
