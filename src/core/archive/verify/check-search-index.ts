@@ -1,5 +1,6 @@
 import { parseMessage } from '../../mime/parse-message';
 import { createErasingDeletion } from '../../search/search-index';
+import { executeSteps } from '../../steps';
 import { iterateMessages } from '../../storage/messages';
 import { JSON_LIST, queryColumn } from '../../storage/sql';
 import type { Archive } from '../archive';
@@ -36,7 +37,8 @@ async function addMissingEntries(archive: Archive, run: ActiveRun): Promise<numb
     const rawMessage = await files.readFile(message).catch(() => null);
     if (rawMessage === null) continue;
     const parsed = parseMessage(rawMessage, ports.encoding, message.charsetOverride);
-    statements.push(...createTextUpdateStatements(ports.encoding, message.id, parsed));
+    const steps = createTextUpdateStatements(ports.encoding, message.id, parsed);
+    statements.push(...(await executeSteps(steps, () => run.checkpoint())));
     indexedCount += 1;
     if (statements.length >= COMMIT_STATEMENT_COUNT) await run.commit(statements.splice(0));
   }
