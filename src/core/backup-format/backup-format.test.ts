@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { recoverRecords } from '../../../test/backup/recover-backup';
+import { TEST_CONNECTION } from '../../../test/test-account';
 import { createTestPorts } from '../../../test/test-archive';
 import { createVaultPorts, PASSWORD } from '../../../test/test-session';
 import { getErrorCode } from '../errors/archive-error';
@@ -14,6 +15,20 @@ const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 40 };
 const CHUNK_BYTES = CHUNK_PAYLOAD_BYTES + CHUNK_TAG_BYTES;
 const MAGIC_AND_VERSION_BYTES = 22;
 const MAILBOX = { id: 'a'.repeat(32), parentId: null, name: 'Inbox', role: null, createdAt: 0 };
+const ACCOUNT = {
+  id: 'c'.repeat(32),
+  rootMailboxId: null,
+  connection: TEST_CONNECTION,
+  options: {
+    selectionMode: 'exclude',
+    fromDay: null,
+    toDay: null,
+    archiveOrder: 'oldest',
+    fetchExternal: false,
+    deleteAfterArchive: false,
+  },
+  serverMailboxes: [],
+};
 
 let ports;
 beforeEach(() => {
@@ -232,6 +247,24 @@ describe('invalid content with valid tags', () => {
     await expect(readBodies(Buffer.concat([header.bytes, chunk]))).rejects.toThrow(reason);
   });
 
+  const createLocationRecord = (location) => ({
+    metadata: {
+      type: 'deletedLocations',
+      accountId: ACCOUNT.id,
+      path: 'INBOX',
+      uidValidity: 1,
+      locations: [{ uid: 1, gmailMessageId: null, ...location }],
+    },
+    body,
+  });
+  const accounts = [ACCOUNT];
+
+  it('accepts a location of a known account', async () => {
+    const file = await writeRecords([createLocationRecord()], null, { accounts });
+
+    expect(await getReadErrorCode(file)).toBeNull();
+  });
+
   const nestedMailboxes = Array.from({ length: 101 }, (_item, index) => ({
     ...MAILBOX,
     id: String(index).padStart(32, '0'),
@@ -249,6 +282,14 @@ describe('invalid content with valid tags', () => {
       'a message after an image',
       [createMessageRecord(1, body), createImageRecord(1), createMessageRecord(2, body)],
       {},
+    ],
+    ['a location of an unknown account', [createLocationRecord()], {}],
+    ['a UID that is not a number', [createLocationRecord({ uid: '1:*' })], { accounts }],
+    ['a location that names a message', [createLocationRecord({ messageId: 1 })], { accounts }],
+    [
+      'a location after a message',
+      [createMessageRecord(1, body), createLocationRecord()],
+      { accounts },
     ],
     ['a wrong message count', [], { messageCount: 1 }],
     ['a mailbox inside itself', [], { mailboxes: [{ ...MAILBOX, parentId: MAILBOX.id }] }],

@@ -20,11 +20,11 @@ export async function unlockBackup(
   ports: FormatPorts,
   source: ByteSource,
   password: string | null,
-): Promise<ChunkedFile> {
+): Promise<ChunkedFile & { isPasswordProtected: boolean }> {
   const { wrappedKey, hash, sizeBytes } = await readHeader(ports, source);
   const key = wrappedKey && (await unwrapKey(ports, wrappedKey, password ?? ''));
   const sealer = createChunkSealer(ports.crypto, hash, key);
-  return { source, sealer, firstChunkOffset: sizeBytes };
+  return { source, sealer, firstChunkOffset: sizeBytes, isPasswordProtected: key !== null };
 }
 
 async function readTypedRecord<Metadata>(

@@ -9,7 +9,7 @@ import type { BackupRecord, ContentMetadata, Manifest } from './records';
 
 interface BackupContent {
   manifest: Manifest;
-  /** Messages first, then images. */
+  /** Deleted locations first, then messages, then images. */
   records: AsyncIterable<BackupRecord> | Iterable<BackupRecord>;
 }
 

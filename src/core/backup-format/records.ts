@@ -51,7 +51,17 @@ export interface ImageMetadata {
   links: { messageId: number; url: string }[];
 }
 
-export type ContentMetadata = BackupMessageMetadata | DamagedMessageMetadata | ImageMetadata;
+/** Server copies of mail that the user deleted from the archive, in one server mailbox. */
+export interface DeletedLocationsMetadata {
+  type: 'deletedLocations';
+  accountId: string;
+  path: string;
+  uidValidity: number;
+  locations: { uid: number; gmailMessageId: string | null }[];
+}
+
+export type ContentMetadata =
+  DeletedLocationsMetadata | BackupMessageMetadata | DamagedMessageMetadata | ImageMetadata;
 
 export interface BackupRecord<Metadata = ContentMetadata> {
   metadata: Metadata;
@@ -65,6 +75,7 @@ const PREFERENCES = { presence: 'required', convert: false } as const;
 const idSchema = Joi.string().pattern(/^[0-9a-f]{32}$/);
 const textSchema = Joi.string().allow('');
 const timeSchema = Joi.number().integer().min(-MAX_TIME).max(MAX_TIME);
+const imapNumberSchema = Joi.number().integer().min(0);
 const createListSchema = (itemSchema: Joi.Schema) => Joi.array().items(itemSchema.optional());
 
 const mailboxSchema = Joi.object<Mailbox>({
@@ -108,6 +119,15 @@ export const contentMetadataSchema = Joi.alternatives<ContentMetadata>(
     charsetOverride: Joi.string().allow(null),
     externalContent: Joi.valid('disabled', 'pending', 'complete', 'incomplete'),
     isRestored: Joi.boolean(),
+  }),
+  Joi.object({
+    type: Joi.valid('deletedLocations'),
+    accountId: Joi.string(),
+    path: textSchema,
+    uidValidity: imapNumberSchema,
+    locations: createListSchema(
+      Joi.object({ uid: imapNumberSchema, gmailMessageId: textSchema.allow(null) }),
+    ),
   }),
   Joi.object({ type: Joi.valid('damagedMessage'), subject: textSchema }),
   Joi.object({

@@ -28,6 +28,11 @@ export class ReferenceChecker {
   }
 
   checkRecord(metadata: ContentMetadata): void {
+    if (metadata.type === 'deletedLocations') {
+      if (this.messageCount > 0 || this.hasImages) throwDamage('A location follows other content');
+      this.checkAccountId(metadata.accountId);
+      return;
+    }
     if (metadata.type === 'image') {
       this.hasImages = true;
       const link = metadata.links.find(({ messageId }) => !this.messageIds.has(messageId));
@@ -40,9 +45,7 @@ export class ReferenceChecker {
 
     const { id, mailboxId, accountId } = metadata;
     this.checkMailboxId(mailboxId);
-    if (accountId !== null && !this.accountIds.has(accountId)) {
-      throwDamage(`messageId ${id} names an unknown account`);
-    }
+    this.checkAccountId(accountId);
     if (this.messageIds.has(id)) throwDamage(`messageId ${id} is repeated`);
     this.messageIds.add(id);
   }
@@ -51,6 +54,12 @@ export class ReferenceChecker {
     const expectedCount = this.manifest.messageCount;
     if (this.messageCount !== expectedCount) {
       throwDamage(`Read ${this.messageCount} messages, not messageCount ${expectedCount}`);
+    }
+  }
+
+  private checkAccountId(accountId: string | null): void {
+    if (accountId !== null && !this.accountIds.has(accountId)) {
+      throwDamage('An accountId names no account of the manifest');
     }
   }
 

@@ -10,6 +10,7 @@ import { listRemoteImages } from '../../storage/remote-images';
 import type { Archive } from '../archive';
 import type { ActiveRun } from '../runs/active-run';
 import type { RunSource } from '../runs/run';
+import { readDeletedLocationRecords } from './deleted-locations';
 
 type ImageLink = ImageMetadata['links'][number];
 
@@ -48,6 +49,7 @@ export class RecordProducer {
   ) {}
 
   async *produceRecords(mailboxIdsByMessageId: Map<number, string>): AsyncGenerator<BackupRecord> {
+    yield* readDeletedLocationRecords(this.archive.database);
     const messageIds = [...mailboxIdsByMessageId.keys()];
     for await (const message of iterateMessages(this.archive.database, messageIds)) {
       await this.run.checkpoint();
