@@ -100,7 +100,7 @@ it('opens the attachment of an imported invoice after a change of phone', async 
   await app.pickFiles(file, () => pressButton(page, 'Choose backup'));
   await typeText(page, 'Backup password', PASSWORD);
   await pressButton(page, 'Check backup');
-  await pressButton(page, 'Restore 2 messages');
+  await pressButton(page, 'Encrypt and restore');
   await pressButton(page, 'Done');
 
   await openTab(page, 'Search');

@@ -111,6 +111,14 @@ describe.each([0, 1])('the copy at index %i of an encrypted archive’s record',
   });
 });
 
+it('excludes the archive from the operating system’s backup', async () => {
+  const excludeFromBackup = jest.spyOn(ports.fileSystem, 'excludeFromBackup');
+
+  await startTestSession(ports);
+
+  expect(excludeFromBackup).toHaveBeenCalledWith(ports.fileSystem.dataDirectory);
+});
+
 it('keeps a store when the only record names one that is gone', async () => {
   await createPlaintextArchive(addConfidentialMail);
   const staleRecord = fs.readFileSync(listRecordPaths(ports)[0]);

@@ -11,6 +11,7 @@ import {
 } from '../../../test/backup/backup-steps';
 import { recoverRecords } from '../../../test/backup/recover-backup';
 import { buildMessage } from '../../../test/build-message';
+import { createFakeDevice } from '../../../test/screens/fake-device';
 import { renderApp } from '../../../test/screens/render-app';
 import {
   pickFiles,
@@ -19,9 +20,15 @@ import {
   typeText,
   waitUntilTextIsGone,
 } from '../../../test/screens/user-actions';
+import { addOneMessage, unlockArchive } from '../../../test/screens/vault-steps';
 import { addTestAccount, listSubjects } from '../../../test/test-account';
 import { addMessages, listMessages, openTestArchive } from '../../../test/test-archive';
-import { PASSWORD, readAllFiles } from '../../../test/test-session';
+import {
+  createVaultPorts,
+  findWordsOnDisk,
+  PASSWORD,
+  readAllFiles,
+} from '../../../test/test-session';
 
 const REMINDER = '2 messages have no backup';
 
@@ -130,7 +137,7 @@ describe('Back up', () => {
 describe('Restore a backup', () => {
   async function chooseBackup(file, options = {}) {
     const app = await renderApp(options);
-    await pressButton('Restore a backup');
+    await pressButton(/^Restore a backup/);
     await pickFiles(app, [file], 'Choose backup');
     return app;
   }
@@ -143,20 +150,95 @@ describe('Restore a backup', () => {
     await screen.findByText('Incorrect password');
     await typeText('Backup password', FIXTURE_PASSWORD);
     await pressButton('Check backup');
-    await pressButton('Restore 2 messages');
+    await pressButton('Encrypt and restore');
 
     await screen.findByText('2 messages added');
     expect(await listSubjects(await app.getArchive())).toEqual(['Garden plan', 'Invoice 2014-07']);
   });
 
-  it('offers encryption before a protected backup goes into an unencrypted archive', async () => {
-    await chooseBackup(getBackupFixture('encrypted'));
-    await typeText('Backup password', FIXTURE_PASSWORD);
-    await pressButton('Check backup');
+  describe('with a password', () => {
+    async function checkProtectedBackup(options = {}) {
+      const ports = createVaultPorts();
+      const source = await openTestArchive({ ports: createVaultPorts() });
+      await addTwoMessages(source);
+      const backup = await createBackup(source, PASSWORD);
+      const device = createFakeDevice();
+      device.filePicker.releaseFile.mockImplementation(async ({ path }) => fs.rmSync(path));
+      const app = await chooseBackup(backup, { ports, device, ...options });
+      await typeText('Backup password', PASSWORD);
+      await pressButton('Check backup');
+      await screen.findByText('This password will lock your archive');
+      return { ...app, backup };
+    }
 
-    await pressButton('Encrypt first');
+    async function encryptAndRestore() {
+      await pressButton('Encrypt and restore');
+      await screen.findByText('2 messages added');
+    }
 
-    expect(await screen.findByText('Encrypt your archive')).toBeTruthy();
+    it('leaves no plaintext on the phone', async () => {
+      const { ports } = await checkProtectedBackup();
+
+      await encryptAndRestore();
+
+      expect(findWordsOnDisk(ports, ['Invoice'])).toEqual([]);
+    });
+
+    it('locks the archive with that password', async () => {
+      const app = await checkProtectedBackup({ url: '/settings', seed: addOneMessage });
+      await encryptAndRestore();
+
+      const restartedApp = await app.restartApp();
+      await unlockArchive(PASSWORD);
+
+      expect(await listMessages(await restartedApp.getArchive())).toHaveLength(3);
+    });
+
+    it('returns from the summary to Home', async () => {
+      const app = await checkProtectedBackup();
+      // On a phone, the conversion's I/O always leaves time to render its screen.
+      let finishFsync;
+      const fsync = new Promise((resolve) => (finishFsync = resolve));
+      jest.spyOn(app.ports.fileSystem, 'fsyncPaths').mockReturnValueOnce(fsync);
+      await pressButton('Encrypt and restore');
+      await screen.findByText('Copying messages');
+      finishFsync();
+
+      await screen.findByText('2 messages added');
+      await pressButton('Done');
+
+      await waitFor(() => expect(app.getPathname()).toBe('/'));
+    });
+
+    it('releases the picked file after the run', async () => {
+      const { backup } = await checkProtectedBackup();
+
+      await encryptAndRestore();
+
+      await waitFor(() => expect(fs.existsSync(backup.path)).toBe(false));
+    });
+
+    it('restores nothing if encrypting fails', async () => {
+      const app = await checkProtectedBackup();
+      jest.spyOn(app.ports.fileSystem, 'writeFile').mockRejectedValueOnce(new Error('EIO'));
+
+      await pressButton('Encrypt and restore');
+
+      await screen.findByText('Encryption wasn’t turned on');
+      expect(await listMessages(await app.getArchive())).toEqual([]);
+    });
+
+    it('can be repeated after a refusal for lack of space', async () => {
+      const { ports } = await checkProtectedBackup();
+      const getFreeBytes = jest.spyOn(ports.fileSystem, 'getFreeBytes').mockResolvedValue(0);
+      await pressButton('Encrypt and restore');
+      await screen.findByText('Not enough free space');
+      getFreeBytes.mockRestore();
+
+      await pressButton('Encrypt and restore');
+
+      expect(await screen.findByText('2 messages added')).toBeTruthy();
+    });
   });
 
   it('leads from the summary to the password of a restored account', async () => {

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
-import LockOpen from 'lucide-react-native/icons/lock-open';
+import Lock from 'lucide-react-native/icons/lock-keyhole';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 
 import type { BackupRestorePlan } from '../../core/archive/backup/plan-backup-restore';
+import { requiresEncryption } from '../../core/archive/backup/start-backup-restore';
 import { Banner } from '../../ui/banner';
 import { formatCount, formatPlural } from '../../ui/format';
 import { formatDate, formatTime } from '../../ui/format-date';
@@ -14,14 +14,9 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { useArchive } from '../session/archive-context';
 
-interface PlanSummaryProps {
-  plan: BackupRestorePlan;
-  hasPassword: boolean;
-}
-
-export function PlanSummary({ plan, hasPassword }: PlanSummaryProps) {
-  const { settings, files } = useArchive();
-  const { messageLimit } = settings;
+export function PlanSummary({ plan }: { plan: BackupRestorePlan }) {
+  const archive = useArchive();
+  const { messageLimit } = archive.settings;
   const { manifest, newCount, duplicateCount, damagedCount, overLimitCount } = plan;
   const { createdAt, mailboxes, accounts } = manifest;
   const passwordNote = accounts.length > 0 ? 'A restored account asks for its password. ' : '';
@@ -33,13 +28,13 @@ export function PlanSummary({ plan, hasPassword }: PlanSummaryProps) {
         title="The backup passed its check"
         explanation={`Made ${formatDate(createdAt)} at ${formatTime(createdAt)}.`}
       />
-      {hasPassword && !files.isEncrypted && (
+      {requiresEncryption(archive, plan) && (
         <Banner
+          isAnnounced
           tone="warning"
-          icon={LockOpen}
-          title="Not encrypted on this phone"
-          explanation="The backup’s password protects only the file. To protect the mail here too, encrypt and then restore."
-          action={{ label: 'Encrypt first', onPress: () => router.push('/encrypt') }}
+          icon={Lock}
+          title="This password will lock your archive"
+          explanation="Your mail stays encrypted on this phone, so you’ll enter the backup’s password to open Email Archive. A lost password can’t be recovered. You can change it in Settings."
         />
       )}
       {overLimitCount > 0 && (

@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import { getBackupTitle } from '../../core/archive/backup/backup-file';
 import type { BackupRestorePlan } from '../../core/archive/backup/plan-backup-restore';
-import { startBackupRestore } from '../../core/archive/backup/start-backup-restore';
+import { requiresEncryption } from '../../core/archive/backup/start-backup-restore';
 import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -14,19 +14,27 @@ import { CANCEL_ACTION, FormScreen } from '../../ui/screen/screen';
 import { Footnote } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
 import { FileCard } from '../file-picker/file-card';
-import { useStartRun } from '../runs/start-run';
+import { useArchive } from '../session/archive-context';
+import { RefusalBanner } from '../settings/refusal-banner';
 import { describeBackupFile } from './backup-text';
 import { CheckProgress } from './check-progress';
 import { PlanSummary } from './plan-summary';
 import { RestoreIntroduction } from './restore-introduction';
 import { useRestorePlan } from './use-restore-plan';
+import { useStartBackupRestore } from './use-start-backup-restore';
 
 const HEADER = { title: 'Restore a backup', leadingAction: CANCEL_ACTION };
 
+function getRestoreLabel({ newCount, overLimitCount }: BackupRestorePlan): string {
+  const restorableCount = newCount - overLimitCount;
+  return restorableCount > 0 ? `Restore ${formatPlural(restorableCount, 'message')}` : 'Restore';
+}
+
 export function RestoreBackupScreen() {
-  const { pickedBackup, pickFile, pickMutation, planMutation, percentage, releaseAfter } =
+  const { pickedBackup, pickFile, pickMutation, planMutation, percentage, keepFilesUntil } =
     useRestorePlan();
-  const startRun = useStartRun();
+  const archive = useArchive();
+  const { restoreBackup, isStarting, startError } = useStartBackupRestore(keepFilesUntil);
   const [password, setPassword] = useState('');
 
   const pickError = pickMutation.isError && <ErrorBanner error={pickMutation.error} />;
@@ -53,17 +61,6 @@ export function RestoreBackupScreen() {
     if (password !== '') planMutation.mutate({ file, password });
   }
 
-  function restoreBackup(checkedPlan: BackupRestorePlan): void {
-    startRun.mutate({
-      replacesScreen: true,
-      startRun(archive) {
-        const run = startBackupRestore(archive, checkedPlan);
-        releaseAfter(run.completion);
-        return run;
-      },
-    });
-  }
-
   function renderFooter() {
     if (rejectionCode !== null) return renderPickButton('Choose another file');
     if (plan === undefined) {
@@ -76,16 +73,13 @@ export function RestoreBackupScreen() {
         />
       );
     }
-    const restorableCount = plan.newCount - plan.overLimitCount;
     return (
       <>
-        {startRun.isError && <ErrorBanner error={startRun.error} />}
+        <RefusalBanner error={startError} />
         <Button
-          label={
-            restorableCount > 0 ? `Restore ${formatPlural(restorableCount, 'message')}` : 'Restore'
-          }
-          isBusy={startRun.isPending}
-          onPress={() => restoreBackup(plan)}
+          label={requiresEncryption(archive, plan) ? 'Encrypt and restore' : getRestoreLabel(plan)}
+          isBusy={isStarting}
+          onPress={() => restoreBackup(plan, password)}
         />
       </>
     );
@@ -103,7 +97,7 @@ export function RestoreBackupScreen() {
       <FileCard
         {...fileAppearance}
         title={getBackupTitle(file)}
-        onChange={isChecking ? undefined : pickFile}
+        onChange={isChecking || isStarting ? undefined : pickFile}
       />
       {rejectionCode !== null && (
         <>
@@ -129,7 +123,7 @@ export function RestoreBackupScreen() {
         />
       )}
       {isChecking && <CheckProgress percentage={percentage} />}
-      {plan && <PlanSummary plan={plan} hasPassword={hasPassword} />}
+      {plan && <PlanSummary plan={plan} />}
     </FormScreen>
   );
 }

@@ -45,7 +45,7 @@ export function useRestorePlan() {
     },
   });
 
-  const { pickedFiles, pickFiles, pickMutation, releaseAfter } = useFilePicker({
+  const { pickedFiles, pickFiles, pickMutation, keepFilesUntil } = useFilePicker({
     allowsMultiple: false,
     inspectFiles: ([file]) => inspectBackup(archive.ports, file),
     onPick({ file, hasPassword, errorCode }) {
@@ -60,6 +60,6 @@ export function useRestorePlan() {
     pickMutation,
     planMutation,
     percentage,
-    releaseAfter,
+    keepFilesUntil,
   };
 }

@@ -12,14 +12,19 @@ interface FilePickerOptions<Inspection> {
   onPick: (inspection: Inspection) => void;
 }
 
-function releaseFiles(filePicker: FilePicker, files: readonly PickedFile[]): void {
+async function releaseFiles(
+  filePicker: FilePicker,
+  files: readonly PickedFile[],
+  lastUse: Promise<unknown> | null,
+): Promise<void> {
+  await lastUse;
   // A copy that cannot be removed now is removed at the next start.
-  void Promise.allSettled(files.map((file) => filePicker.releaseFile(file)));
+  await Promise.allSettled(files.map((file) => filePicker.releaseFile(file)));
 }
 
 /**
  * Picks and inspects files. The picker may have copied them, in plain text, so they are released
- * when they are replaced, when the screen closes, or when the run that took them over ends.
+ * when they are replaced or the screen closes, once the task passed to `keepFilesUntil` has ended.
  */
 export function useFilePicker<Inspection>(options: FilePickerOptions<Inspection>) {
   const { allowsMultiple, inspectFiles, onPick } = options;
@@ -27,11 +32,12 @@ export function useFilePicker<Inspection>(options: FilePickerOptions<Inspection>
   const [pickedFiles, setPickedFiles] = useState<Inspection | null>(null);
   /** Null once the screen has closed. */
   const ownedFiles = useRef<PickedFile[] | null>([]);
+  const lastUse = useRef<Promise<unknown> | null>(null);
 
   useEffect(() => {
     ownedFiles.current = [];
     return () => {
-      releaseFiles(filePicker, ownedFiles.current ?? []);
+      void releaseFiles(filePicker, ownedFiles.current ?? [], lastUse.current);
       ownedFiles.current = null;
     };
   }, [filePicker]);
@@ -47,10 +53,10 @@ export function useFilePicker<Inspection>(options: FilePickerOptions<Inspection>
       }
       const inspection = await inspectFiles([firstFile, ...otherFiles]);
       if (ownedFiles.current === null) {
-        releaseFiles(filePicker, files);
+        void releaseFiles(filePicker, files, null);
         return;
       }
-      releaseFiles(filePicker, ownedFiles.current);
+      void releaseFiles(filePicker, ownedFiles.current, lastUse.current);
       ownedFiles.current = files;
       setPickedFiles(inspection);
       onPick(inspection);
@@ -61,11 +67,9 @@ export function useFilePicker<Inspection>(options: FilePickerOptions<Inspection>
     if (!pickMutation.isPending) pickMutation.mutate();
   }
 
-  function releaseAfter(completion: Promise<unknown>): void {
-    const files = ownedFiles.current ?? [];
-    ownedFiles.current = [];
-    void completion.then(() => releaseFiles(filePicker, files));
+  function keepFilesUntil(completion: Promise<unknown>): void {
+    lastUse.current = Promise.allSettled([lastUse.current, completion]);
   }
 
-  return { pickedFiles, pickFiles, pickMutation, releaseAfter };
+  return { pickedFiles, pickFiles, pickMutation, keepFilesUntil };
 }

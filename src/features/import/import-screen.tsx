@@ -50,7 +50,7 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
     resolver: joiResolver(createImportSchema(mailboxTree.map(({ name }) => name))),
   });
   const { dirtyFields, isDirty } = form.formState;
-  const { pickedFiles, pickFiles, pickMutation, releaseAfter } = usePickedFiles(
+  const { pickedFiles, pickFiles, pickMutation, keepFilesUntil } = usePickedFiles(
     ({ suggestedName }) => {
       if (!dirtyFields.name && !dirtyFields.mailboxId) {
         // A file that is named after a mailbox, such as an earlier export, most likely belongs there.
@@ -72,7 +72,7 @@ function ImportForm({ mailboxTree }: { mailboxTree: MailboxNode[] }) {
       replacesScreen: true,
       startRun(archive) {
         const run = startImport(archive, toImportOptions(values, pickedFiles));
-        releaseAfter(run.completion);
+        keepFilesUntil(run.completion);
         return run;
       },
     });

@@ -5,11 +5,13 @@ import type { Session } from '../../core/vault/session';
 
 export type ConversionKind = 'encrypt' | 'decrypt';
 
-/** Both actions close the archive and so unmount their caller. The provider shows the outcome. */
+/** Converting and erasing close the archive and unmount the caller. The provider shows the outcome. */
 interface SessionContextValue {
   session: Session;
   /** Rejects only for a refusal that left the archive open, such as a wrong password. */
   convertArchive: (kind: ConversionKind, password: string) => Promise<void>;
+  /** Skips the outcome of a conversion that was one step of a longer task. */
+  dismissConversion: () => void;
   eraseArchive: () => void;
 }
 

@@ -83,7 +83,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   return (
     <ServicesContext value={trackedServices}>
-      <SessionContext value={{ session, convertArchive, eraseArchive }}>
+      <SessionContext value={{ session, convertArchive, dismissConversion, eraseArchive }}>
         <SheetQueueProvider>{renderContent()}</SheetQueueProvider>
       </SessionContext>
     </ServicesContext>

@@ -42,7 +42,7 @@ export const backupFlow: Flow = {
     await driver.pressControl('Check backup');
     await driver.captureScene('restore-plan', 'The backup passed its check');
     const writeStall = driver.stallCalls('writeFile', 120);
-    await driver.pressControl(/^Restore \d+ messages/);
+    await driver.pressControl('Encrypt and restore');
     await writeStall.stalled;
     await driver.captureScene('restore-progress', 'Keep Email Archive open');
     writeStall.resumeCalls();

@@ -2,7 +2,8 @@ import { BackupReader, unlockBackup } from '../../backup-format/backup-reader';
 import type { ChunkedFile } from '../../backup-format/chunk-reader';
 import type { Manifest } from '../../backup-format/records';
 import { ArchiveError } from '../../errors/archive-error';
-import { parseMessage } from '../../mime/parse-message';
+import { parseMessageInSteps } from '../../mime/parse-message';
+import { executeSteps } from '../../steps';
 import { queryColumn } from '../../storage/sql';
 import { createTimeSlicer } from '../../time-slicer';
 import type { Archive } from '../archive';
@@ -13,6 +14,7 @@ import { getBackupTitle, toByteSource, type BackupFile } from './backup-file';
 /** A backup that was validated to its last byte, and what restoring it would do. */
 export interface BackupRestorePlan {
   title: string;
+  isPasswordProtected: boolean;
   chunkedFile: ChunkedFile;
   manifest: Manifest;
   /** Messages that the archive lacks. Includes `overLimitCount`. */
@@ -36,9 +38,10 @@ async function isArchived(archive: Archive, rawHashes: Set<string>, rawMessage: 
   const { ports } = archive;
   const rawHash = ports.crypto.hashSha256(rawMessage);
   if (rawHashes.has(rawHash)) return true;
-  const parsed = parseMessage(rawMessage, ports.encoding);
-  const dedupKey = computeDedupKey(ports, parsed);
-  const index = new DuplicateIndex(archive);
+  const yieldIfDue = createTimeSlicer(ports.clock);
+  const parsed = await executeSteps(parseMessageInSteps(rawMessage, ports.encoding), yieldIfDue);
+  const dedupKey = await executeSteps(computeDedupKey(ports, parsed), yieldIfDue);
+  const index = new DuplicateIndex(archive, yieldIfDue);
   await index.loadKeys([dedupKey]);
   const { duplicate } = await index.findDuplicate({ parsed, dedupKey, rawHash });
   return duplicate !== null;
@@ -55,7 +58,11 @@ export async function planBackupRestore(
 ): Promise<BackupRestorePlan> {
   const { ports, database, settings } = archive;
   const yieldIfDue = createTimeSlicer(ports.clock);
-  const chunkedFile = await unlockBackup(ports, toByteSource(ports, file), password);
+  const { isPasswordProtected, ...chunkedFile } = await unlockBackup(
+    ports,
+    toByteSource(ports, file),
+    password,
+  );
   const reader = await BackupReader.open(chunkedFile, (fileOffset) => {
     if (signal?.aborted) throw new ArchiveError('cancelled', `Aborted at offset ${fileOffset}`);
     onProgress?.(fileOffset / file.sizeBytes);
@@ -78,5 +85,12 @@ export async function planBackupRestore(
   const remainingCapacity = Math.max(0, settings.messageLimit - rawHashes.length);
   const overLimitCount = Math.max(0, counts.newCount - remainingCapacity);
   const title = getBackupTitle(file);
-  return { title, chunkedFile, manifest: reader.manifest, ...counts, overLimitCount };
+  return {
+    title,
+    isPasswordProtected,
+    chunkedFile,
+    manifest: reader.manifest,
+    ...counts,
+    overLimitCount,
+  };
 }

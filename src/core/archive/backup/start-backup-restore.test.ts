@@ -9,6 +9,7 @@ import {
   writeBackupFile,
 } from '../../../../test/backup/backup-steps';
 import { buildMessage } from '../../../../test/build-message';
+import { addConfidentialMail, CONFIDENTIAL_WORDS } from '../../../../test/confidential-mail';
 import {
   addServerMessages,
   addTestAccount,
@@ -18,8 +19,19 @@ import {
   TEST_CONNECTION,
   TEST_PASSWORD,
 } from '../../../../test/test-account';
-import { addMessages, listMessages, openTestArchive } from '../../../../test/test-archive';
-import { createVaultPorts, PASSWORD, readArchiveContent } from '../../../../test/test-session';
+import {
+  addMessages,
+  createTestPorts,
+  listMessages,
+  openTestArchive,
+} from '../../../../test/test-archive';
+import {
+  createVaultPorts,
+  findWordsOnDisk,
+  PASSWORD,
+  readArchiveContent,
+  startTestSession,
+} from '../../../../test/test-session';
 import { listAccounts } from '../../storage/accounts';
 import { listMessageImages } from '../../storage/remote-images';
 import { listServerMailboxSelections } from '../../storage/server-mailboxes';
@@ -41,6 +53,12 @@ async function openArchiveWith(rawMessages, settings = {}) {
   const archive = await openTestArchive({ ports: createVaultPorts(), settings });
   await addMessages(archive, rawMessages);
   return archive;
+}
+
+async function openEncryptedArchive(ports = createVaultPorts()) {
+  const session = await startTestSession(ports);
+  await session.enableEncryption(PASSWORD);
+  return session.getArchive();
 }
 
 async function backUpMessages(rawMessages) {
@@ -88,7 +106,7 @@ describe('into an empty archive', () => {
     await storeImages(source, 1, [IMAGE]);
     await storeImages(source, 3, [IMAGE]);
     await source.database.executeBatch([{ sql: 'UPDATE messages SET is_restored = id = 3' }]);
-    const target = await openArchiveWith([]);
+    const target = await openEncryptedArchive();
     target.ports.clock.advanceTime(86_400_000);
 
     await restoreBackup(target, await createBackup(source, password), password);
@@ -135,7 +153,7 @@ describe('into an empty archive', () => {
     ['plain', null],
     ['encrypted', FIXTURE_PASSWORD],
   ])('restores the committed %s version 1 backup', async (stem, password) => {
-    const target = await openTestArchive();
+    const target = await openEncryptedArchive(createTestPorts());
 
     await restoreBackup(target, getBackupFixture(stem), password);
 
@@ -144,12 +162,41 @@ describe('into an empty archive', () => {
     expect(invoice).toMatchObject({ flags: ['\\Seen'], internalDate: Date.UTC(2014, 6, 2) });
     expect(await listMessageImages(target.database, invoice.id)).toHaveLength(1);
     expect(await listAccounts(target.database)).toMatchObject([{ username: 'nora@example.com' }]);
+    expect(await target.database.query('SELECT uid, state FROM server_locations')).toEqual([
+      { uid: 7, state: 'deletedByUser' },
+    ]);
     expect(await listMailboxCounts(target)).toEqual([
       ['Empty', 0],
       ['Personal', 0],
       ['Personal/Inbox', 1],
       ['Personal/Receipts', 1],
     ]);
+  });
+});
+
+describe('a backup with a password', () => {
+  let backup;
+
+  beforeEach(async () => {
+    const source = await openArchiveWith([]);
+    await addConfidentialMail(source);
+    backup = await createBackup(source, PASSWORD);
+  });
+
+  it('is refused by an unencrypted archive', async () => {
+    const target = await openArchiveWith([]);
+
+    await expect(restoreBackup(target, backup, PASSWORD)).rejects.toThrow('not encrypted');
+
+    expect(findWordsOnDisk(target.ports, CONFIDENTIAL_WORDS)).toEqual([]);
+  });
+
+  it('leaves no plaintext beside an encrypted archive', async () => {
+    const target = await openEncryptedArchive();
+
+    expect(await restoreBackup(target, backup, PASSWORD)).toMatchObject({ addedCount: 2 });
+
+    expect(findWordsOnDisk(target.ports, CONFIDENTIAL_WORDS)).toEqual([]);
   });
 });
 

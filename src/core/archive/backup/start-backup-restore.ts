@@ -3,6 +3,7 @@ import type { BackupRecord, BackupMessageMetadata } from '../../backup-format/re
 import { OPEN_DATE_RANGE } from '../../date-range';
 import { parseMessage } from '../../mime/parse-message';
 import type { SqlStatement } from '../../ports/database';
+import { completeSteps } from '../../steps';
 import { createUpdateStatement } from '../../storage/sql';
 import type { Archive } from '../archive';
 import { ingestMessages } from '../ingest/ingest-messages';
@@ -12,6 +13,7 @@ import type { ActiveRun } from '../runs/active-run';
 import type { RunSource } from '../runs/run';
 import type { RunHandle } from '../runs/run-manager';
 import { createBackedUpUpdate } from './backup-status';
+import { createDeletedLocationInserts } from './deleted-locations';
 import { mergeManifest, type MergedIds } from './merge-manifest';
 import type { BackupRestorePlan } from './plan-backup-restore';
 import { restoreImage } from './restore-image';
@@ -60,6 +62,11 @@ class BackupRestore {
     let batchBytes = 0;
     for await (const { metadata, body } of this.reader.readRecords()) {
       await this.run.checkpoint();
+      if (metadata.type === 'deletedLocations') {
+        const accountId = this.ids.accountIds.getId(metadata.accountId);
+        await this.run.commit(createDeletedLocationInserts(accountId, metadata));
+        continue;
+      }
       if (metadata.type === 'image') {
         this.firstImageRecord = { metadata, body };
         break;
@@ -105,7 +112,7 @@ class BackupRestore {
     if (message.charsetOverride === null) return [stateUpdate];
     const { encoding } = this.archive.ports;
     const parsed = parseMessage(message.rawMessage, encoding, message.charsetOverride);
-    return [stateUpdate, ...createTextUpdateStatements(encoding, messageId, parsed)];
+    return [stateUpdate, ...completeSteps(createTextUpdateStatements(encoding, messageId, parsed))];
   }
 
   private async restoreImageRecord({ metadata, body }: BackupRecord): Promise<void> {
@@ -118,8 +125,19 @@ class BackupRestore {
   }
 }
 
-/** Merges the backup into the archive. Safe to repeat. Throws `archiveBusy` during another run. */
+/** Mail that a password protected in the backup must not reach the disk as plaintext. */
+export function requiresEncryption({ files }: Archive, plan: BackupRestorePlan): boolean {
+  return plan.isPasswordProtected && !files.isEncrypted;
+}
+
+/**
+ * Merges the backup into the archive. Safe to repeat. If `requiresEncryption`, the caller must
+ * encrypt the archive first. Throws `archiveBusy` during another run.
+ */
 export function startBackupRestore(archive: Archive, plan: BackupRestorePlan): RunHandle {
+  if (requiresEncryption(archive, plan)) {
+    throw new Error('plan.isPasswordProtected is true and the archive is not encrypted');
+  }
   const { title, chunkedFile, manifest, overLimitCount } = plan;
   return archive.runs.startRun({ kind: 'backupRestore', title }, (run) => {
     const source = run.addSource({ name: 'Messages', totalAmount: manifest.messageCount });
