@@ -3,8 +3,9 @@ import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
 import { searchUidsNearTimeRange } from '../../imap/commands/search';
 import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
 import { hasFlag } from '../../imap/flags';
-import { parseMessage } from '../../mime/parse-message';
+import { parseMessageInSteps } from '../../mime/parse-message';
 import type { Ports } from '../../ports';
+import { executeSteps, type Steps } from '../../steps';
 import type { Message } from '../../storage/messages';
 import { computeFingerprints, fetchWireMessage } from '../server/message-fingerprints';
 import { ensureMailboxOpen } from '../server/scan-mailbox';
@@ -21,13 +22,13 @@ export interface CandidateIdentity {
   subject: string;
 }
 
-function readIdentity(
+function* readIdentity(
   { encoding }: Ports,
   uid: number,
   wireMessage: Uint8Array,
-): CandidateIdentity | null {
+): Steps<CandidateIdentity | null> {
   try {
-    const { messageId, subject } = parseMessage(wireMessage, encoding);
+    const { messageId, subject } = yield* parseMessageInSteps(wireMessage, encoding);
     return { uid, messageId, subject };
   } catch {
     // The server's other mail may exceed the parser's limits.
@@ -52,6 +53,7 @@ export class DestinationIndex {
     private readonly ports: Ports,
     private readonly session: ServerSession,
     private readonly destination: MailboxIdentity,
+    private readonly onProgress: () => Promise<void>,
   ) {}
 
   /** Indexes the server messages near the dates of `messages`, including new arrivals. */
@@ -78,10 +80,12 @@ export class DestinationIndex {
       for (const uid of this.candidateUidsByKey.get(key) ?? []) await this.downloadCandidate(uid);
       this.candidateUidsByKey.delete(key);
     }
-    return (
-      this.fingerprints.size > 0 &&
-      computeFingerprints(this.ports, wireMessage).some((value) => this.fingerprints.has(value))
+    if (this.fingerprints.size === 0) return false;
+    const fingerprints = await executeSteps(
+      computeFingerprints(this.ports, wireMessage),
+      this.onProgress,
     );
+    return fingerprints.some((value) => this.fingerprints.has(value));
   }
 
   /** Must follow `hasCopy`. Returns the server messages that have the upload date of `message`. */
@@ -104,10 +108,10 @@ export class DestinationIndex {
     if (this.downloadedUids.has(uid)) return;
     try {
       const wireMessage = await this.execute(
-        (connection) => fetchWireMessage(connection, uid),
+        (connection) => fetchWireMessage(connection, uid, this.onProgress),
         MAX_FETCH_ATTEMPT_COUNT,
       );
-      if (wireMessage) this.addDownload(uid, wireMessage);
+      if (wireMessage) await executeSteps(this.addDownload(uid, wireMessage), this.onProgress);
     } catch (error) {
       // Dovecot answers BYE for an unreadable message, which is no usable copy.
       if (this.session.hasFailed || getErrorCode(error) !== 'serverDisconnected') throw error;
@@ -115,9 +119,10 @@ export class DestinationIndex {
     this.downloadedUids.add(uid);
   }
 
-  private addDownload(uid: number, wireMessage: Uint8Array): void {
-    for (const value of computeFingerprints(this.ports, wireMessage)) this.fingerprints.add(value);
-    const identity = readIdentity(this.ports, uid, wireMessage);
+  private *addDownload(uid: number, wireMessage: Uint8Array): Steps<void> {
+    const fingerprints = yield* computeFingerprints(this.ports, wireMessage);
+    for (const value of fingerprints) this.fingerprints.add(value);
+    const identity = yield* readIdentity(this.ports, uid, wireMessage);
     if (identity === null) return;
     const internalDate = this.internalDatesByUid.get(uid) ?? null;
     const identities = this.identitiesByDate.get(internalDate) ?? [];

@@ -1,6 +1,7 @@
 import { getErrorCode, type ErrorCode } from '../../errors/archive-error';
 import type { MailboxIdentity } from '../../imap/connection';
 import type { SqlStatement } from '../../ports/database';
+import { executeSteps } from '../../steps';
 import { createDamagedUpdate, type Message } from '../../storage/messages';
 import {
   createPendingUploadInsert,
@@ -37,12 +38,11 @@ function createRestoredUpdate(message: Message, isRestored: boolean): SqlStateme
 }
 
 async function readWireMessage({ archive, run }: RestoreContext, message: Message) {
-  try {
-    return toWireFormat(archive.ports.encoding, await archive.files.readFile(message));
-  } catch (error) {
+  const rawMessage = await archive.files.readFile(message).catch(async (error: unknown) => {
     await run.commit([createDamagedUpdate([message.id], true)]);
     throw error;
-  }
+  });
+  return executeSteps(toWireFormat(archive.ports.encoding, rawMessage), () => run.checkpoint());
 }
 
 /** Exchange rewrites uploaded mail, which a sync would otherwise take for a new message. */

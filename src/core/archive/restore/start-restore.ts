@@ -44,7 +44,7 @@ async function openDestination(
     if (location.serverMailboxId !== selection.id || location.messageId === null) continue;
     recordedUidsByMessageId.get(location.messageId)?.push(location.uid);
   }
-  const index = new DestinationIndex(archive.ports, session, destination);
+  const index = new DestinationIndex(archive.ports, session, destination, () => run.checkpoint());
   await index.loadCandidates(messages);
   return { archive, run, session, isExchange, destination, index, recordedUidsByMessageId };
 }

@@ -1,5 +1,6 @@
 import { getErrorCode, type ErrorCode } from '../../errors/archive-error';
 import type { MessageMetadata } from '../../imap/commands/fetch';
+import { executeSteps } from '../../steps';
 import { createDamagedUpdate, type Message } from '../../storage/messages';
 import {
   computeFingerprints,
@@ -39,17 +40,25 @@ export async function checkArchivedCopy(
   );
 }
 
-async function hasSameContent({ archive, session, mailbox }: MailboxDeletion, copy: ServerCopy) {
+async function hasSameContent(
+  { archive, run, session, mailbox }: MailboxDeletion,
+  copy: ServerCopy,
+) {
   const { ports, files } = archive;
-  const wireMessage = toWireFormat(ports.encoding, await files.readFile(copy.message));
+  const onProgress = () => run.checkpoint();
+  const rawMessage = await files.readFile(copy.message);
   const serverMessage = await session.execute(async (connection) => {
     await ensureMailboxOpen(connection, { path: mailbox.path, uidValidity: copy.uidValidity });
-    return fetchWireMessage(connection, copy.uid);
+    return fetchWireMessage(connection, copy.uid, onProgress);
   });
-  const serverFingerprints = serverMessage ? computeFingerprints(ports, serverMessage) : [];
-  return computeFingerprints(ports, wireMessage).some((value) =>
-    serverFingerprints.includes(value),
+  if (serverMessage === null) return false;
+  const wireMessage = await executeSteps(toWireFormat(ports.encoding, rawMessage), onProgress);
+  const fingerprints = await executeSteps(computeFingerprints(ports, wireMessage), onProgress);
+  const serverFingerprints = await executeSteps(
+    computeFingerprints(ports, serverMessage),
+    onProgress,
   );
+  return fingerprints.some((value) => serverFingerprints.includes(value));
 }
 
 /** Returns the reason to retain `copy` that its current state on the server shows, or null. */
