@@ -54,12 +54,16 @@ function renderAccountWith(fields) {
 }
 
 describe('Account Form', () => {
-  it('prefills the host from a provider tile', async () => {
+  it.each([
+    ['iCloud', 'imap.mail.me.com'],
+    ['Gmail', 'imap.gmail.com'],
+    ['Other', ''],
+  ])('prefills the host and port for %s', async (provider, expectedHost) => {
     await renderApp({ url: '/account/new' });
 
-    await pressControl('radio', 'iCloud');
+    await pressControl('radio', provider);
 
-    expect(screen.getByLabelText('Host')).toHaveDisplayValue('imap.mail.me.com');
+    expect(screen.getByLabelText('Host')).toHaveDisplayValue(expectedHost);
     expect(screen.getByLabelText('Port (TLS)')).toHaveDisplayValue('993');
   });
 

@@ -5,7 +5,7 @@ import { buildMessage } from '../../../test/build-message';
 import { setAppState } from '../../../test/screens/fake-system';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
-import { pressBack, pressButton } from '../../../test/screens/user-actions';
+import { pressBack, pressButton, pressControl } from '../../../test/screens/user-actions';
 import { addServerMessages, addTestAccount } from '../../../test/test-account';
 
 /** Starts a run that has archived INBOX and stalls on the bodies in Clients. */
@@ -57,6 +57,15 @@ describe('Run Progress', () => {
     app.server.resumeStalled();
 
     expect(await screen.findByText('4 messages added')).toBeOnTheScreen();
+  });
+
+  it('shows on Accounts that the account is being archived', async () => {
+    await startStalledRun();
+
+    await pressBack();
+    await pressControl('tab', 'Accounts');
+
+    expect(await screen.findByText('Archiving…')).toBeOnTheScreen();
   });
 
   it('ends the run when the app goes to the background', async () => {

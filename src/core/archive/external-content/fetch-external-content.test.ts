@@ -1,6 +1,7 @@
 import { buildMessage } from '../../../../test/build-message';
 import { createFakeHttp } from '../../../../test/html/fake-http';
 import { buildPng, PNG_BYTES } from '../../../../test/html/images';
+import { openSyncFixture } from '../../../../test/test-account';
 import {
   addMessages,
   createTestPorts,
@@ -83,6 +84,27 @@ describe('fetchExternalContent', () => {
     });
   });
 
+  it.each([
+    [true, [URL_A]],
+    [false, []],
+  ])('after a sync with fetchExternal %s has requested %j', async (fetchExternal, expectedUrls) => {
+    const http = createFakeHttp({ [URL_A]: PNG_BYTES });
+    const { user, sync } = await openSyncFixture({ ports: { http }, selection: { fetchExternal } });
+    user.addMessage('INBOX', buildMessage({ html: `<img src="${URL_A}">` }));
+
+    await sync();
+
+    expect(http.getRequestedUrls()).toEqual(expectedUrls);
+  });
+
+  it('stores no image when device storage is low', async () => {
+    const { archive } = await createArchive([[URL_A]], { [URL_A]: PNG_BYTES });
+    jest.spyOn(archive.ports.fileSystem, 'getFreeBytes').mockResolvedValue(0);
+
+    expect(await runFetch(archive)).toMatchObject({ errorCode: 'storageLow' });
+    expect(await listImageFiles(archive)).toEqual([]);
+  });
+
   it('requests each URL once, whether it succeeds or fails', async () => {
     const urls = [URL_A, URL_B, URL_A];
     const { archive, http } = await createArchive([urls, urls], { [URL_A]: PNG_BYTES });
@@ -104,14 +126,14 @@ describe('fetchExternalContent', () => {
   it('downloads at most four images at a time', async () => {
     let activeCount = 0;
     let maxActiveCount = 0;
-    const respond = async () => {
+    const sendResponse = async () => {
       maxActiveCount = Math.max(maxActiveCount, ++activeCount);
       await Promise.resolve();
       activeCount -= 1;
       return { body: PNG_BYTES };
     };
     const urls = Array.from({ length: 10 }, (_, index) => `${URL_A}?${index}`);
-    const responses = Object.fromEntries(urls.map((url) => [url, respond]));
+    const responses = Object.fromEntries(urls.map((url) => [url, sendResponse]));
 
     await runFetch((await createArchive([urls], responses)).archive);
 

@@ -50,7 +50,13 @@ ${'--b\n\ntext\n'.repeat(MAX_MIME_PART_COUNT + 1)}`;
   it.each([
     ['different bodies', WITH_ID, WITH_ID.replace('First', 'Other')],
     ['no Message-ID and bodies of equal size', WITHOUT_ID, WITHOUT_ID.replace('First', 'Other')],
+    ['different senders', WITH_ID, WITH_ID.replace('From: a', 'From: b')],
+    ['different dates', WITH_ID, WITH_ID.replace('10:00', '11:00')],
+    ['different subjects', WITH_ID, WITH_ID.replace('Lease', 'Lunch')],
+    ['different To headers', WITH_ID, `To: b@example.com\n${WITH_ID}`],
+    ['different Cc headers', WITH_ID, `Cc: b@example.com\n${WITH_ID}`],
     ['different Bcc headers', WITH_ID, `Bcc: b@example.com\n${WITH_ID}`],
+    ['no Message-ID and different sizes', WITHOUT_ID, `Received: by mx.example.com\n${WITHOUT_ID}`],
     ['different Message-IDs', WITH_ID, WITH_ID.replace('<1@', '<2@')],
     [
       'binary parts that differ by a CR',

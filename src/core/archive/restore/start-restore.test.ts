@@ -267,6 +267,13 @@ describe('a failed restore', () => {
     expect(listServerSubjects(user)).toEqual(['Restored']);
   });
 
+  it('opens no connection while offline', async () => {
+    const ports = { network: { isOnline: async () => false } };
+    const { server, restore } = await openRestoreFixture([buildDated()], { ports });
+    expect(await restore()).toMatchObject({ state: 'failed', errorCode: 'offline' });
+    expect(server.commandLog).toEqual([]);
+  });
+
   it('reports a mailbox that no longer exists', async () => {
     const { restore } = await openRestoreFixture();
     expect(await restore({ path: 'Removed' })).toMatchObject({ errorCode: 'mailboxMissing' });
