@@ -9,6 +9,8 @@ export interface ParameterizedValue {
   token: string;
   /** Unquoted, undecoded values, keyed by lower-case name with any RFC 2231 suffix. */
   parameters: ReadonlyMap<string, string>;
+  /** False if no name has an RFC 2231 suffix. */
+  mayHaveSections: boolean;
 }
 
 const QUOTED_VALUE = String.raw`"([^"\\]*(?:\\.[^"\\]*)*)"?`;
@@ -21,20 +23,31 @@ const PARAMETER = new RegExp(
 const COMMENTED_TOKEN = /^([^ (]+) +\([^()]*\)$/;
 const EXTENDED_VALUE_PREFIX = /^([^']*)'[^']*'/;
 
+/** Most parts have no Content-Disposition. */
+const EMPTY_VALUE: ParameterizedValue = {
+  token: '',
+  parameters: new Map(),
+  mayHaveSections: false,
+};
+
+function unquoteValue(match: RegExpExecArray): string {
+  const quotedValue = match[2];
+  if (quotedValue === undefined) {
+    return trimAsciiWhitespace(match[3] ?? '').replace(COMMENTED_TOKEN, '$1');
+  }
+  // Other backslashes stay, because senders write Windows paths without escaping them.
+  return quotedValue.replace(/\\(["()\\])/g, '$1');
+}
+
 export function parseParameterizedValue(value: string): ParameterizedValue {
+  if (value === '') return EMPTY_VALUE;
   const parameters = new Map<string, string>();
   for (let match = PARAMETER.exec(value); match; match = PARAMETER.exec(value)) {
-    const [, name = '', quotedValue, unquotedValue = ''] = match;
-    // Other backslashes stay, because senders write Windows paths without escaping them.
-    const parameterValue =
-      quotedValue?.replace(/\\(["()\\])/g, '$1') ??
-      trimAsciiWhitespace(unquotedValue).replace(COMMENTED_TOKEN, '$1');
-    if (!parameters.has(name.toLowerCase())) {
-      parameters.set(name.toLowerCase(), parameterValue);
-    }
+    const name = (match[1] ?? '').toLowerCase();
+    if (!parameters.has(name)) parameters.set(name, unquoteValue(match));
   }
-  const token = /[^\s;,"]+/.exec(removeComments(value.split(';', 1).join('')))?.[0] ?? '';
-  return { token: token.toLowerCase(), parameters };
+  const token = /[^\s;,"]+/.exec(removeComments(value.split(';', 1)[0] ?? ''))?.[0] ?? '';
+  return { token: token.toLowerCase(), parameters, mayHaveSections: value.includes('*') };
 }
 
 function decodePercentEscapes(value: string): string {
@@ -50,7 +63,12 @@ interface JoinedParameter {
 }
 
 /** Joins the RFC 2231 sections of the parameter `name`, which take precedence over a plain value. */
-export function joinParameter({ parameters }: ParameterizedValue, name: string): JoinedParameter {
+export function joinParameter(
+  { parameters, mayHaveSections }: ParameterizedValue,
+  name: string,
+): JoinedParameter {
+  const plainParameter = { value: parameters.get(name) ?? '', charset: null };
+  if (!mayHaveSections) return plainParameter;
   const sectionNames = parameters.has(`${name}*`)
     ? [`${name}*`]
     : [...parameters.keys()].filter((key) => key.startsWith(`${name}*`));
@@ -69,7 +87,7 @@ export function joinParameter({ parameters }: ParameterizedValue, name: string):
       value += section;
     }
   }
-  return value === '' ? { value: parameters.get(name) ?? '', charset: null } : { value, charset };
+  return value === '' ? plainParameter : { value, charset };
 }
 
 /** Decodes a file name parameter. RFC 2047 forbids encoded words there, but most senders use them. */
@@ -80,6 +98,7 @@ export function decodeParameter(
   headerCharset: string | null,
 ): string {
   const { value, charset } = joinParameter(parameterizedValue, name);
+  if (value === '') return '';
   const text =
     charset === null || value.startsWith('=?')
       ? decodeHeaderValue(value, encoding, headerCharset)

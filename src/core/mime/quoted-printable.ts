@@ -1,12 +1,23 @@
 import { convertLines, type Steps } from '../steps';
 
-const HEX_DIGITS = Array.from('0123456789ABCDEFabcdef');
-/** Maps the two characters after an equals sign to the byte that they stand for, if any. */
-const REPLACEMENTS = new Map(
-  HEX_DIGITS.flatMap((high) =>
-    HEX_DIGITS.map((low) => [high + low, String.fromCharCode(parseInt(high + low, 16))]),
-  ),
-).set('\r\n', '');
+const HEX_DIGITS = '0123456789ABCDEFabcdef';
+
+/** Indexed by the codes of the two characters after an equals sign, as one 16-bit number. */
+const REPLACEMENTS = createReplacementTable();
+
+function createReplacementTable(): (string | undefined)[] {
+  const table = new Array<string | undefined>(0x10000).fill(undefined);
+  const setReplacement = (pair: string, replacement: string) => {
+    table[pair.charCodeAt(0) * 256 + pair.charCodeAt(1)] = replacement;
+  };
+  for (const high of HEX_DIGITS) {
+    for (const low of HEX_DIGITS) {
+      setReplacement(high + low, String.fromCharCode(parseInt(high + low, 16)));
+    }
+  }
+  setReplacement('\r\n', '');
+  return table;
+}
 
 /**
  * Returns the offset after the soft line break that starts with the "=" at `index`, or -1. A relay
@@ -27,7 +38,7 @@ function decodeLines(text: string): string {
   const pieces: string[] = [];
   let offset = 0;
   for (let index = text.indexOf('='); index !== -1; index = text.indexOf('=', index + 1)) {
-    const replacement = REPLACEMENTS.get(text.slice(index + 1, index + 3));
+    const replacement = REPLACEMENTS[text.charCodeAt(index + 1) * 256 + text.charCodeAt(index + 2)];
     const endOffset = replacement === undefined ? skipSoftLineBreak(text, index) : index + 3;
     if (endOffset !== -1) {
       pieces.push(text.slice(offset, index), replacement ?? '');

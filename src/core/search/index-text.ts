@@ -12,13 +12,9 @@ const HALFWIDTH_KATAKANA = /[\uff66-\uff9f]+/g;
 /** The end of Latin Extended-A, up to which the tokenizer's tables are relied on. */
 const LAST_TOKENIZER_CODE_POINT = 0x17f;
 
-/**
- * A code point other than ASCII and the common punctuation that the tokenizer handles. The `u` flag
- * would make the search four times slower without a JIT.
- */
-const UNCOMMON_CHARACTER =
-  /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f\xa0\u2000-\u205f\u20ac\u3000-\u3002\uff0c]/g;
-const BLOCK_LENGTH = 256;
+/** Characters other than ASCII and the common punctuation that the tokenizer handles. */
+const UNCOMMON_CHARACTERS = /[^\0-\x7f\xa0\u2000-\u205f\u20ac\u3000-\u3002\uff0c]+/g;
+const BLOCK_LENGTH = 1024;
 const SECTION_LENGTH = 16 * 1024;
 const MAX_COMPOSED_LENGTH = 4096;
 
@@ -48,6 +44,10 @@ function getIndexForm(character: string): string {
     indexForms.set(character, form);
   }
   return form;
+}
+
+function convertCharacters(characters: string): string {
+  return Array.from(characters, getIndexForm).join('');
 }
 
 /** Cuts before a space where there is one, and never inside a surrogate pair. */
@@ -85,7 +85,9 @@ export function normalizeText(text: string): string {
 /** Skips blocks of ASCII natively, since most mail has only a few other characters. */
 function replaceWithIndexForms(text: string): string {
   return splitText(text, BLOCK_LENGTH)
-    .map((block) => (isAscii(block) ? block : block.replace(UNCOMMON_CHARACTER, getIndexForm)))
+    .map((block) =>
+      isAscii(block) ? block : block.replace(UNCOMMON_CHARACTERS, convertCharacters),
+    )
     .join('')
     .replaceAll(TOKEN_SEPARATOR.repeat(2), TOKEN_SEPARATOR);
 }
@@ -105,6 +107,7 @@ export interface IndexedText {
  * Latin letters itself, so they stay as written, and most mail needs no second copy for snippets.
  */
 export function convertToIndexText(text: string): IndexedText {
+  if (text === '') return { indexText: '', originalText: null };
   // SQLite's string functions and FTS5's query parser stop at NUL.
   const textWithoutNul = text.replaceAll('\0', ' ');
   if (isAscii(textWithoutNul)) {
