@@ -4,7 +4,7 @@ import { buildMessage } from '../../../test/build-message';
 import { renderWithServer } from '../../../test/screens/account-steps';
 import { pressButton, pressControl, pressSheetButton } from '../../../test/screens/user-actions';
 import { listServerSubjects } from '../../../test/server-deletion';
-import { addTestAccount } from '../../../test/test-account';
+import { addTestAccount, TEST_PASSWORD } from '../../../test/test-account';
 import { addMessages, listMessages } from '../../../test/test-archive';
 
 function renderArchive({ subjects = ['Lease'], hasAccount = true, ...options } = {}) {
@@ -31,6 +31,18 @@ it('restores to another mailbox', async () => {
   await pressSheetButton('Restore this message', 'Restore');
   expect(await screen.findByText('Restored to Receipts in Personal')).toBeOnTheScreen();
   expect(listServerSubjects(user, 'Receipts')).toEqual(['Lease']);
+});
+
+it('restores to the chosen account', async () => {
+  const app = await renderArchive();
+  const connection = { label: 'Work', username: 'work@example.com' };
+  const workUser = app.server.addUser(connection.username, TEST_PASSWORD);
+  await addTestAccount(await app.getArchive(), { connection });
+  await pressButton('Restore');
+  await pressControl('radio', /^Work/);
+  await pressSheetButton('Restore to inbox', 'Restore');
+  await screen.findByText('Restored to your Work inbox');
+  expect(listServerSubjects(workUser)).toEqual(['Lease']);
 });
 
 it('shows No connection, and restores on Retry', async () => {
