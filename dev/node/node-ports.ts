@@ -1,4 +1,4 @@
-import type { Ports } from '../../src/core/ports';
+import type { Ports } from '../../src/core/ports/ports';
 import { nodeClock } from './clock';
 import { nodeCrypto } from './crypto';
 import { nodeDatabaseDriver } from './database';

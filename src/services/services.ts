@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import type { ArchiveSettings } from '../core/archive/settings';
-import type { Ports } from '../core/ports';
+import type { Ports } from '../core/ports/ports';
 import type { Device } from './device';
 
 /** What an entry point hands to the app. */

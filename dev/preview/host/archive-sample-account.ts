@@ -6,7 +6,7 @@ import { closeArchive, openArchive } from '../../../src/core/archive/archive';
 import { DEFAULT_SETTINGS } from '../../../src/core/archive/settings';
 import { startSync } from '../../../src/core/archive/sync/start-sync';
 import { OPEN_DATE_RANGE } from '../../../src/core/date-range';
-import type { Ports } from '../../../src/core/ports';
+import type { Ports } from '../../../src/core/ports/ports';
 import { listAccounts } from '../../../src/core/storage/accounts';
 import type { SampleAccount } from '../protocol';
 

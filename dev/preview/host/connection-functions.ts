@@ -1,4 +1,4 @@
-import type { Ports } from '../../../src/core/ports';
+import type { Ports } from '../../../src/core/ports/ports';
 import type { TlsSocket } from '../../../src/core/ports/tls';
 import type { ConnectionFunctions, SocketEvents } from '../protocol';
 

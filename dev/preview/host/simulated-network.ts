@@ -1,4 +1,4 @@
-import type { Ports } from '../../../src/core/ports';
+import type { Ports } from '../../../src/core/ports/ports';
 import type { Http, HttpResponse } from '../../../src/core/ports/http';
 import { TlsConnectError, type Tls } from '../../../src/core/ports/tls';
 import { createRemoteImage } from '../../sample-mail/remote-images';

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import type { Ports } from '../../../src/core/ports';
+import type { Ports } from '../../../src/core/ports/ports';
 import { createNodePorts } from '../../node/node-ports';
 import type { DeviceConditions } from '../protocol';
 import { createFileSecrets } from './file-secrets';

@@ -1,7 +1,7 @@
 import { ArchiveError } from '../errors/archive-error';
 import { MIN_FREE_BYTES } from '../limits';
 import { Listeners } from '../listeners';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import type { Database } from '../ports/database';
 import { removeQueuedFiles } from '../storage/file-maintenance';
 import { closeStore, openStore, type Store } from '../storage/store';

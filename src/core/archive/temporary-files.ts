@@ -1,4 +1,4 @@
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import type { FileSystem } from '../ports/file-system';
 import { createRandomId } from '../random-id';
 

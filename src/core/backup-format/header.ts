@@ -6,7 +6,7 @@ import { concatenateBytes } from '../bytes';
 import { ArchiveError } from '../errors/archive-error';
 import { readExactRange, type ByteSource } from '../mbox/byte-source';
 import { parseJson } from '../parse-json';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { wrappedKeySchema, type WrappedKey } from '../vault/key-wrapping';
 import { throwDamage } from './damage';
 import { decodeUint32, encodeUint32, UINT32_BYTES } from './integers';

@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_BYTES } from '../limits';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import type { Encoding } from '../ports/encoding';
 import type { TlsSocket } from '../ports/tls';
 import { createProtocolError, ImapConnectionError } from './errors';

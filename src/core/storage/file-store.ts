@@ -1,6 +1,6 @@
 import { concatenateBytes } from '../bytes';
 import { ArchiveError } from '../errors/archive-error';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { GCM_NONCE_BYTES, type AesGcmParameters } from '../ports/crypto';
 import { createRandomId } from '../random-id';
 

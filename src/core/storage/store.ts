@@ -1,5 +1,5 @@
 import { ArchiveError } from '../errors/archive-error';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import type { Database } from '../ports/database';
 import type { FileSystem } from '../ports/file-system';
 import { FileStore } from './file-store';

@@ -1,5 +1,5 @@
 import { deleteAllSecrets } from '../archive/accounts/account-secrets';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { closeStore, openStore } from '../storage/store';
 import { convertStore, type ConversionOptions, type ConversionResult } from './convert-store';
 import { createVaultEncryption, deriveStoreKeys } from './data-key';

@@ -1,6 +1,6 @@
 import { ArchiveError } from '../errors/archive-error';
 import { MIN_FREE_BYTES } from '../limits';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { createDamagedUpdate } from '../storage/messages';
 import { queryNumber } from '../storage/sql';
 import { getDatabasePath, withStore, type Store, type StoreLocation } from '../storage/store';

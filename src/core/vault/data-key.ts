@@ -1,6 +1,6 @@
 import { toHex } from '@exodus/bytes/hex.js';
 
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import type { StoreKeys } from '../storage/store';
 import { deriveSubkey, wrapKey } from './key-wrapping';
 import type { VaultEncryption, VaultRecord } from './vault-record';

@@ -2,7 +2,7 @@ import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import Joi from 'joi';
 
 import { ArchiveError } from '../errors/archive-error';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { AES_KEY_BYTES, GCM_NONCE_BYTES, GCM_TAG_BYTES } from '../ports/crypto';
 import { assertNewPassword, normalizePassword } from './password';
 

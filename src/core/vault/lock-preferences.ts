@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 import { parseJson } from '../parse-json';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 
 export const AUTO_LOCK_DELAYS_MINUTES = [0, 1, 5, 15, 60] as const;
 

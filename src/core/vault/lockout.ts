@@ -1,6 +1,6 @@
 import { ArchiveError } from '../errors/archive-error';
 import { Listeners } from '../listeners';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 
 const MAX_ATTEMPT_COUNT = 5;
 export const LOCKOUT_SECONDS = 30;

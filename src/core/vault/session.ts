@@ -3,7 +3,7 @@ import type { ArchiveSettings } from '../archive/settings';
 import { removeTemporaryFiles } from '../archive/temporary-files';
 import { ArchiveError } from '../errors/archive-error';
 import { Listeners } from '../listeners';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { AES_KEY_BYTES } from '../ports/crypto';
 import {
   eraseVault,

@@ -2,7 +2,7 @@ import Joi from 'joi';
 
 import { ArchiveError } from '../errors/archive-error';
 import { parseJson } from '../parse-json';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { wrappedKeySchema, type WrappedKey } from './key-wrapping';
 
 const FORMAT_VERSION = 1;

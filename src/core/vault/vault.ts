@@ -1,5 +1,5 @@
 import { ArchiveError } from '../errors/archive-error';
-import type { Ports } from '../ports';
+import type { Ports } from '../ports/ports';
 import { createRandomId } from '../random-id';
 import { getDatabasePath, hasStoredFiles } from '../storage/store';
 import {

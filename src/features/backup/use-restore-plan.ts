@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { isPasswordProtected } from '../../core/archive/backup/backup-file';
 import { planBackupRestore } from '../../core/archive/backup/plan-backup-restore';
 import { getErrorCode, type ErrorCode } from '../../core/errors/archive-error';
-import type { Ports } from '../../core/ports';
+import type { Ports } from '../../core/ports/ports';
 import type { PickedFile } from '../../services/device';
 import { useFilePicker } from '../file-picker/use-file-picker';
 import { useArchive } from '../session/archive-context';

@@ -1,6 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import type { Ports } from '../../core/ports';
+import type { Ports } from '../../core/ports/ports';
 import { Session } from '../../core/vault/session';
 import { useServices, type Services } from '../../services/services';
 

@@ -1,6 +1,6 @@
 import { readHeader } from '../../backup-format/header';
 import type { ByteSource } from '../../mbox/byte-source';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import { toMailFile, type ImportFile } from '../import/import-file';
 
 export const BACKUP_EXTENSION = '.emailarchive';

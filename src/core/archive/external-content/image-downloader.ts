@@ -1,5 +1,5 @@
 import { detectImageType } from '../../html/image-type';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import type { HttpResponse } from '../../ports/http';
 import { toRequestUrl } from './request-url';
 

@@ -2,7 +2,7 @@ import { type ErrorCode, getErrorCode } from '../../errors/archive-error';
 import type { MailFile } from '../../mbox/file-entries';
 import { inspectMailFile } from '../../mbox/inspect-mail-file';
 import { suggestMailboxName } from '../../mbox/mailbox-name';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import { createTimeSlicer } from '../../time-slicer';
 import { toMailboxName } from '../mailboxes/mailbox-name';
 

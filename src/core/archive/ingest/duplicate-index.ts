@@ -1,6 +1,6 @@
 import { parseMessageInSteps } from '../../mime/parse-message';
 import type { ParsedMessage } from '../../mime/types';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import type { SqlStatement } from '../../ports/database';
 import { executeSteps, type Steps } from '../../steps';
 import type { StoredFile } from '../../storage/file-store';

@@ -1,6 +1,6 @@
 import { decodePartBytes, decodePartByteText } from '../../mime/decode-part';
 import type { LeafPart, ParsedMessage } from '../../mime/types';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import { convertLines, type Steps } from '../../steps';
 
 const CONTENT_HEADER_NAMES = ['from', 'to', 'cc', 'bcc', 'date', 'subject'];

@@ -4,7 +4,7 @@ import { searchUidsNearTimeRange } from '../../imap/commands/search';
 import type { ImapConnection, MailboxIdentity } from '../../imap/connection';
 import { hasFlag } from '../../imap/flags';
 import { parseMessageInSteps } from '../../mime/parse-message';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import { executeSteps, type Steps } from '../../steps';
 import type { Message } from '../../storage/messages';
 import { computeFingerprints, fetchWireMessage } from '../server/message-fingerprints';

@@ -1,6 +1,6 @@
 import { ArchiveError, type ErrorCode } from '../../errors/archive-error';
 import { Listeners } from '../../listeners';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import { createRandomId } from '../../random-id';
 import {
   fsyncMessageFiles,

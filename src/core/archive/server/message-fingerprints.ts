@@ -1,7 +1,7 @@
 import { fetchBodies } from '../../imap/commands/fetch';
 import type { ImapConnection } from '../../imap/connection';
 import { parseMessageInSteps } from '../../mime/parse-message';
-import type { Ports } from '../../ports';
+import type { Ports } from '../../ports/ports';
 import type { Encoding } from '../../ports/encoding';
 import { convertLines, convertSections, executeSteps, type Steps } from '../../steps';
 import { computeContentHash, computeDedupKey } from '../ingest/message-identity';
