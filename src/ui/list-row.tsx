@@ -105,7 +105,11 @@ export function ListRow({
         {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
-      {trailingIcon && <Icon icon={trailingIcon} size={ICON_SIZE} />}
+      {trailingIcon && (
+        <View style={styles.trailingIcon}>
+          <Icon icon={trailingIcon} size={ICON_SIZE} />
+        </View>
+      )}
       {hasChevron && <Chevron />}
     </>
   );
@@ -143,7 +147,7 @@ export function ListRow({
 
 export function Chevron() {
   return IS_ANDROID ? null : (
-    <View style={styles.chevron}>
+    <View style={styles.trailingIcon}>
       <Icon icon={ChevronRight} size={20} color="outline" />
     </View>
   );
@@ -168,5 +172,5 @@ const styles = StyleSheet.create({
   beforeAccessory: { paddingRight: SPACING.xs },
   texts: { flex: 1 },
   value: { maxWidth: '45%' },
-  chevron: { marginHorizontal: -SPACING.xs },
+  trailingIcon: { marginHorizontal: -SPACING.xs },
 });

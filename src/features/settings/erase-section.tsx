@@ -55,8 +55,8 @@ function OnlyCopyBanner({ totals, onExport }: OnlyCopyBannerProps) {
     return (
       <Banner
         tone="neutral"
-        title="Your servers had every message"
-        explanation="That was so when you last archived. Some may have been deleted there since."
+        title="All mail was on a server at the last run"
+        explanation="Some may have been deleted there since."
         action={action}
       />
     );
