@@ -1,5 +1,5 @@
 import type { Database } from '../ports/database';
-import { queryColumn } from '../storage/sql';
+import { checkpointDatabase, queryColumn } from '../storage/sql';
 
 const MAX_RECENT_SEARCH_COUNT = 10;
 
@@ -23,12 +23,14 @@ export async function addRecentSearch(database: Database, query: string): Promis
   ]);
 }
 
-export function removeRecentSearch(database: Database, query: string): Promise<void> {
-  return database.executeBatch([
+export async function removeRecentSearch(database: Database, query: string): Promise<void> {
+  await database.executeBatch([
     { sql: 'DELETE FROM recent_searches WHERE query = ?', parameters: [query] },
   ]);
+  await checkpointDatabase(database);
 }
 
-export function clearRecentSearches(database: Database): Promise<void> {
-  return database.executeBatch([{ sql: 'DELETE FROM recent_searches' }]);
+export async function clearRecentSearches(database: Database): Promise<void> {
+  await database.executeBatch([{ sql: 'DELETE FROM recent_searches' }]);
+  await checkpointDatabase(database);
 }

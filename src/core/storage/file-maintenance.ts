@@ -1,4 +1,4 @@
-import { JSON_LIST, queryColumn } from './sql';
+import { checkpointDatabase, JSON_LIST, queryColumn } from './sql';
 import type { Store } from './store';
 
 /** Each removal is an asynchronous native call, so a batch shares one wait. */
@@ -19,7 +19,10 @@ export async function fsyncMessageFiles({ database, files }: Store): Promise<voi
   ]);
 }
 
-/** Removes the files whose rows were deleted or replaced. Awaits `onProgress` per batch. */
+/**
+ * Removes the files whose rows were deleted or replaced, and those rows' text from the WAL. Awaits
+ * `onProgress` per batch.
+ */
 export async function removeQueuedFiles(
   { database, files }: Store,
   onProgress: () => Promise<void>,
@@ -31,6 +34,8 @@ export async function removeQueuedFiles(
     await Promise.all(batch.map((fileId) => files.removeFile(fileId)));
     await onProgress();
   }
+  // The queue is emptied last, so that the next start repeats both steps after a crash.
+  await checkpointDatabase(database);
   await database.executeBatch([
     {
       sql: `DELETE FROM file_removals WHERE file_id IN ${JSON_LIST}`,

@@ -47,3 +47,11 @@ export async function queryNumber(
   const [value] = await queryColumn<number | null>(database, sql, parameters);
   return value ?? 0;
 }
+
+/**
+ * Moves every commit into the database file and empties the WAL. A phone rarely closes the
+ * database, so the WAL would otherwise keep the earlier versions of deleted rows.
+ */
+export async function checkpointDatabase(database: Database): Promise<void> {
+  await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}

@@ -17,6 +17,7 @@ import {
   createLocationReset,
   createSelectionUpdate,
 } from '../../storage/server-mailboxes';
+import { checkpointDatabase } from '../../storage/sql';
 import type { Archive } from '../archive';
 import { accountConnectionSchema, accountOptionsSchema } from './account-schema';
 import { deleteSecret, writeSecret } from './account-secrets';
@@ -164,5 +165,6 @@ export function deleteAccount(
       ...(fetchExternal ? [] : [createPendingImagesCancellation(accountId)]),
       { sql: 'DELETE FROM accounts WHERE id = ?', parameters: [accountId] },
     ]);
+    await checkpointDatabase(database);
   });
 }

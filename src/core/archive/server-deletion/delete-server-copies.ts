@@ -1,6 +1,7 @@
 import { fsyncMessageFiles } from '../../storage/file-maintenance';
 import { getMessages } from '../../storage/messages';
 import type { CopyLocation } from '../../storage/server-deletions';
+import { checkpointDatabase } from '../../storage/sql';
 import type { RunSource } from '../runs/run';
 import type { AccountSync, SyncMailbox } from '../sync/types';
 import { deleteBatch } from './delete-batch';
@@ -68,6 +69,9 @@ export async function deleteServerCopies(
   const { archive, session } = sync;
   const deletion: MailboxDeletion = { ...sync, scope, mailbox, source };
   await fsyncMessageFiles(archive);
+  // SQLite silently drops the commits after a damaged WAL frame, and recovery would then remove
+  // their files as uncommitted.
+  await checkpointDatabase(archive.database);
 
   // A plain EXPUNGE acts on the whole mailbox, including what an interrupted run flagged.
   const hasUidplus = await session.execute((connection) =>

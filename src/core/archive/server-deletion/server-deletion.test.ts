@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+
 import { buildMessage } from '../../../../test/build-message';
 import { createProfileWithoutUidplus } from '../../../../test/imap-server/profiles/without-uidplus';
 import { createYahooProfile } from '../../../../test/imap-server/profiles/yahoo';
@@ -15,9 +17,10 @@ import {
   openSyncFixture,
   saveTestSelection,
 } from '../../../../test/test-account';
-import { listMessages } from '../../../../test/test-archive';
+import { createTestPorts, listMessages, openTestArchive } from '../../../../test/test-archive';
 import { getAccount } from '../../storage/accounts';
 import { getMessageTotals } from '../../storage/messages';
+import { checkpointDatabase } from '../../storage/sql';
 import { listRemovableMessages } from './list-removable-messages';
 
 const REFUSED_STORE = { command: 'UID STORE', before: { type: 'no', text: 'Try later' } };
@@ -203,4 +206,19 @@ describe('listRemovableMessages', () => {
     const { messages } = await listRemovableMessages(archive, account.id);
     expect(messages).toMatchObject([{ subject: 'Listed' }]);
   });
+});
+
+it('keeps the deleted mail if the WAL is lost afterwards', async () => {
+  const { archive, user, sync } = await openDeletionFixture();
+  await checkpointDatabase(archive.database);
+  addServerMessages(user, 'INBOX', ['Only copy']);
+  await sync();
+
+  const ports = createTestPorts();
+  fs.cpSync(archive.ports.fileSystem.dataDirectory, ports.fileSystem.dataDirectory, {
+    recursive: true,
+    filter: (path) => !/-(wal|shm)$/.test(path),
+  });
+
+  expect(await listSubjects(await openTestArchive({ ports }))).toEqual(['Only copy']);
 });
