@@ -2,7 +2,7 @@ import { throwDamage } from './damage';
 import type { ContentMetadata, Manifest } from './records';
 
 /** The mailbox tree is built recursively. */
-const MAX_MAILBOX_DEPTH = 100;
+export const MAX_MAILBOX_DEPTH = 100;
 
 /** Checks that every id in a backup is unique and names something that precedes it. */
 export class ReferenceChecker {

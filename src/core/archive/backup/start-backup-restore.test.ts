@@ -126,6 +126,20 @@ describe('into an empty archive', () => {
     expect(await getMailboxTree(target)).toEqual(await getMailboxTree(source));
   });
 
+  it('keeps mail that is nested deeper than the format allows', async () => {
+    const source = await openArchiveWith([]);
+    let parentId = null;
+    for (let depth = 1; depth <= 102; depth += 1) {
+      parentId = await createMailbox(source, { parentId, name: 'Nested' });
+    }
+    await addMessages(source, [FIRST], { resolveMailboxId: async () => parentId });
+    const target = await openArchiveWith([]);
+
+    await restoreBackup(target, await createBackup(source));
+
+    expect(await listSubjects(target)).toEqual(['First']);
+  });
+
   it('counts the restored mail as backed up', async () => {
     const target = await openArchiveWith([]);
 
