@@ -76,7 +76,7 @@ export function* renderBody(
     fragments.push(
       isHtml
         ? yield* sanitizeHtml(text, context)
-        : { html: renderPlainText(text), css: '', bodyAttributes: '' },
+        : { html: yield* renderPlainText(text), css: '', bodyAttributes: '' },
     );
   }
 

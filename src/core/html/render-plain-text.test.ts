@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { Parser } from 'htmlparser2';
 
+import { completeSteps } from '../steps';
 import { renderPlainText } from './render-plain-text';
+
+const renderText = (text) => completeSteps(renderPlainText(text));
 
 describe('renderPlainText', () => {
   it.each([
@@ -9,24 +12,24 @@ describe('renderPlainText', () => {
     ['(www.example.com)', '(<a href="https://www.example.com/">www.example.com</a>)'],
     ['Ada <ada@example.com>', '&lt;<a href="mailto:ada@example.com">ada@example.com</a>&gt;'],
   ])('links the address in %s', (text, expectedHtml) => {
-    expect(renderPlainText(text)).toContain(expectedHtml);
+    expect(renderText(text)).toContain(expectedHtml);
   });
 
   it('does not link a URL that the app cannot open', () => {
-    expect(renderPlainText('file:///etc/a.txt ftp://example.com')).not.toContain('<a');
+    expect(renderText('file:///etc/a.txt ftp://example.com')).not.toContain('<a');
   });
 
   it('leaves a short quote visible', () => {
-    const html = renderPlainText('> Lunch?\r\nYes');
+    const html = renderText('> Lunch?\r\nYes');
     expect(html).toMatch(/^<blockquote[^>]*><div[^>]*>Lunch\?\n<\/div><\/blockquote><div/);
   });
 
   it('collapses a long quote', () => {
-    expect(renderPlainText(`Yes\n${'> line\n'.repeat(5)}`)).toContain('<details data-quote>');
+    expect(renderText(`Yes\n${'> line\n'.repeat(5)}`)).toContain('<details data-quote>');
   });
 
   it('nests quotes at most eight levels deep', () => {
-    expect(renderPlainText(`${'>'.repeat(10_000)} deep`).split('<blockquote')).toHaveLength(9);
+    expect(renderText(`${'>'.repeat(10_000)} deep`).split('<blockquote')).toHaveLength(9);
   });
 
   it('shows any unquoted text unchanged', () => {
@@ -35,7 +38,7 @@ describe('renderPlainText', () => {
       fc.property(fc.array(word), (words) => {
         const text = `a${words.join(' ')}z`;
         let displayedText = '';
-        new Parser({ ontext: (chunk) => (displayedText += chunk) }).end(renderPlainText(text));
+        new Parser({ ontext: (chunk) => (displayedText += chunk) }).end(renderText(text));
         expect(displayedText).toBe(`${text}\n`);
       }),
       { seed: 1 },

@@ -1,6 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 import { find as findLinks } from 'linkifyjs';
 
+import { convertLines, type Steps } from '../steps';
 import { parseLinkUrl } from './urls';
 
 const MAX_QUOTE_DEPTH = 8;
@@ -28,14 +29,21 @@ function renderLine(line: string): string {
   return LINK_HINT.test(line) ? line.split(' ').map(renderWord).join(' ') : escapeUTF8(line);
 }
 
-function renderQuote(lines: string[], depth: number): string {
+function* renderUnquotedLines(lines: string[]): Steps<string> {
+  const html = yield* convertLines(lines.join('\n'), (section) =>
+    section.split('\n').map(renderLine).join('\n'),
+  );
+  return `<div data-plain-text dir="auto">${html}\n</div>`;
+}
+
+function* renderQuote(lines: string[], depth: number): Steps<string> {
   const unquotedLines = lines.map((line) => line.slice(line.startsWith('> ') ? 2 : 1));
-  const html = `<blockquote type="cite">${renderLines(unquotedLines, depth + 1)}</blockquote>`;
+  const html = `<blockquote type="cite">${yield* renderLines(unquotedLines, depth + 1)}</blockquote>`;
   const isCollapsed = depth === 0 && lines.length > MAX_EXPANDED_QUOTE_LINE_COUNT;
   return isCollapsed ? `<details data-quote><summary>Quoted text</summary>${html}</details>` : html;
 }
 
-function renderLines(lines: string[], depth: number): string {
+function* renderLines(lines: string[], depth: number): Steps<string> {
   const blocks: { isQuote: boolean; lines: string[] }[] = [];
   for (const line of lines) {
     const isQuote = depth < MAX_QUOTE_DEPTH && line.startsWith('>');
@@ -46,16 +54,17 @@ function renderLines(lines: string[], depth: number): string {
       blocks.push({ isQuote, lines: [line] });
     }
   }
-  return blocks
-    .map((block) =>
-      block.isQuote
-        ? renderQuote(block.lines, depth)
-        : `<div data-plain-text dir="auto">${block.lines.map(renderLine).join('\n')}\n</div>`,
-    )
-    .join('');
+  let html = '';
+  for (const block of blocks) {
+    html += yield* block.isQuote
+      ? renderQuote(block.lines, depth)
+      : renderUnquotedLines(block.lines);
+    yield;
+  }
+  return html;
 }
 
 /** Returns HTML that shows `text` with links, and with long quotes collapsed. */
-export function renderPlainText(text: string): string {
+export function renderPlainText(text: string): Steps<string> {
   return renderLines(text.trimEnd().replaceAll('\r\n', '\n').split('\n'), 0);
 }

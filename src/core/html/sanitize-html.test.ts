@@ -104,3 +104,9 @@ describe('sanitizeHtml', () => {
     );
   });
 });
+
+it('renders a long body as the repetition of its unit, wherever a step ends', () => {
+  const unit = '<p title="a&amp;b">caf&eacute; 📬</p><!-- x --><style>p{}</style>';
+
+  expect(renderHtml(unit.repeat(5000)).html).toBe(renderHtml(unit).html.repeat(5000));
+});

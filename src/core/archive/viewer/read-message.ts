@@ -1,8 +1,10 @@
 import { ArchiveError } from '../../errors/archive-error';
 import { decodePartBytes } from '../../mime/decode-part';
-import { parseMessage } from '../../mime/parse-message';
+import { parseMessage, parseMessageInSteps } from '../../mime/parse-message';
 import type { ParsedMessage } from '../../mime/types';
+import { executeSteps } from '../../steps';
 import { getMessages, type Message } from '../../storage/messages';
+import { createTimeSlicer } from '../../time-slicer';
 import type { Archive } from '../archive';
 
 /** An archived message, or a part at any depth inside it. */
@@ -46,5 +48,7 @@ export async function readParsedMessage(
   charsetOverride: string | null,
 ): Promise<ParsedMessage> {
   const rawMessage = await readReferencedBytes(archive, reference);
-  return parseMessage(rawMessage, archive.ports.encoding, charsetOverride);
+  const { clock, encoding } = archive.ports;
+  const steps = parseMessageInSteps(rawMessage, encoding, charsetOverride);
+  return executeSteps(steps, createTimeSlicer(clock));
 }
