@@ -1,15 +1,5 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { setImmediate } from 'node:timers/promises';
 
-import type { Clock } from '../../src/core/ports/clock';
+import { createSystemClock } from '../../src/core/ports/system-clock';
 
-export const nodeClock: Clock = {
-  getTime: () => Date.now(),
-  startTimer(delayMs, callback) {
-    const timer = setTimeout(callback, delayMs);
-    return () => {
-      clearTimeout(timer);
-    };
-  },
-  yieldToEventLoop: () => setImmediate(),
-};
+export const nodeClock = createSystemClock(() => setImmediate());

@@ -4,29 +4,25 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 
-import type { Clock } from '../../../src/core/ports/clock';
 import { AES_KEY_BYTES, type Crypto } from '../../../src/core/ports/crypto';
 import type { Encoding } from '../../../src/core/ports/encoding';
+import { createSystemClock } from '../../../src/core/ports/system-clock';
 
 // These ports have synchronous methods, so they cannot be forwarded to the host.
 
-export const browserClock: Clock = {
-  getTime: () => Date.now(),
-  startTimer(delayMs, callback) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-  // Browsers delay a nested setTimeout by 4 ms, and by a second in a hidden tab.
-  yieldToEventLoop: () =>
-    new Promise((resolve) => {
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = () => {
-        port1.close();
-        resolve();
-      };
-      port2.postMessage(null);
-    }),
-};
+// Browsers delay a nested setTimeout by 4 ms, and by a second in a hidden tab.
+function waitForMessageTask(): Promise<void> {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
+  });
+}
+
+export const browserClock = createSystemClock(waitForMessageTask);
 
 export const browserCrypto: Crypto = {
   getRandomBytes: (byteCount) => randomBytes(byteCount),
