@@ -17,7 +17,8 @@ import { useArchive } from '../session/archive-context';
 export function PlanSummary({ plan }: { plan: BackupRestorePlan }) {
   const archive = useArchive();
   const { messageLimit } = archive.settings;
-  const { manifest, newCount, duplicateCount, damagedCount, overLimitCount } = plan;
+  const { manifest, newCount, duplicateCount, damagedCount } = plan;
+  const overLimitCount = plan.overLimitIds.size;
   const { createdAt, mailboxes, accounts } = manifest;
   const passwordNote = accounts.length > 0 ? 'A restored account asks for its password. ' : '';
   return (

@@ -25,8 +25,8 @@ import { useStartBackupRestore } from './use-start-backup-restore';
 
 const HEADER = { title: 'Restore a backup', leadingAction: CANCEL_ACTION };
 
-function getRestoreLabel({ newCount, overLimitCount }: BackupRestorePlan): string {
-  const restorableCount = newCount - overLimitCount;
+function getRestoreLabel({ newCount, overLimitIds }: BackupRestorePlan): string {
+  const restorableCount = newCount - overLimitIds.size;
   return restorableCount > 0 ? `Restore ${formatPlural(restorableCount, 'message')}` : 'Restore';
 }
 

@@ -17,12 +17,13 @@ export interface BackupRestorePlan {
   isPasswordProtected: boolean;
   chunkedFile: ChunkedFile;
   manifest: Manifest;
-  /** Messages that the archive lacks. Includes `overLimitCount`. */
+  /** Messages that the archive lacks. Includes `overLimitIds`. */
   newCount: number;
   duplicateCount: number;
   /** Messages that were already damaged when the backup was made. */
   damagedCount: number;
-  overLimitCount: number;
+  /** The backup's ids of the new messages that do not fit. */
+  overLimitIds: ReadonlySet<number>;
 }
 
 interface PlanOptions {
@@ -71,11 +72,12 @@ export async function planBackupRestore(
 
   const rawHashes = await queryColumn<string>(database, 'SELECT raw_hash FROM messages');
   const rawHashSet = new Set(rawHashes);
-  const counts = { newCount: 0, duplicateCount: 0, damagedCount: 0 };
+  const counts = { duplicateCount: 0, damagedCount: 0 };
+  const newIds: number[] = [];
   for await (const { metadata, body } of reader.readRecords()) {
     if (metadata.type === 'message') {
       if (await isArchived(archive, rawHashSet, body)) counts.duplicateCount += 1;
-      else counts.newCount += 1;
+      else newIds.push(metadata.id);
     } else if (metadata.type === 'damagedMessage') {
       counts.damagedCount += 1;
     }
@@ -83,14 +85,13 @@ export async function planBackupRestore(
   }
 
   const remainingCapacity = Math.max(0, settings.messageLimit - rawHashes.length);
-  const overLimitCount = Math.max(0, counts.newCount - remainingCapacity);
-  const title = getBackupTitle(file);
   return {
-    title,
+    title: getBackupTitle(file),
     isPasswordProtected,
     chunkedFile,
     manifest: reader.manifest,
     ...counts,
-    overLimitCount,
+    newCount: newIds.length,
+    overLimitIds: new Set(newIds.slice(remainingCapacity)),
   };
 }

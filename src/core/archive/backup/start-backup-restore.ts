@@ -1,6 +1,7 @@
 import { BackupReader } from '../../backup-format/backup-reader';
 import type { BackupRecord, BackupMessageMetadata } from '../../backup-format/records';
 import { OPEN_DATE_RANGE } from '../../date-range';
+import { ArchiveError } from '../../errors/archive-error';
 import { parseMessage } from '../../mime/parse-message';
 import type { SqlStatement } from '../../ports/database';
 import { completeSteps } from '../../steps';
@@ -36,8 +37,9 @@ class BackupRestore {
     private readonly ids: MergedIds,
   ) {}
 
-  restoreMessages(): Promise<void> {
-    return ingestMessages(this.archive, this.readMessageBatches(), {
+  /** Skips `overLimitIds` and throws `limitReached` last, so that later duplicates still repair. */
+  async restoreMessages(overLimitIds: ReadonlySet<number>): Promise<void> {
+    await ingestMessages(this.archive, this.readMessageBatches(overLimitIds), {
       run: this.run,
       source: this.source,
       accountId: null,
@@ -46,6 +48,9 @@ class BackupRestore {
       resolveMailboxId: ({ mailboxId }) => Promise.resolve(this.ids.mailboxIds.getId(mailboxId)),
       createStatements: (message, outcome) => this.createStatements(message, outcome),
     });
+    if (overLimitIds.size > 0) {
+      throw new ArchiveError('limitReached', `${overLimitIds.size} messages exceed messageLimit`);
+    }
   }
 
   /** Skips the messages that the limit left unread. */
@@ -57,7 +62,9 @@ class BackupRestore {
     }
   }
 
-  private async *readMessageBatches(): AsyncGenerator<BackupMessage[]> {
+  private async *readMessageBatches(
+    skippedIds: ReadonlySet<number>,
+  ): AsyncGenerator<BackupMessage[]> {
     let batch: BackupMessage[] = [];
     let batchBytes = 0;
     for await (const { metadata, body } of this.reader.readRecords()) {
@@ -77,6 +84,7 @@ class BackupRestore {
         this.source.completedAmount += 1;
         continue;
       }
+      if (skippedIds.has(metadata.id)) continue;
       batch.push({ ...metadata, rawMessage: body });
       batchBytes += body.length;
       if (batch.length >= BATCH_COUNT || batchBytes >= BATCH_BYTES) {
@@ -138,7 +146,7 @@ export function startBackupRestore(archive: Archive, plan: BackupRestorePlan): R
   if (requiresEncryption(archive, plan)) {
     throw new Error('plan.isPasswordProtected is true and the archive is not encrypted');
   }
-  const { title, chunkedFile, manifest, overLimitCount } = plan;
+  const { title, chunkedFile, manifest, overLimitIds } = plan;
   return archive.runs.startRun({ kind: 'backupRestore', title }, (run) => {
     const source = run.addSource({ name: 'Messages', totalAmount: manifest.messageCount });
     return run.processSource(source, async () => {
@@ -146,10 +154,10 @@ export function startBackupRestore(archive: Archive, plan: BackupRestorePlan): R
       const ids = await mergeManifest(archive, run, reader.manifest);
       const restore = new BackupRestore(archive, run, source, reader, ids);
       try {
-        await restore.restoreMessages();
+        await restore.restoreMessages(overLimitIds);
       } catch (error) {
         if (run.getErrorCode(error) === 'limitReached') {
-          source.counts.overLimitCount = overLimitCount;
+          source.counts.overLimitCount = overLimitIds.size;
           await restore.restoreImages();
         }
         throw error;
