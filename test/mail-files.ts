@@ -9,15 +9,10 @@ import { startImport } from '../src/core/archive/import/start-import';
 import { sumCounts } from '../src/core/archive/runs/run';
 import { OPEN_DATE_RANGE } from '../src/core/date-range';
 import { readMailFile } from '../src/core/mbox/read-mail-file';
+import { toBytes, toText } from './byte-text';
 import { createTemporaryDirectory } from './test-archive';
 
 export const SEPARATOR = 'From mara@example.com Tue Mar 14 08:30:00 2023\n';
-
-/** A string holds one character per byte. */
-export const toBytes = (content) =>
-  typeof content === 'string' ? nodeEncoding.encodeLatin1(content) : content;
-
-export const toText = (bytes) => nodeEncoding.decodeLatin1(bytes);
 
 export function readDialectFixture(name) {
   return new Uint8Array(readFileSync(join(__dirname, 'fixtures/dialects', name)));

@@ -1,10 +1,10 @@
-import { toBinaryString } from '../../test/imap-server/wire-format';
+import { toText } from '../../test/byte-text';
 import { generateEdgeCaseMail } from './generate-edge-case-mail';
 import { generateSampleMail } from './generate-sample-mail';
 
 it('generates count messages with distinct Message-IDs', () => {
   const messageIds = [...generateSampleMail({ count: 600 })].map(
-    ({ rawMessage }) => /^Message-ID: (.*)/m.exec(toBinaryString(rawMessage))[1],
+    ({ rawMessage }) => /^Message-ID: (.*)/m.exec(toText(rawMessage))[1],
   );
   expect(new Set(messageIds).size).toBe(600);
 });

@@ -1,11 +1,10 @@
+import { toBytes, toText } from '../byte-text';
 import { RawImapClient } from '../imap-server/raw-imap-client';
 import {
   encodeMailboxName,
   formatInternalDate,
   formatString,
   parseInternalDate,
-  toBinaryString,
-  toBytes,
 } from '../imap-server/wire-format';
 
 export interface NewMessage {
@@ -32,7 +31,7 @@ const formatMailboxName = (name: string) => formatString(encodeMailboxName(name)
 
 function formatAppendArguments({ rawMessage, flags = [], internalDate }: NewMessage): string {
   const date = internalDate ? `${formatInternalDate(internalDate)} ` : '';
-  return `(${flags.join(' ')}) ${date}{${rawMessage.length}+}\r\n${toBinaryString(rawMessage)}`;
+  return `(${flags.join(' ')}) ${date}{${rawMessage.length}+}\r\n${toText(rawMessage)}`;
 }
 
 function parseMessages(response: string): ServedMessage[] {

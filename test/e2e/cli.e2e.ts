@@ -3,8 +3,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { buildMessage } from '../build-message';
+import { toBytes } from '../byte-text';
 import { FakeImapServer } from '../imap-server/fake-imap-server';
-import { buildMbox, toBytes } from '../mail-files';
+import { buildMbox } from '../mail-files';
 import { createTemporaryDirectory } from '../test-archive';
 import { buildCli, runCli } from './support/run-cli';
 

@@ -3,9 +3,10 @@ import { createServer } from 'node:http';
 import { chromium } from 'playwright-core';
 
 import { buildMessage } from '../build-message';
+import { toBytes } from '../byte-text';
 import { renderDocument } from '../html/render';
 import { buildResourceLoadingHtml } from '../html/resource-loading-html';
-import { buildMbox, toBytes } from '../mail-files';
+import { buildMbox } from '../mail-files';
 import { findChromium } from './support/find-chromium';
 import { launchApp } from './support/launch-app';
 

@@ -1,9 +1,7 @@
 import { nodeEncoding } from '../../dev/node/encoding';
 import { ImapConnection } from '../../src/core/imap/connection';
+import { toBytes, toText } from '../byte-text';
 import { createManualClock } from '../manual-clock';
-
-export const toBytes = nodeEncoding.encodeLatin1;
-export const toText = nodeEncoding.decodeLatin1;
 
 /**
  * A Tls port that plays `script`. A "C: " line is the exact line that the client must send next,

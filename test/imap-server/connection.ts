@@ -1,10 +1,10 @@
+import { toBytes } from '../byte-text';
 import { CommandError, parseArguments, parseCommandName } from './command';
 import { CommandReader } from './command-reader';
 import { executeCommand, type CommandResult } from './commands/execute-command';
 import type { FakeImapServer } from './fake-imap-server';
 import { runFaultHooks, type Fault, type FaultAction, type LoggedCommand } from './faults';
 import { Session } from './session';
-import { toBytes } from './wire-format';
 
 export interface Transport {
   write(bytes: Uint8Array): void;

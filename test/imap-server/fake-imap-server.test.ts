@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { createNodeTls } from '../../dev/node/tls';
 import { buildMessage } from '../build-message';
+import { toBytes } from '../byte-text';
 import { getCaCertificate } from './certificates';
 import { CommandReader } from './command-reader';
 import { FakeImapServer } from './fake-imap-server';
 import { connectRawClient, openRawSession } from './open-raw-session';
 import { startPlaintextServer } from './plaintext-server';
 import { RawImapClient } from './raw-imap-client';
-import { toBytes } from './wire-format';
 
 describe('input', () => {
   it('reads any literal at any chunk size', () => {

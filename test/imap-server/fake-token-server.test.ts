@@ -1,6 +1,6 @@
 import { nodeHttp } from '../../dev/node/http';
+import { toText } from '../byte-text';
 import { FakeTokenServer } from './fake-token-server';
-import { toBinaryString } from './wire-format';
 
 // The example pair of RFC 7636, appendix B.
 const CODE_VERIFIER = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
@@ -23,7 +23,7 @@ async function requestToken(fields) {
     maxResponseBytes: 10_000,
     timeoutMs: 10_000,
   });
-  return JSON.parse(toBinaryString(response.body));
+  return JSON.parse(toText(response.body));
 }
 
 function redeemCode(codeVerifier) {

@@ -1,8 +1,8 @@
-import { toBinaryString } from './wire-format';
+import { toText } from '../byte-text';
 
 /** The header with the empty line that ends it. */
 export function getHeader(rawMessage: Uint8Array): string {
-  const text = toBinaryString(rawMessage);
+  const text = toText(rawMessage);
   const match = /(^|\n)\r?\n/.exec(text);
   return match ? text.slice(0, match.index + match[0].length) : text;
 }

@@ -1,7 +1,7 @@
 import { createServer } from 'node:net';
 
+import { toText } from '../byte-text';
 import { listenOnLoopback, type LoopbackServer } from './loopback-server';
-import { toBinaryString } from './wire-format';
 
 interface PlaintextServer extends LoopbackServer {
   /** Everything that clients sent, one character per byte. */
@@ -13,7 +13,7 @@ export async function startPlaintextServer(): Promise<PlaintextServer> {
   let receivedText = '';
   const server = createServer((socket) => {
     socket.on('data', (chunk: Uint8Array) => {
-      receivedText += toBinaryString(chunk);
+      receivedText += toText(chunk);
     });
     socket.write('* OK [CAPABILITY IMAP4rev1 STARTTLS AUTH=PLAIN] Ready.\r\n');
   });

@@ -1,5 +1,5 @@
 import type { Tls, TlsSocket } from '../../src/core/ports/tls';
-import { toBinaryString, toBytes } from './wire-format';
+import { toBytes, toText } from '../byte-text';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -26,7 +26,7 @@ export class RawImapClient {
     };
     this.socket = await tls.connect(
       { host: address.host, port: address.port, timeoutMs: CONNECT_TIMEOUT_MS },
-      { onData: (chunk) => this.receiveText(toBinaryString(chunk)), onClose },
+      { onData: (chunk) => this.receiveText(toText(chunk)), onClose },
     );
     return greeting;
   }

@@ -1,6 +1,6 @@
 import { createNodeTls } from '../../dev/node/tls';
+import { toText } from '../byte-text';
 import { FakeImapServer } from './fake-imap-server';
-import { toBinaryString } from './wire-format';
 
 it('greets over TLS under the React Native presets', async () => {
   const server = new FakeImapServer();
@@ -12,5 +12,5 @@ it('greets over TLS under the React Native presets', async () => {
       .catch(reject);
   }).finally(() => server.close());
 
-  expect(toBinaryString(greeting)).toMatch(/^\* OK \[CAPABILITY IMAP4rev1/);
+  expect(toText(greeting)).toMatch(/^\* OK \[CAPABILITY IMAP4rev1/);
 });

@@ -4,14 +4,6 @@ import { CommandError } from './command';
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-export function toBinaryString(bytes: Uint8Array): string {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('latin1');
-}
-
-export function toBytes(binaryString: string): Uint8Array {
-  return new Uint8Array(Buffer.from(binaryString, 'latin1'));
-}
-
 export function decodeUtf8(binaryString: string): string {
   return Buffer.from(binaryString, 'latin1').toString();
 }

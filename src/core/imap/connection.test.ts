@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { nodeEncoding } from '../../../dev/node/encoding';
+import { toBytes } from '../../../test/byte-text';
 import {
   createScriptedTls,
   openScriptedConnection,
-  toBytes,
 } from '../../../test/imap-client/scripted-connection';
 import { createManualClock } from '../../../test/manual-clock';
 import { ImapConnection } from './connection';

@@ -4,13 +4,8 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 
 import { nodeEncoding } from '../../../dev/node/encoding';
-import {
-  buildMbox,
-  createMemoryFile,
-  readMailItems,
-  toBytes,
-  toText,
-} from '../../../test/mail-files';
+import { toBytes, toText } from '../../../test/byte-text';
+import { buildMbox, createMemoryFile, readMailItems } from '../../../test/mail-files';
 import { concatenateBytes } from '../bytes';
 import { readGzipChunks } from './gzip';
 import { readMailFile } from './read-mail-file';

@@ -1,7 +1,8 @@
 import { zipSync } from 'fflate';
 
 import { nodeEncoding } from '../../../dev/node/encoding';
-import { createMemoryFile, readDialectFixture, toBytes } from '../../../test/mail-files';
+import { toBytes } from '../../../test/byte-text';
+import { createMemoryFile, readDialectFixture } from '../../../test/mail-files';
 import { inspectMailFile } from './inspect-mail-file';
 
 const MESSAGE = 'Subject: First\n\nHello.\n';

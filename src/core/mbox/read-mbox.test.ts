@@ -1,11 +1,10 @@
+import { toBytes, toText } from '../../../test/byte-text';
 import {
   buildMbox,
   createMemoryFile,
   readDialectFixture,
   readMailItems,
   SEPARATOR,
-  toBytes,
-  toText,
 } from '../../../test/mail-files';
 import { MAX_MESSAGE_BYTES } from '../limits';
 

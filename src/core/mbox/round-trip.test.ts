@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { nodeEncoding } from '../../../dev/node/encoding';
-import { SEPARATOR, toBytes, toText } from '../../../test/mail-files';
+import { toBytes, toText } from '../../../test/byte-text';
+import { SEPARATOR } from '../../../test/mail-files';
 import { concatenateBytes } from '../bytes';
 import { formatMboxEntry } from './format-mbox-entry';
 import { readMbox } from './read-mbox';

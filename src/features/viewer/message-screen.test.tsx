@@ -4,9 +4,9 @@ import { basename } from 'node:path';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMessage } from '../../../test/build-message';
+import { toBytes } from '../../../test/byte-text';
 import { createFakeHttp } from '../../../test/html/fake-http';
 import { PNG_BYTES, PNG_DATA_URI } from '../../../test/html/images';
-import { toBytes } from '../../../test/mail-files';
 import { renderApp } from '../../../test/screens/render-app';
 import { renderWithAccount } from '../../../test/screens/render-with-account';
 import { pressButton, pressControl } from '../../../test/screens/user-actions';

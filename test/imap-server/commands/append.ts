@@ -1,7 +1,8 @@
+import { toBytes } from '../../byte-text';
 import { CommandError, requireString, type Command } from '../command';
 import type { FakeMailbox } from '../fake-mailbox';
 import type { Session } from '../session';
-import { parseInternalDate, toBytes } from '../wire-format';
+import { parseInternalDate } from '../wire-format';
 import { parseFlags, SYSTEM_FLAGS } from './flags';
 
 /** Returns the destination of APPEND, COPY or MOVE, if `addedBytes` fit in the quota. */

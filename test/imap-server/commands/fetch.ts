@@ -1,9 +1,10 @@
+import { toText } from '../../byte-text';
 import { CommandError, requireString, requireStrings, type Command } from '../command';
 import type { FakeMessage } from '../fake-mailbox';
 import { getHeader, getHeaderFields } from '../message-header';
 import type { SelectedMessage } from '../selection';
 import type { Session } from '../session';
-import { formatInternalDate, toBinaryString } from '../wire-format';
+import { formatInternalDate } from '../wire-format';
 
 interface FetchItem {
   isBody: boolean;
@@ -13,9 +14,9 @@ interface FetchItem {
 }
 
 function parseSection(section: string): (rawMessage: Uint8Array) => string {
-  if (section === '') return toBinaryString;
+  if (section === '') return toText;
   if (section === 'HEADER') return getHeader;
-  if (section === 'TEXT') return (raw) => toBinaryString(raw).slice(getHeader(raw).length);
+  if (section === 'TEXT') return (raw) => toText(raw).slice(getHeader(raw).length);
   const [, names] = /^HEADER\.FIELDS \((.+)\)$/.exec(section) ?? [];
   if (names === undefined) throw new CommandError('BAD', `Invalid section ${section}.`);
   return (raw) => `${getHeaderFields(raw, names.replace(/"/g, '').split(' ')).join('')}\r\n`;
@@ -42,7 +43,7 @@ function parseBodyItem(session: Session, name: string): FetchItem | null {
   if (name === 'RFC822.HEADER') return createBodyItem(session, name, false, getHeader);
   if (name === 'RFC822') {
     return session.server.profile.servesRfc822
-      ? createBodyItem(session, name, true, toBinaryString)
+      ? createBodyItem(session, name, true, toText)
       : { isBody: false, setsSeen: false, format: () => null };
   }
   const [, peek, section, offset, length] =

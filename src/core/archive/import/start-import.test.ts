@@ -1,9 +1,9 @@
 import { buildMessage } from '../../../../test/build-message';
+import { toText } from '../../../../test/byte-text';
 import {
   buildMbox,
   importFiles,
   readDialectFixture,
-  toText,
   writeImportFile,
 } from '../../../../test/mail-files';
 import { createTestPorts, listMessages, openTestArchive } from '../../../../test/test-archive';

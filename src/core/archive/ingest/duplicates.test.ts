@@ -1,9 +1,8 @@
 import { buildMessage } from '../../../../test/build-message';
+import { toBytes } from '../../../../test/byte-text';
 import { addMessages, listMessages, openTestArchive } from '../../../../test/test-archive';
 import { MAX_MIME_PART_COUNT } from '../../limits';
 import { createDamagedUpdate } from '../../storage/messages';
-
-const toBytes = (text) => new Uint8Array(Buffer.from(text, 'latin1'));
 
 const HEADERS = 'From: a@example.com\nDate: Mon, 2 Jan 2023 10:00:00 +0000\nSubject: Lease\n';
 const WITHOUT_ID = `${HEADERS}\nFirst line\nSecond line\n`;

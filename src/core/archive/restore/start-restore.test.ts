@@ -1,4 +1,5 @@
 import { buildMessage } from '../../../../test/build-message';
+import { toBytes, toText } from '../../../../test/byte-text';
 import { createProfileWithoutUidplus } from '../../../../test/imap-server/profiles/without-uidplus';
 import { createYahooProfile } from '../../../../test/imap-server/profiles/yahoo';
 import { listServerSubjects, runRestore } from '../../../../test/server-deletion';
@@ -6,8 +7,6 @@ import { openSyncFixture } from '../../../../test/test-account';
 import { addMessages, listMessages, reopenTestArchive } from '../../../../test/test-archive';
 
 const DATE = new Date(Date.UTC(2019, 2, 4, 5, 6, 7));
-const toText = (bytes) => Buffer.from(bytes).toString('latin1');
-const toBytes = (text) => new Uint8Array(Buffer.from(text, 'latin1'));
 const buildDated = (fields) => buildMessage({ subject: 'Restored', date: DATE, ...fields });
 
 async function openRestoreFixture(messages = [buildDated()], options = {}) {

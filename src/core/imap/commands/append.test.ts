@@ -1,4 +1,5 @@
-import { openScriptedConnection, toBytes } from '../../../../test/imap-client/scripted-connection';
+import { toBytes } from '../../../../test/byte-text';
+import { openScriptedConnection } from '../../../../test/imap-client/scripted-connection';
 import { appendMessage } from './append';
 
 describe('appendMessage', () => {

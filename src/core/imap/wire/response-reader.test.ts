@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { nodeEncoding } from '../../../../dev/node/encoding';
-import { toBytes } from '../../../../test/imap-client/scripted-connection';
+import { toBytes } from '../../../../test/byte-text';
 import { ImapConnectionError } from '../errors';
 import { parseResponse } from './response-parser';
 import { ResponseReader } from './response-reader';
