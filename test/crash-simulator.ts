@@ -131,11 +131,13 @@ export class CrashSimulator {
     const { unflushed } = this;
     const base = this.basePorts.fileSystem;
     const wrapWrite = (name) => {
-      const write = (path, bytes) => {
+      const writeBytes = (path, bytes) => {
         unflushed.recordWrite(path, bytes);
         return base[name](path, bytes);
       };
-      return guardWrite(write, (path, bytes) => write(path, bytes.slice(0, bytes.length / 2)));
+      return guardWrite(writeBytes, (path, bytes) =>
+        writeBytes(path, bytes.slice(0, bytes.length / 2)),
+      );
     };
     return {
       ...base,

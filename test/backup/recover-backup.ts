@@ -4,7 +4,7 @@ import { createDecipheriv, createHash, createHmac, pbkdf2Sync } from 'node:crypt
 
 const CHUNK_BYTES = 262_144 + 16;
 
-function decrypt(key, nonce, associatedData, bytes) {
+function decryptAesGcm(key, nonce, associatedData, bytes) {
   const decipher = createDecipheriv('aes-256-gcm', key, nonce);
   decipher.setAAD(associatedData).setAuthTag(bytes.subarray(-16));
   return Buffer.concat([decipher.update(bytes.subarray(0, -16)), decipher.final()]);
@@ -18,7 +18,7 @@ function unwrapKey({ iterationCount, salt, nonce, ciphertext }, password) {
     .replace(/[\u201c\u201d]/g, '"');
   const key = pbkdf2Sync(normalizedPassword, fromHex(salt), iterationCount, 32, 'sha256');
   const associatedData = Buffer.from('email-archive wrapped key');
-  return decrypt(key, fromHex(nonce), associatedData, fromHex(ciphertext));
+  return decryptAesGcm(key, fromHex(nonce), associatedData, fromHex(ciphertext));
 }
 
 function checkPlainChunk(headerHash, nonce, chunk) {
@@ -43,7 +43,9 @@ function readPayloads(file, password) {
     nonce.writeUInt32BE(payloads.length, 7);
     nonce[11] = Number(offset + CHUNK_BYTES >= file.length);
     payloads.push(
-      key ? decrypt(key, nonce, headerHash, chunk) : checkPlainChunk(headerHash, nonce, chunk),
+      key
+        ? decryptAesGcm(key, nonce, headerHash, chunk)
+        : checkPlainChunk(headerHash, nonce, chunk),
     );
   }
   return Buffer.concat(payloads);

@@ -122,8 +122,8 @@ class Simulation {
 
   async expectCompletion() {
     const { archive, archiveAccount, account } = this;
-    const sync = () => runSync(archive, archiveAccount);
-    await this.repeatCleanRuns(sync);
+    const syncAccount = () => runSync(archive, archiveAccount);
+    await this.repeatCleanRuns(syncAccount);
     // What a later run meets as a duplicate was archived earlier, and is left to Free up space.
     if (this.deletesAfterArchiving && !account.hasChangedUidValidity) {
       const remaining = this.listRemainingContents().filter(
@@ -134,7 +134,7 @@ class Simulation {
       });
     }
     await this.repeatCleanRuns(async () => {
-      await sync();
+      await syncAccount();
       return runServerDeletion(archive, archiveAccount);
     });
     expect({ remaining: getMessageNames(this.listRemainingContents()) }).toEqual({ remaining: [] });

@@ -181,11 +181,15 @@ describe('the CLI', () => {
     const environment = { NODE_EXTRA_CA_CERTS: path.join(dataDirectory, 'ca.pem') };
     fs.writeFileSync(environment.NODE_EXTRA_CA_CERTS, caCertificate);
     const url = `imaps://cli:${user.password}@${host}:${port}`;
-    const run = (...args) => runCli(dataDirectory, args, environment);
+    const runCommand = (...args) => runCli(dataDirectory, args, environment);
 
-    expect(await run('sync', url, '--delete-after-archive')).toMatchObject([{ removedCount: 2 }]);
+    expect(await runCommand('sync', url, '--delete-after-archive')).toMatchObject([
+      { removedCount: 2 },
+    ]);
     expect(await user.readMessages('Work')).toEqual([]);
-    expect(await run('restore', url)).toMatchObject([{ state: 'completed', restoredCount: 2 }]);
+    expect(await runCommand('restore', url)).toMatchObject([
+      { state: 'completed', restoredCount: 2 },
+    ]);
     expect(readSubjects(await user.readMessages('INBOX')).sort()).toEqual(['First', 'Second']);
   });
 });

@@ -118,7 +118,7 @@ describe('faults', () => {
 });
 
 describe('TLS', () => {
-  const connect = async (address) =>
+  const readGreeting = async (address) =>
     new RawImapClient().connect(createNodeTls([await getCaCertificate()]), address);
 
   it.each([
@@ -127,13 +127,13 @@ describe('TLS', () => {
     ['expired', 'CERT_HAS_EXPIRED'],
   ])('presents a certificate of kind %s', async (certificate, code) => {
     const server = new FakeImapServer({ certificate });
-    const greeting = connect(await server.listen()).finally(() => server.close());
+    const greeting = readGreeting(await server.listen()).finally(() => server.close());
     await expect(greeting).rejects.toMatchObject({ cause: { code } });
   });
 
   it('fails against the plaintext server', async () => {
     const server = await startPlaintextServer();
-    const greeting = connect(server).finally(() => server.close());
+    const greeting = readGreeting(server).finally(() => server.close());
     await expect(greeting).rejects.toMatchObject({ reason: 'notTls' });
   });
 });

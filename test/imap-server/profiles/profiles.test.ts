@@ -48,7 +48,7 @@ describe('Gmail', () => {
 });
 
 describe('Exchange', () => {
-  async function authenticate(options = {}) {
+  async function authenticateUser(options = {}) {
     const tokenServer = new FakeTokenServer();
     const { client } = await connectRawClient(createExchangeProfile({ tokenServer, ...options }));
     const { accessToken } = tokenServer.issueTokens('nora');
@@ -64,13 +64,13 @@ describe('Exchange', () => {
   });
 
   it('says BYE once the access token expires', async () => {
-    const { tokenServer, client } = await authenticate();
+    const { tokenServer, client } = await authenticateUser();
     tokenServer.expireAccessTokens();
     expect(await client.sendCommand('NOOP')).toMatch(/^\* BYE .*AccessTokenExpired/);
   });
 
   it('authenticates without connecting when IMAP is off', async () => {
-    const { client } = await authenticate({ isImapEnabled: false });
+    const { client } = await authenticateUser({ isImapEnabled: false });
     expect(await client.sendCommand('EXAMINE INBOX')).toContain('authenticated but not connected');
   });
 });

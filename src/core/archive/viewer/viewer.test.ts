@@ -23,19 +23,19 @@ async function archiveMessage(rawMessage) {
   const archive = await openTestArchive({ ports: createTestPorts({ http }) });
   await addMessages(archive, [rawMessage]);
   const [message] = await listMessages(archive);
-  const load = (partPath = []) =>
+  const loadContent = (partPath = []) =>
     loadMessageContent(archive, { messageId: message.id, partPath }, null);
-  return { archive, http, message, load };
+  return { archive, http, message, loadContent };
 }
 
 describe('loadMessageContent', () => {
   it('shows an inline image and does not list it', async () => {
     const inlineImages = [{ contentId: 'logo', content: PNG_BYTES }];
-    const { load } = await archiveMessage(
+    const { loadContent } = await archiveMessage(
       buildMessage({ html: '<img src="cid:logo">', inlineImages }),
     );
 
-    const content = await load();
+    const content = await loadContent();
 
     expect(content.body.html).toContain(PNG_DATA_URI);
     expect(content.attachments).toEqual([]);
@@ -43,46 +43,48 @@ describe('loadMessageContent', () => {
 
   it('lists an inline image that is too large to show', async () => {
     const inlineImages = [{ contentId: 'scan', content: buildPng(MAX_EMBEDDED_IMAGE_BYTES + 1) }];
-    const { load } = await archiveMessage(
+    const { loadContent } = await archiveMessage(
       buildMessage({ html: '<img src="cid:scan">', inlineImages }),
     );
 
-    expect((await load()).attachments).toMatchObject([
+    expect((await loadContent()).attachments).toMatchObject([
       { filename: 'Attachment.png', kind: 'image' },
     ]);
   });
 
   it('never requests a remote image', async () => {
-    const { http, load } = await archiveMessage(buildMessage({ html: `<img src="${IMAGE_URL}">` }));
+    const { http, loadContent } = await archiveMessage(
+      buildMessage({ html: `<img src="${IMAGE_URL}">` }),
+    );
 
-    expect([...(await load()).body.missingUrls]).toEqual([IMAGE_URL]);
+    expect([...(await loadContent()).body.missingUrls]).toEqual([IMAGE_URL]);
     expect(http.requests).toEqual([]);
   });
 
   it('shows an archived remote image', async () => {
     const html = `<img src="${IMAGE_URL}">`;
-    const { archive, message, load } = await archiveMessage(buildMessage({ html }));
+    const { archive, message, loadContent } = await archiveMessage(buildMessage({ html }));
     await retryExternalContent(archive, message);
 
-    expect((await load()).body.html).toContain(PNG_DATA_URI);
+    expect((await loadContent()).body.html).toContain(PNG_DATA_URI);
   });
 
   it('decodes no attachment', async () => {
     const attachments = [{ filename: 'video.mp4', content: new Uint8Array(100_000) }];
-    const { archive, load } = await archiveMessage(buildMessage({ attachments }));
+    const { archive, loadContent } = await archiveMessage(buildMessage({ attachments }));
     const decodeBase64 = jest.spyOn(archive.ports.encoding, 'decodeBase64');
 
-    await load();
+    await loadContent();
 
     expect(decodeBase64).not.toHaveBeenCalled();
   });
 
   it('truncates very long text and lists the whole part', async () => {
-    const { load } = await archiveMessage(
+    const { loadContent } = await archiveMessage(
       buildMessage({ text: 'A line of text\n'.repeat(40_000) }),
     );
 
-    expect(await load()).toMatchObject({
+    expect(await loadContent()).toMatchObject({
       isTruncated: true,
       attachments: [{ filename: 'Attachment.txt' }],
     });
@@ -91,25 +93,25 @@ describe('loadMessageContent', () => {
   it('opens an attached message', async () => {
     const content = buildMessage({ subject: 'Original' });
     const attachments = [{ filename: 'Fwd', contentType: 'message/rfc822', content }];
-    const { load } = await archiveMessage(buildMessage({ attachments }));
-    const [attachment] = (await load()).attachments;
+    const { loadContent } = await archiveMessage(buildMessage({ attachments }));
+    const [attachment] = (await loadContent()).attachments;
 
     expect(attachment).toMatchObject({ kind: 'message', filename: 'Fwd.eml' });
-    expect((await load([attachment.partIndex])).subject).toBe('Original');
+    expect((await loadContent([attachment.partIndex])).subject).toBe('Original');
   });
 
   it('reports a changed file as messageDamaged', async () => {
-    const { archive, message, load } = await archiveMessage(buildMessage());
+    const { archive, message, loadContent } = await archiveMessage(buildMessage());
     await archive.files.writeFile(message.fileId, buildMessage());
 
-    await expect(load()).rejects.toMatchObject({ code: 'messageDamaged' });
+    await expect(loadContent()).rejects.toMatchObject({ code: 'messageDamaged' });
   });
 
   it('reports a deleted message as messageMissing', async () => {
-    const { archive, message, load } = await archiveMessage(buildMessage());
+    const { archive, message, loadContent } = await archiveMessage(buildMessage());
     await deleteMessages(archive, [message.id]);
 
-    await expect(load()).rejects.toMatchObject({ code: 'messageMissing' });
+    await expect(loadContent()).rejects.toMatchObject({ code: 'messageMissing' });
   });
 });
 
@@ -127,8 +129,8 @@ describe('getMessageStatus', () => {
 describe('writeAttachmentFile', () => {
   it('writes the decoded bytes to the cache directory under a safe name', async () => {
     const attachments = [{ filename: '../../store/a.png', content: PNG_BYTES }];
-    const { archive, message, load } = await archiveMessage(buildMessage({ attachments }));
-    const [{ partIndex, filename }] = (await load()).attachments;
+    const { archive, message, loadContent } = await archiveMessage(buildMessage({ attachments }));
+    const [{ partIndex, filename }] = (await loadContent()).attachments;
     const { fileSystem } = archive.ports;
 
     const reference = { messageId: message.id, partPath: [partIndex] };
@@ -148,7 +150,7 @@ describe('a message whose charset is undeclared', () => {
   );
 
   it('has decoding errors', async () => {
-    expect((await (await archiveMessage(rawMessage)).load()).hasDecodingErrors).toBe(true);
+    expect((await (await archiveMessage(rawMessage)).loadContent()).hasDecodingErrors).toBe(true);
   });
 
   it('gets a new subject and preview from the chosen charset', async () => {
