@@ -67,23 +67,33 @@ describe('a selection that exceeds the message limit', () => {
 });
 
 describe('several mailboxes with new mail', () => {
-  it('requests the next mailbox before the previous one is committed', async () => {
-    const { archive, server, user, sync } = await openSyncFixture();
-    addServerMessages(user, 'INBOX', ['First']);
-    addServerMessages(user, 'Work', ['Second']);
-    const { executeBatch } = archive.database;
+  /** Resolves to the count of EXAMINE commands at the time of each message file's write. */
+  async function syncAndCountExaminations({ archive, server, sync }) {
+    const { fileSystem, clock } = archive.ports;
+    const { writeFile } = fileSystem;
     const examineCounts = [];
-    archive.database.executeBatch = async (statements) => {
-      if (statements.some(({ sql }) => sql.startsWith('INSERT INTO messages'))) {
-        await archive.ports.clock.yieldToEventLoop();
-        examineCounts.push(server.getCommandTexts('EXAMINE').length);
-      }
-      await executeBatch(statements);
-    };
-
+    jest.spyOn(fileSystem, 'writeFile').mockImplementation(async (path, bytes) => {
+      await clock.yieldToEventLoop();
+      examineCounts.push(server.getCommandTexts('EXAMINE').length);
+      await writeFile(path, bytes);
+    });
     await sync();
+    return examineCounts;
+  }
 
-    // Each mailbox is opened once to scan it and once to download from it.
-    expect(examineCounts).toEqual([4, 4]);
+  // Each mailbox is opened once to scan it and once to download from it.
+  it('requests the next mailbox, and no later one, while a mailbox is stored', async () => {
+    const fixture = await openSyncFixture();
+    for (const name of ['INBOX', 'Work', 'Zoo']) addServerMessages(fixture.user, name, [name]);
+    expect(await syncAndCountExaminations(fixture)).toEqual([5, 6, 6]);
+  });
+
+  it('requests the next mailbox as soon as the last batch has arrived', async () => {
+    const fixture = await openSyncFixture();
+    const attachments = [{ filename: 'a.bin', content: new Uint8Array(800_000) }];
+    fixture.user.addMessage('INBOX', buildMessage({ subject: 'First batch', attachments }));
+    addServerMessages(fixture.user, 'INBOX', ['Second batch']);
+    addServerMessages(fixture.user, 'Work', ['Next mailbox']);
+    expect(await syncAndCountExaminations(fixture)).toEqual([4, 4, 4]);
   });
 });

@@ -1,5 +1,5 @@
 const MIN_BATCH_BYTES = 1024 * 1024;
-/** Two batches are in memory at once: the one being stored and the one being received. */
+/** At most three batches are in memory: two of one mailbox and the first of the next. */
 const MAX_BATCH_BYTES = 16 * 1024 * 1024;
 const TARGET_DURATION_MS = 1000;
 

@@ -144,10 +144,11 @@ export class MailboxDownload {
    * `onReceived` when the last batch has arrived, and so the session is free.
    */
   async *readBatches(onReceived?: () => void): AsyncGenerator<DownloadedMessage[]> {
+    this.watchLastBatch(onReceived);
     while (this.activeBatch) {
       const { messages, fatalError } = await this.activeBatch;
       this.activeBatch = fatalError ? undefined : this.requestNextBatch();
-      if (!fatalError && !this.activeBatch) onReceived?.();
+      this.watchLastBatch(onReceived);
       yield messages;
       if (fatalError) throw fatalError.error;
     }
@@ -156,6 +157,15 @@ export class MailboxDownload {
   /** The session takes one task at a time, also after the consumer has stopped early. */
   async waitUntilIdle(): Promise<void> {
     await this.activeBatch;
+  }
+
+  /** If the active batch is the last, its arrival calls `onReceived` before any waiter resumes. */
+  private watchLastBatch(onReceived: (() => void) | undefined): void {
+    if (this.remainingMessages.length > 0) return;
+    this.activeBatch = this.activeBatch?.then((batch) => {
+      if (!batch.fatalError) onReceived?.();
+      return batch;
+    });
   }
 
   private requestNextBatch(): Promise<DownloadedBatch> | undefined {

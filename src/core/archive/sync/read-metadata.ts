@@ -2,7 +2,8 @@ import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
 import { MailboxFetcher, type FetchCommand } from './mailbox-fetcher';
 import type { AccountSync, MailboxPlan, PendingMessage } from './types';
 
-const PAGE_SIZE = 5_000;
+/** A page can arrive at once, and parsing 5,000 responses would block the thread for 100 ms. */
+const PAGE_SIZE = 1_000;
 
 const fetchMetadataByUid: FetchCommand<MessageMetadata> = (connection, uids, onItem) =>
   fetchMetadata(connection, uids, (metadata) => onItem(metadata.uid, metadata));
