@@ -7,9 +7,9 @@ import type { Archive } from '../archive';
 import { isRunEndingError, type RunSource } from '../runs/run';
 import type { RunHandle } from '../runs/run-manager';
 import { scanMailbox } from '../server/scan-mailbox';
-import { addMailboxSource, startAccountRun } from '../sync/account-sync';
+import { addMailboxSource, startAccountRun } from '../sync/account-run';
 import { reconcileLocations } from '../sync/reconcile-locations';
-import type { AccountSync, SyncMailbox } from '../sync/types';
+import type { AccountRun, AccountMailbox } from '../sync/types';
 import { DestinationIndex } from './destination-index';
 import { restoreMessage, type RestoreContext } from './restore-message';
 
@@ -24,13 +24,13 @@ export interface RestoreOptions {
 }
 
 async function openDestination(
-  sync: AccountSync,
-  { path, selection }: SyncMailbox,
+  accountRun: AccountRun,
+  { path, selection }: AccountMailbox,
   messages: readonly Message[],
 ): Promise<RestoreContext> {
-  const { archive, run, session, account, isExchange } = sync;
+  const { archive, run, session, account, isExchange } = accountRun;
   const scan = await scanMailbox(session, path, OPEN_DATE_RANGE);
-  await reconcileLocations(sync, selection, scan);
+  await reconcileLocations(accountRun, selection, scan);
   const destination = {
     path,
     uidValidity: scan.uidValidity,
@@ -70,19 +70,19 @@ async function restoreMessages(
   }
 }
 
-async function restoreToMailbox(sync: AccountSync, { path, messageIds }: RestoreOptions) {
-  const { archive, run } = sync;
-  const mailbox = sync.mailboxes.find((candidate) => candidate.path === path);
+async function restoreToMailbox(accountRun: AccountRun, { path, messageIds }: RestoreOptions) {
+  const { archive, run } = accountRun;
+  const mailbox = accountRun.mailboxes.find((candidate) => candidate.path === path);
   if (!mailbox) throw new ArchiveError('mailboxMissing', 'The server does not list the path');
   const messages = await getMessages(archive.database, messageIds);
   if (messages.length === 0) throw new ArchiveError('messageMissing', 'No messageId exists');
   // Many clients list a mailbox in upload order.
   messages.sort((left, right) => left.date - right.date);
 
-  const source = addMailboxSource(sync, mailbox);
+  const source = addMailboxSource(accountRun, mailbox);
   source.totalAmount = messages.length;
   await run.processSource(source, async () => {
-    const context = await openDestination(sync, mailbox, messages);
+    const context = await openDestination(accountRun, mailbox, messages);
     run.phase = null;
     await restoreMessages(context, source, messages);
   });
@@ -94,7 +94,7 @@ async function restoreToMailbox(sync: AccountSync, { path, messageIds }: Restore
  * Throws `archiveBusy` during another run.
  */
 export function startRestore(archive: Archive, options: RestoreOptions): RunHandle {
-  return startAccountRun(archive, 'restore', options.account, (sync) =>
-    restoreToMailbox(sync, options),
+  return startAccountRun(archive, 'restore', options.account, (accountRun) =>
+    restoreToMailbox(accountRun, options),
   );
 }

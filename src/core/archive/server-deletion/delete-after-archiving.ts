@@ -1,20 +1,20 @@
 import { createDeletionUpdate, listRequestedCopies } from '../../storage/server-deletions';
 import type { RunSource } from '../runs/run';
 import { formatMailboxName } from '../server/server-mailbox';
-import { addMailboxSource } from '../sync/account-sync';
-import type { AccountSync, SyncMailbox } from '../sync/types';
+import { addMailboxSource } from '../sync/account-run';
+import type { AccountRun, AccountMailbox } from '../sync/types';
 import { deleteServerCopies, groupByMailbox } from './delete-server-copies';
 import { createAutomaticScope } from './deletion-scope';
 
 /** A mailbox that this run did not read has no source yet. */
-function findOrAddSource(sync: AccountSync, mailbox: SyncMailbox): RunSource {
+function findOrAddSource(accountRun: AccountRun, mailbox: AccountMailbox): RunSource {
   const mailboxName = formatMailboxName(mailbox);
-  const source = sync.run.sources.find(
+  const source = accountRun.run.sources.find(
     ({ accountId, name, role }) =>
-      accountId === sync.account.id && name === mailboxName && role === mailbox.role,
+      accountId === accountRun.account.id && name === mailboxName && role === mailbox.role,
   );
   if (source) return source;
-  const newSource = addMailboxSource(sync, mailbox);
+  const newSource = addMailboxSource(accountRun, mailbox);
   newSource.state = 'completed';
   return newSource;
 }
@@ -23,8 +23,8 @@ function findOrAddSource(sync: AccountSync, mailbox: SyncMailbox): RunSource {
  * The last step of an account's sync: deletes the server copies of the messages that this run
  * added, and finishes the deletions that an earlier run left pending.
  */
-export async function deleteAfterArchiving(sync: AccountSync): Promise<void> {
-  const { archive, run, account, mailboxes } = sync;
+export async function deleteAfterArchiving(accountRun: AccountRun): Promise<void> {
+  const { archive, run, account, mailboxes } = accountRun;
   if (!account.deleteAfterArchive) return;
   const locations = await listRequestedCopies(archive.database, account.id, run.id);
   if (locations.length === 0) return;
@@ -39,7 +39,7 @@ export async function deleteAfterArchiving(sync: AccountSync): Promise<void> {
   await run.commit(createDeletionUpdate(account.id, confirmedLocations, 'pending'));
 
   for (const group of groups) {
-    await deleteServerCopies(sync, scope, group, findOrAddSource(sync, group.mailbox));
+    await deleteServerCopies(accountRun, scope, group, findOrAddSource(accountRun, group.mailbox));
   }
   run.phase = null;
 }

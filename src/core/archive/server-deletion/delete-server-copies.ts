@@ -3,7 +3,7 @@ import { getMessages } from '../../storage/messages';
 import type { CopyLocation } from '../../storage/server-deletions';
 import { checkpointDatabase } from '../../storage/sql';
 import type { RunSource } from '../runs/run';
-import type { AccountSync, SyncMailbox } from '../sync/types';
+import type { AccountRun, AccountMailbox } from '../sync/types';
 import { deleteBatch } from './delete-batch';
 import { recordOutcomes } from './record-outcomes';
 import type { DeletionScope, MailboxDeletion } from './types';
@@ -12,13 +12,17 @@ import type { DeletionScope, MailboxDeletion } from './types';
 const BATCH_SIZE = 100;
 
 interface MailboxCopies {
-  mailbox: SyncMailbox;
+  mailbox: AccountMailbox;
   uidValidity: number;
   locations: CopyLocation[];
 }
 
 /** Lower is preferred: a confirmed mailbox, then a copy still on the server, then no view. */
-function getCopyRank(scope: DeletionScope, mailbox: SyncMailbox, location: CopyLocation): number {
+function getCopyRank(
+  scope: DeletionScope,
+  mailbox: AccountMailbox,
+  location: CopyLocation,
+): number {
   const confirmationRank = scope.isMailboxConfirmed(mailbox) ? 0 : 4;
   const presenceRank = location.isOnServer ? 0 : 2;
   return confirmationRank + presenceRank + Number(mailbox.isView);
@@ -29,7 +33,7 @@ function getCopyRank(scope: DeletionScope, mailbox: SyncMailbox, location: CopyL
  * Gmail message is listed once: in a confirmed mailbox that still has it, if there is one.
  */
 export function groupByMailbox(
-  mailboxes: readonly SyncMailbox[],
+  mailboxes: readonly AccountMailbox[],
   scope: DeletionScope,
   locations: readonly CopyLocation[],
 ): MailboxCopies[] {
@@ -60,14 +64,14 @@ export function groupByMailbox(
  * retained, unless it had already left the server, and calls `onProgress` after each batch.
  */
 export async function deleteServerCopies(
-  sync: AccountSync,
+  accountRun: AccountRun,
   scope: DeletionScope,
   { mailbox, uidValidity, locations }: MailboxCopies,
   source: RunSource,
   onProgress?: (copyCount: number) => void,
 ): Promise<void> {
-  const { archive, session } = sync;
-  const deletion: MailboxDeletion = { ...sync, scope, mailbox, source };
+  const { archive, session } = accountRun;
+  const deletion: MailboxDeletion = { ...accountRun, scope, mailbox, source };
   await fsyncMessageFiles(archive);
   // SQLite silently drops the commits after a damaged WAL frame, and recovery would then remove
   // their files as uncommitted.

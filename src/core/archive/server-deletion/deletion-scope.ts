@@ -4,10 +4,13 @@ import {
   getIncludedMailboxes,
   type MailboxChoice,
 } from '../server/mailbox-selection';
-import type { SyncMailbox } from '../sync/types';
+import type { AccountMailbox } from '../sync/types';
 import type { DeletionScope } from './types';
 
-function getChoice({ selectionMode }: Account, mailboxes: readonly SyncMailbox[]): MailboxChoice {
+function getChoice(
+  { selectionMode }: Account,
+  mailboxes: readonly AccountMailbox[],
+): MailboxChoice {
   const selected = mailboxes.filter(({ selection }) => selection.isSelected);
   return { selectionMode, selectedPaths: selected.map(({ path }) => path) };
 }
@@ -15,7 +18,7 @@ function getChoice({ selectionMode }: Account, mailboxes: readonly SyncMailbox[]
 /** Free up space: the user has confirmed each message, wherever it is. */
 export function createManualScope(
   account: Account,
-  mailboxes: readonly SyncMailbox[],
+  mailboxes: readonly AccountMailbox[],
 ): DeletionScope {
   const excludedLabels = getExcludedGmailLabels(mailboxes, getChoice(account, mailboxes));
   return {
@@ -30,12 +33,12 @@ export function createManualScope(
  */
 export function createAutomaticScope(
   account: Account,
-  mailboxes: readonly SyncMailbox[],
+  mailboxes: readonly AccountMailbox[],
 ): DeletionScope {
   const confirmedMailboxes = getIncludedMailboxes(mailboxes, getChoice(account, mailboxes)).filter(
     ({ selection }) => selection.isDeletionConfirmed,
   );
-  const isMailboxConfirmed = (mailbox: SyncMailbox) => confirmedMailboxes.includes(mailbox);
+  const isMailboxConfirmed = (mailbox: AccountMailbox) => confirmedMailboxes.includes(mailbox);
   const isExcluded = createManualScope(account, mailboxes).isLabelProtected;
   const mailboxesByLabel = new Map(mailboxes.map((mailbox) => [mailbox.gmailLabel, mailbox]));
 

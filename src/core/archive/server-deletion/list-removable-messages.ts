@@ -11,8 +11,8 @@ import { assertOnline } from '../server/assert-online';
 import { ensureMailboxOpen } from '../server/scan-mailbox';
 import { formatMailboxName, getGmailLabels } from '../server/server-mailbox';
 import { withServerSession, type ServerSession } from '../server/server-session';
-import { readAccountMailboxes } from '../sync/account-sync';
-import type { SyncMailbox } from '../sync/types';
+import { readAccountMailboxes } from '../sync/account-run';
+import type { AccountMailbox } from '../sync/types';
 import { createManualScope } from './deletion-scope';
 import { checkMailbox, checkMessageRow } from './retention-rules';
 import type { DeletionScope } from './types';
@@ -36,7 +36,7 @@ export interface RemovableMail {
 }
 
 interface LiveCopy {
-  mailbox: SyncMailbox;
+  mailbox: AccountMailbox;
   /** Null for a Gmail message that an interrupted run may have left in Trash. */
   metadata: MessageMetadata | null;
 }
@@ -44,7 +44,7 @@ interface LiveCopy {
 /** Returns the metadata of the UIDs that the mailbox still has, or null if it cannot tell. */
 async function readMetadataByUid(
   session: ServerSession,
-  { path, selection: { uidValidity } }: SyncMailbox,
+  { path, selection: { uidValidity } }: AccountMailbox,
   uids: readonly number[],
 ): Promise<Map<number, MessageMetadata> | null> {
   if (uidValidity === null || uids.length === 0) return null;
@@ -64,7 +64,7 @@ async function readMetadataByUid(
 /** Returns the copies of each message id. A Gmail message has one, whatever its labels. */
 async function findLiveCopies(
   session: ServerSession,
-  mailboxes: readonly SyncMailbox[],
+  mailboxes: readonly AccountMailbox[],
   locations: readonly CopyLocation[],
 ): Promise<Map<number, LiveCopy[]>> {
   const copiesByMessageId = new Map<number, LiveCopy[]>();
@@ -74,7 +74,7 @@ async function findLiveCopies(
     if (gmailMessageId !== null) foundGmailIds.add(gmailMessageId);
   };
 
-  const unfinishedCopies: [CopyLocation, SyncMailbox][] = [];
+  const unfinishedCopies: [CopyLocation, AccountMailbox][] = [];
   for (const mailbox of mailboxes) {
     const candidates = locations.filter(
       ({ serverMailboxId, gmailMessageId }) =>

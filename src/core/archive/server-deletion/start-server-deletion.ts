@@ -6,23 +6,27 @@ import type { Archive } from '../archive';
 import type { RunHandle } from '../runs/run-manager';
 import { updateAccountQuota } from '../server/account-quota';
 import { scanMailbox } from '../server/scan-mailbox';
-import { addMailboxSource, startAccountRun } from '../sync/account-sync';
+import { addMailboxSource, startAccountRun } from '../sync/account-run';
 import { reconcileLocations } from '../sync/reconcile-locations';
-import type { AccountSync } from '../sync/types';
+import type { AccountRun } from '../sync/types';
 import { deleteServerCopies, groupByMailbox } from './delete-server-copies';
 import { createManualScope } from './deletion-scope';
 
 /** Records which labels each Gmail message still has. Deletion reports any other change. */
-async function reconcileGmailLabels(sync: AccountSync, messageIds: readonly number[]) {
-  const locations = await listMessageCopies(sync.archive.database, sync.account.id, messageIds);
+async function reconcileGmailLabels(accountRun: AccountRun, messageIds: readonly number[]) {
+  const locations = await listMessageCopies(
+    accountRun.archive.database,
+    accountRun.account.id,
+    messageIds,
+  );
   const gmailLocations = locations.filter(({ gmailMessageId }) => gmailMessageId !== null);
   const mailboxIds = new Set(gmailLocations.map(({ serverMailboxId }) => serverMailboxId));
-  for (const { path, selection } of sync.mailboxes) {
+  for (const { path, selection } of accountRun.mailboxes) {
     if (!mailboxIds.has(selection.id)) continue;
     try {
-      const scan = await scanMailbox(sync.session, path, OPEN_DATE_RANGE);
+      const scan = await scanMailbox(accountRun.session, path, OPEN_DATE_RANGE);
       if (scan.uidValidity !== selection.uidValidity) continue;
-      await reconcileLocations(sync, selection, scan);
+      await reconcileLocations(accountRun, selection, scan);
     } catch (error) {
       if (getErrorCode(error) !== 'mailboxUnavailable') throw error;
     }
@@ -30,15 +34,15 @@ async function reconcileGmailLabels(sync: AccountSync, messageIds: readonly numb
 }
 
 async function deleteSelectedCopies(
-  sync: AccountSync,
+  accountRun: AccountRun,
   messageIds: readonly number[],
 ): Promise<void> {
-  const { archive, run, session, account, mailboxes } = sync;
-  await reconcileGmailLabels(sync, messageIds);
+  const { archive, run, session, account, mailboxes } = accountRun;
+  await reconcileGmailLabels(accountRun, messageIds);
   const scope = createManualScope(account, mailboxes);
   const locations = await listMessageCopies(archive.database, account.id, messageIds);
   const steps = groupByMailbox(mailboxes, scope, locations).map((group) => {
-    const source = addMailboxSource(sync, group.mailbox);
+    const source = addMailboxSource(accountRun, group.mailbox);
     source.totalAmount = group.locations.length;
     return { group, source };
   });
@@ -46,7 +50,7 @@ async function deleteSelectedCopies(
   run.phase = null;
   for (const { group, source } of steps) {
     await run.processSource(source, () =>
-      deleteServerCopies(sync, scope, group, source, (copyCount) => {
+      deleteServerCopies(accountRun, scope, group, source, (copyCount) => {
         source.completedAmount += copyCount;
       }),
     );
@@ -61,7 +65,7 @@ export function startServerDeletion(
   account: Pick<Account, 'id' | 'label'>,
   messageIds: readonly number[],
 ): RunHandle {
-  return startAccountRun(archive, 'serverDeletion', account, (sync) =>
-    deleteSelectedCopies(sync, messageIds),
+  return startAccountRun(archive, 'serverDeletion', account, (accountRun) =>
+    deleteSelectedCopies(accountRun, messageIds),
   );
 }

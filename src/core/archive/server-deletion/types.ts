@@ -2,19 +2,19 @@ import type { ErrorCode } from '../../errors/archive-error';
 import type { Message } from '../../storage/messages';
 import type { CopyLocation } from '../../storage/server-deletions';
 import type { RunSource } from '../runs/run';
-import type { AccountSync, SyncMailbox } from '../sync/types';
+import type { AccountRun, AccountMailbox } from '../sync/types';
 
 /** What the user's confirmation covers. */
 export interface DeletionScope {
-  isMailboxConfirmed: (mailbox: SyncMailbox) => boolean;
+  isMailboxConfirmed: (mailbox: AccountMailbox) => boolean;
   /** The Gmail labels that retain a message. */
   isLabelProtected: (label: string) => boolean;
 }
 
 /** The deletion work in one server mailbox. */
-export interface MailboxDeletion extends AccountSync {
+export interface MailboxDeletion extends AccountRun {
   scope: DeletionScope;
-  mailbox: SyncMailbox;
+  mailbox: AccountMailbox;
   /** Receives the counts, the retained messages and any notice. */
   source: RunSource;
 }

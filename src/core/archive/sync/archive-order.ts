@@ -1,5 +1,5 @@
 import type { ArchiveOrder } from '../../storage/accounts';
-import type { AccountSync, PendingMessage } from './types';
+import type { AccountRun, PendingMessage } from './types';
 
 /** The Date header is unknown before the download, so age means INTERNALDATE. */
 const SORT_KEYS: Record<ArchiveOrder, (message: PendingMessage) => number> = {
@@ -29,7 +29,7 @@ export function sortByArchiveOrder(groups: MessageCopies[], order: ArchiveOrder)
 
 /** Metadata only suggests a duplicate, which its download then has to prove. */
 export async function separateLikelyDuplicates(
-  { archive, isExchange }: AccountSync,
+  { archive, isExchange }: AccountRun,
   groups: readonly MessageCopies[],
 ): Promise<{ likelyDuplicates: MessageCopies[]; otherGroups: MessageCopies[] }> {
   type Metadata = Pick<PendingMessage, 'internalDate' | 'sizeBytes'>;

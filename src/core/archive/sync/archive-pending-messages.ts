@@ -1,6 +1,6 @@
 import { countMessages } from '../../storage/messages';
 import type { Archive } from '../archive';
-import { processMailbox } from './account-sync';
+import { processMailbox } from './account-run';
 import {
   groupCopies,
   separateLikelyDuplicates,
@@ -10,7 +10,7 @@ import {
 import { MailboxDownload } from './download-messages';
 import { linkGmailCopies } from './link-gmail-copies';
 import { storeMessages } from './store-messages';
-import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+import type { AccountRun, MailboxPlan, PendingMessage } from './types';
 
 async function getRemainingCapacity({ database, settings }: Archive): Promise<number> {
   return Math.max(0, settings.messageLimit - (await countMessages(database)));
@@ -18,7 +18,7 @@ async function getRemainingCapacity({ database, settings }: Archive): Promise<nu
 
 /** Archives `groups` one mailbox after another. Resolves to false at the message limit. */
 async function archiveRound(
-  sync: AccountSync,
+  accountRun: AccountRun,
   mailboxes: readonly MailboxPlan[],
   groups: readonly MessageCopies[],
 ): Promise<boolean> {
@@ -33,17 +33,21 @@ async function archiveRound(
     const [mailbox, messages = []] = queue[index] ?? [];
     // Which Gmail messages need a download is known only once the previous mailbox is stored.
     if (mailbox && messages.every(({ gmailMessageId }) => gmailMessageId === null)) {
-      prefetches.set(mailbox, new MailboxDownload(sync, mailbox, messages));
+      prefetches.set(mailbox, new MailboxDownload(accountRun, mailbox, messages));
     }
   }
 
   try {
     for (const [index, [mailbox, messages]] of queue.entries()) {
-      await processMailbox(sync, mailbox.source, async () => {
+      await processMailbox(accountRun, mailbox.source, async () => {
         const download =
           prefetches.get(mailbox) ??
-          new MailboxDownload(sync, mailbox, await linkGmailCopies(sync, mailbox, messages));
-        await storeMessages(sync, download, () => prefetchMailbox(index + 1));
+          new MailboxDownload(
+            accountRun,
+            mailbox,
+            await linkGmailCopies(accountRun, mailbox, messages),
+          );
+        await storeMessages(accountRun, download, () => prefetchMailbox(index + 1));
       });
       if (mailbox.source.errorCode === 'limitReached') return false;
     }
@@ -72,27 +76,27 @@ function countOverLimit(mailboxes: readonly MailboxPlan[], groups: readonly Mess
  * fit in the account's order, because duplicates turn out to need no capacity.
  */
 export async function archivePendingMessages(
-  sync: AccountSync,
+  accountRun: AccountRun,
   messages: readonly PendingMessage[],
 ): Promise<void> {
   const mailboxes = [...new Set(messages.map(({ mailbox }) => mailbox))];
   let groups = groupCopies(messages);
-  if (groups.length > (await getRemainingCapacity(sync.archive))) {
+  if (groups.length > (await getRemainingCapacity(accountRun.archive))) {
     // These go first, or a full archive that lost its locations would never record them again.
-    const { likelyDuplicates, otherGroups } = await separateLikelyDuplicates(sync, groups);
-    if (!(await archiveRound(sync, mailboxes, likelyDuplicates))) {
+    const { likelyDuplicates, otherGroups } = await separateLikelyDuplicates(accountRun, groups);
+    if (!(await archiveRound(accountRun, mailboxes, likelyDuplicates))) {
       countOverLimit(mailboxes, groups);
       return;
     }
     groups = otherGroups;
-    sortByArchiveOrder(groups, sync.account.archiveOrder);
+    sortByArchiveOrder(groups, accountRun.account.archiveOrder);
   }
 
   for (let offset = 0; offset < groups.length;) {
-    const capacity = await getRemainingCapacity(sync.archive);
+    const capacity = await getRemainingCapacity(accountRun.archive);
     // A full archive still accepts duplicates, up to the first new message.
     const round = groups.slice(offset, capacity > 0 ? offset + capacity : undefined);
-    if (!(await archiveRound(sync, mailboxes, round))) {
+    if (!(await archiveRound(accountRun, mailboxes, round))) {
       countOverLimit(mailboxes, round);
       return;
     }

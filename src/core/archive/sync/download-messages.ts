@@ -11,7 +11,7 @@ import { isDisconnection } from '../server/classify-error';
 import { isPlaceholderMessage, readQuotedSubject } from '../server/exchange';
 import { getGmailLabels } from '../server/server-mailbox';
 import { MailboxFetcher } from './mailbox-fetcher';
-import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+import type { AccountRun, MailboxPlan, PendingMessage } from './types';
 
 const MAX_BATCH_COUNT = 500;
 
@@ -60,7 +60,7 @@ function recordFailure(
 }
 
 async function recordFailures(
-  { archive, run }: AccountSync,
+  { archive, run }: AccountRun,
   fetcher: MailboxFetcher,
   failures: readonly Failure[],
 ): Promise<void> {
@@ -84,13 +84,13 @@ async function recordFailures(
 }
 
 async function downloadBatch(
-  sync: AccountSync,
+  accountRun: AccountRun,
   fetcher: MailboxFetcher,
   batch: readonly PendingMessage[],
 ): Promise<DownloadedBatch> {
   const isTooLarge = (message: PendingMessage) => message.sizeBytes > MAX_MESSAGE_BYTES;
   const uids = batch.filter((message) => !isTooLarge(message)).map(({ uid }) => uid);
-  const { clock, encoding } = sync.archive.ports;
+  const { clock, encoding } = accountRun.archive.ports;
   const startTime = clock.getTime();
   const { itemsByUid, errorCodesByUid, fatalError } = await fetcher.fetchItems(uids, fetchBodies);
   const durationMs = clock.getTime() - startTime;
@@ -103,10 +103,10 @@ async function downloadBatch(
       const wasDiscarded = body !== undefined || isTooLarge(message);
       const errorCode = wasDiscarded ? 'messageTooLarge' : errorCodesByUid.get(message.uid);
       if (errorCode) failures.push({ message, errorCode });
-    } else if (sync.isExchange && isPlaceholderMessage(body, encoding)) {
+    } else if (accountRun.isExchange && isPlaceholderMessage(body, encoding)) {
       // The header is the placeholder's too, so fetching it would not identify the item.
       recordFailure(
-        sync.run,
+        accountRun.run,
         { message, errorCode: 'placeholderMessage' },
         readQuotedSubject(body, encoding),
       );
@@ -115,8 +115,8 @@ async function downloadBatch(
     }
   }
   const byteCount = messages.reduce((total, { rawMessage }) => total + rawMessage.length, 0);
-  sync.batchSizer.recordDownload(byteCount, durationMs);
-  await recordFailures(sync, fetcher, failures);
+  accountRun.batchSizer.recordDownload(byteCount, durationMs);
+  await recordFailures(accountRun, fetcher, failures);
   return { messages, fatalError };
 }
 
@@ -130,11 +130,11 @@ export class MailboxDownload {
   private activeBatch: Promise<DownloadedBatch> | undefined;
 
   constructor(
-    private readonly sync: AccountSync,
+    private readonly accountRun: AccountRun,
     readonly mailbox: MailboxPlan,
     messages: readonly PendingMessage[],
   ) {
-    this.fetcher = new MailboxFetcher(sync, mailbox);
+    this.fetcher = new MailboxFetcher(accountRun, mailbox);
     this.remainingMessages = [...messages];
     this.activeBatch = this.requestNextBatch();
   }
@@ -171,11 +171,11 @@ export class MailboxDownload {
   private requestNextBatch(): Promise<DownloadedBatch> | undefined {
     const [batch] = splitIntoBatches(this.remainingMessages.slice(0, MAX_BATCH_COUNT), {
       maxCount: MAX_BATCH_COUNT,
-      maxBytes: this.sync.batchSizer.maxBytes,
+      maxBytes: this.accountRun.batchSizer.maxBytes,
       getBytes: ({ sizeBytes }) => sizeBytes,
     });
     if (!batch) return undefined;
     this.remainingMessages.splice(0, batch.length);
-    return downloadBatch(this.sync, this.fetcher, batch);
+    return downloadBatch(this.accountRun, this.fetcher, batch);
   }
 }

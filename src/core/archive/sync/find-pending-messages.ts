@@ -9,36 +9,42 @@ import type { RunSource } from '../runs/run';
 import { isDisconnection } from '../server/classify-error';
 import { getExcludedGmailLabels, getIncludedMailboxes } from '../server/mailbox-selection';
 import { findNewUids, scanMailbox } from '../server/scan-mailbox';
-import { addMailboxSource, processMailbox } from './account-sync';
+import { addMailboxSource, processMailbox } from './account-run';
 import { readMetadata } from './read-metadata';
 import { reconcileLocations } from './reconcile-locations';
-import type { AccountSync, PendingMessage, SyncMailbox } from './types';
+import type { AccountRun, PendingMessage, AccountMailbox } from './types';
 
 /** Servers count UIDs from 1, so these cover most small mailboxes and fit in one command. */
 const LOWEST_UIDS = Array.from({ length: 1_000 }, (_, index) => index + 1);
 
 /** A message is filed where it is read first, so views come last and All Mail last of all. */
-function getReadRank({ isView, role }: SyncMailbox): number {
+function getReadRank({ isView, role }: AccountMailbox): number {
   return Number(isView) + Number(role === 'all');
 }
 
 async function findInMailbox(
-  sync: AccountSync,
-  mailbox: SyncMailbox,
+  accountRun: AccountRun,
+  mailbox: AccountMailbox,
   source: RunSource,
   excludedLabels: readonly string[],
 ): Promise<PendingMessage[]> {
-  const isEveryMessageNew = mailbox.selection.uidValidity === null && isOpenDateRange(sync.account);
+  const isEveryMessageNew =
+    mailbox.selection.uidValidity === null && isOpenDateRange(accountRun.account);
   const prefetchUids = isEveryMessageNew ? LOWEST_UIDS : [];
-  const scan = await scanMailbox(sync.session, mailbox.path, sync.account, prefetchUids);
-  const recordedUids = await reconcileLocations(sync, mailbox.selection, scan);
-  const { newUids, outOfRangeCount } = findNewUids(scan, recordedUids, sync.account);
+  const scan = await scanMailbox(
+    accountRun.session,
+    mailbox.path,
+    accountRun.account,
+    prefetchUids,
+  );
+  const recordedUids = await reconcileLocations(accountRun, mailbox.selection, scan);
+  const { newUids, outOfRangeCount } = findNewUids(scan, recordedUids, accountRun.account);
   source.totalAmount = newUids.length;
   source.counts.outOfRangeCount = outOfRangeCount;
   if (scan.isTruncated) source.errorCode = 'mailboxTruncated';
 
   const plan = { ...mailbox, uidValidity: scan.uidValidity, source };
-  const messages = await readMetadata(sync, plan, newUids, scan.metadataByUid);
+  const messages = await readMetadata(accountRun, plan, newUids, scan.metadataByUid);
   const includedMessages = messages.filter(
     ({ gmailLabels }) =>
       !mailbox.isView || !gmailLabels.some((label) => excludedLabels.includes(label)),
@@ -49,53 +55,53 @@ async function findInMailbox(
 
 /** Keeps "exists only here" true for mail from a mailbox that is no longer archived. */
 async function reconcileOtherMailbox(
-  sync: AccountSync,
+  accountRun: AccountRun,
   selection: ServerMailboxSelection,
 ): Promise<void> {
   const { uidValidity, path } = selection;
   if (uidValidity === null) return;
-  if (!sync.mailboxes.some((mailbox) => mailbox.path === path && mailbox.isSelectable)) {
-    await reconcileLocations(sync, selection, { uidValidity, uids: [] });
+  if (!accountRun.mailboxes.some((mailbox) => mailbox.path === path && mailbox.isSelectable)) {
+    await reconcileLocations(accountRun, selection, { uidValidity, uids: [] });
     return;
   }
   try {
     await reconcileLocations(
-      sync,
+      accountRun,
       selection,
-      await scanMailbox(sync.session, path, OPEN_DATE_RANGE),
+      await scanMailbox(accountRun.session, path, OPEN_DATE_RANGE),
     );
   } catch (error) {
     const errorCode = getErrorCode(error);
     const isMailboxFault = errorCode === 'mailboxUnavailable' || isDisconnection(errorCode);
-    if (sync.session.hasFailed || !isMailboxFault) throw error;
+    if (accountRun.session.hasFailed || !isMailboxFault) throw error;
   }
 }
 
-function reportMissingMailboxes(sync: AccountSync, selectedPaths: readonly string[]): void {
+function reportMissingMailboxes(accountRun: AccountRun, selectedPaths: readonly string[]): void {
   for (const path of selectedPaths) {
-    if (sync.mailboxes.some((mailbox) => mailbox.path === path)) continue;
-    const nameSegments = [decodeMailboxName(sync.archive.ports.encoding, path)];
-    const source = addMailboxSource(sync, { nameSegments, role: null });
+    if (accountRun.mailboxes.some((mailbox) => mailbox.path === path)) continue;
+    const nameSegments = [decodeMailboxName(accountRun.archive.ports.encoding, path)];
+    const source = addMailboxSource(accountRun, { nameSegments, role: null });
     source.state = 'completed';
     source.errorCode = 'mailboxMissing';
   }
 }
 
 /** Adds a source per included mailbox, and returns the messages to fetch in reading order. */
-export async function findPendingMessages(sync: AccountSync): Promise<PendingMessage[]> {
-  const { archive, account, mailboxes } = sync;
+export async function findPendingMessages(accountRun: AccountRun): Promise<PendingMessage[]> {
+  const { archive, account, mailboxes } = accountRun;
   const selections = await listServerMailboxSelections(archive.database, account.id);
   const selectedPaths = selections.filter(({ isSelected }) => isSelected).map(({ path }) => path);
   const choice = { selectionMode: account.selectionMode, selectedPaths };
   const excludedLabels = getExcludedGmailLabels(mailboxes, choice);
   const included = getIncludedMailboxes(mailboxes, choice)
     .sort((left, right) => getReadRank(left) - getReadRank(right))
-    .map((mailbox) => ({ mailbox, source: addMailboxSource(sync, mailbox) }));
-  if (account.selectionMode === 'include') reportMissingMailboxes(sync, selectedPaths);
+    .map((mailbox) => ({ mailbox, source: addMailboxSource(accountRun, mailbox) }));
+  if (account.selectionMode === 'include') reportMissingMailboxes(accountRun, selectedPaths);
 
   for (const selection of selections) {
     if (included.some(({ mailbox }) => mailbox.path === selection.path)) continue;
-    await reconcileOtherMailbox(sync, selection);
+    await reconcileOtherMailbox(accountRun, selection);
   }
   if (included.length === 0) {
     throw new ArchiveError('noMailboxesSelected', `accountId ${account.id} includes no mailbox`);
@@ -103,8 +109,8 @@ export async function findPendingMessages(sync: AccountSync): Promise<PendingMes
 
   const messageLists: PendingMessage[][] = [];
   for (const { mailbox, source } of included) {
-    await processMailbox(sync, source, async () => {
-      messageLists.push(await findInMailbox(sync, mailbox, source, excludedLabels));
+    await processMailbox(accountRun, source, async () => {
+      messageLists.push(await findInMailbox(accountRun, mailbox, source, excludedLabels));
     });
   }
   return messageLists.flat();

@@ -5,7 +5,7 @@ import {
   type ServerLocation,
 } from '../../storage/server-locations';
 import type { RunSource } from '../runs/run';
-import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+import type { AccountRun, MailboxPlan, PendingMessage } from './types';
 
 const COMMIT_SIZE = 500;
 
@@ -23,7 +23,7 @@ function countCopy(source: RunSource, { state }: ServerLocation): void {
  * them. Returns the other messages.
  */
 export async function linkGmailCopies(
-  { archive, run, account }: AccountSync,
+  { archive, run, account }: AccountRun,
   { selection, uidValidity, source }: MailboxPlan,
   messages: readonly PendingMessage[],
 ): Promise<readonly PendingMessage[]> {

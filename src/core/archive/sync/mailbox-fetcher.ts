@@ -3,7 +3,7 @@ import type { ImapConnection } from '../../imap/connection';
 import { createSuspectUidInsert } from '../../storage/server-mailboxes';
 import { isDisconnection, isRefusal } from '../server/classify-error';
 import { ensureMailboxOpen } from '../server/scan-mailbox';
-import type { AccountSync, MailboxPlan } from './types';
+import type { AccountRun, MailboxPlan } from './types';
 
 /** A server that ends the connection over this many messages in a row has another problem. */
 const MAX_UNREADABLE_COUNT = 100;
@@ -46,7 +46,7 @@ export class MailboxFetcher {
   private unreadableCount = 0;
 
   constructor(
-    private readonly sync: AccountSync,
+    private readonly accountRun: AccountRun,
     private readonly mailbox: MailboxPlan,
   ) {
     this.suspectUids = new Set(mailbox.selection.suspectUids);
@@ -92,28 +92,28 @@ export class MailboxFetcher {
     itemsByUid: Map<number, Item>,
   ): Promise<ErrorCode | null> {
     try {
-      await this.sync.session.execute(async (connection) => {
+      await this.accountRun.session.execute(async (connection) => {
         await ensureMailboxOpen(connection, this.mailbox);
         // The session repeats a throttled task, which may have received some items.
         const missingUids = uids.filter((uid) => !itemsByUid.has(uid));
         await command(connection, missingUids, (uid, item) => {
           itemsByUid.set(uid, item);
           this.unreadableCount = 0;
-          this.sync.session.recordProgress();
+          this.accountRun.session.recordProgress();
         });
       }, 1);
       return null;
     } catch (error) {
       const errorCode = getErrorCode(error);
       const isRecoverable = isDisconnection(errorCode) || isRefusal(errorCode);
-      if (this.sync.session.hasFailed || !isRecoverable) throw error;
+      if (this.accountRun.session.hasFailed || !isRecoverable) throw error;
       return errorCode;
     }
   }
 
   /** Takes effect in the next run, so this one still ends after three reconnections. */
   private recordSuspect(uid: number): Promise<void> {
-    const { database } = this.sync.archive;
+    const { database } = this.accountRun.archive;
     return database.executeBatch([createSuspectUidInsert(this.mailbox.selection.id, uid)]);
   }
 
@@ -124,7 +124,7 @@ export class MailboxFetcher {
     // A BYE, which Dovecot sends for an unreadable message, or a drop in a second run identifies
     // the message as the cause. That is progress.
     if (isDisconnection(errorCode)) this.unreadableCount += 1;
-    if (this.unreadableCount <= MAX_UNREADABLE_COUNT) this.sync.session.recordProgress();
+    if (this.unreadableCount <= MAX_UNREADABLE_COUNT) this.accountRun.session.recordProgress();
     return isRefusal(errorCode) ? 'messageUnavailable' : errorCode;
   }
 }

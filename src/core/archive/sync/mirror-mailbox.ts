@@ -1,9 +1,9 @@
 import { createAccountUpdate } from '../../storage/accounts';
 import { createUpdateStatement } from '../../storage/sql';
 import { createDistinctMailbox, findOrCreateMailbox } from '../mailboxes/create-mailbox';
-import type { AccountSync, SyncMailbox } from './types';
+import type { AccountRun, AccountMailbox } from './types';
 
-async function getRootMailboxId({ archive, run, account }: AccountSync): Promise<string> {
+async function getRootMailboxId({ archive, run, account }: AccountRun): Promise<string> {
   if (account.rootMailboxId === null) {
     const options = { parentId: null, name: account.label };
     const rootMailboxId = await createDistinctMailbox(archive, options);
@@ -13,17 +13,20 @@ async function getRootMailboxId({ archive, run, account }: AccountSync): Promise
   return account.rootMailboxId;
 }
 
-async function getParentId(sync: AccountSync, nameSegments: readonly string[]): Promise<string> {
+async function getParentId(
+  accountRun: AccountRun,
+  nameSegments: readonly string[],
+): Promise<string> {
   const parentSegments = nameSegments.slice(0, -1);
   const name = parentSegments[parentSegments.length - 1];
-  if (name === undefined) return getRootMailboxId(sync);
+  if (name === undefined) return getRootMailboxId(accountRun);
   const parentKey = JSON.stringify(parentSegments);
-  const parent = sync.mailboxes.find(
+  const parent = accountRun.mailboxes.find(
     (mailbox) => JSON.stringify(mailbox.nameSegments) === parentKey,
   );
-  if (parent) return getMirrorMailboxId(sync, parent);
-  const parentId = await getParentId(sync, parentSegments);
-  return findOrCreateMailbox(sync.archive, { parentId, name });
+  if (parent) return getMirrorMailboxId(accountRun, parent);
+  const parentId = await getParentId(accountRun, parentSegments);
+  return findOrCreateMailbox(accountRun.archive, { parentId, name });
 }
 
 /**
@@ -31,14 +34,14 @@ async function getParentId(sync: AccountSync, nameSegments: readonly string[]): 
  * use. The link is by id, so the user can rename or move it.
  */
 export async function getMirrorMailboxId(
-  sync: AccountSync,
-  { selection, nameSegments, role }: SyncMailbox,
+  accountRun: AccountRun,
+  { selection, nameSegments, role }: AccountMailbox,
 ): Promise<string> {
   if (selection.mailboxId === null) {
-    const parentId = await getParentId(sync, nameSegments);
+    const parentId = await getParentId(accountRun, nameSegments);
     const name = nameSegments[nameSegments.length - 1] ?? '';
-    const mailboxId = await findOrCreateMailbox(sync.archive, { parentId, name, role });
-    await sync.run.commit([
+    const mailboxId = await findOrCreateMailbox(accountRun.archive, { parentId, name, role });
+    await accountRun.run.commit([
       createUpdateStatement('server_mailboxes', selection.id, { mailbox_id: mailboxId }),
     ]);
     selection.mailboxId = mailboxId;

@@ -1,6 +1,6 @@
 import { fetchMetadata, type MessageMetadata } from '../../imap/commands/fetch';
 import { MailboxFetcher, type FetchCommand } from './mailbox-fetcher';
-import type { AccountSync, MailboxPlan, PendingMessage } from './types';
+import type { AccountRun, MailboxPlan, PendingMessage } from './types';
 
 /** A page can arrive at once, and parsing 5,000 responses would block the thread for 100 ms. */
 const PAGE_SIZE = 1_000;
@@ -13,13 +13,13 @@ const fetchMetadataByUid: FetchCommand<MessageMetadata> = (connection, uids, onI
  * them is recorded as failed.
  */
 export async function readMetadata(
-  sync: AccountSync,
+  accountRun: AccountRun,
   mailbox: MailboxPlan,
   uids: readonly number[],
   prefetchedMetadata: ReadonlyMap<number, MessageMetadata> = new Map(),
 ): Promise<PendingMessage[]> {
-  const { run } = sync;
-  const fetcher = new MailboxFetcher(sync, mailbox);
+  const { run } = accountRun;
+  const fetcher = new MailboxFetcher(accountRun, mailbox);
   const messages: PendingMessage[] = [];
   for (let offset = 0; offset < uids.length; offset += PAGE_SIZE) {
     await run.checkpoint();

@@ -6,11 +6,11 @@ import {
 } from '../../storage/server-locations';
 import type { ServerMailboxSelection } from '../../storage/server-mailboxes';
 import type { MailboxScan } from '../server/scan-mailbox';
-import type { AccountSync } from './types';
+import type { AccountRun } from './types';
 
 /** Records which of a mailbox's locations are on the server, and returns those still valid. */
 export async function reconcileLocations(
-  { archive, run }: AccountSync,
+  { archive, run }: AccountRun,
   selection: ServerMailboxSelection,
   { uidValidity, uids }: Pick<MailboxScan, 'uidValidity' | 'uids'>,
 ): Promise<RecordedUid[]> {

@@ -10,32 +10,32 @@ import {
   addMailboxSource,
   processMailbox,
   reportAccountFailure,
-  withAccountSync,
-} from './account-sync';
+  withAccountRun,
+} from './account-run';
 import { MailboxDownload } from './download-messages';
 import { readMetadata } from './read-metadata';
 import { storeMessages } from './store-messages';
-import type { AccountSync } from './types';
+import type { AccountRun } from './types';
 
-async function refetchLocations(sync: AccountSync, locations: readonly ServerLocation[]) {
-  for (const mailbox of sync.mailboxes) {
+async function refetchLocations(accountRun: AccountRun, locations: readonly ServerLocation[]) {
+  for (const mailbox of accountRun.mailboxes) {
     const { id, uidValidity } = mailbox.selection;
     const uids = locations
       .filter(({ serverMailboxId }) => serverMailboxId === id)
       .map(({ uid }) => uid);
     if (uids.length === 0 || uidValidity === null) continue;
-    const plan = { ...mailbox, uidValidity, source: addMailboxSource(sync, mailbox) };
+    const plan = { ...mailbox, uidValidity, source: addMailboxSource(accountRun, mailbox) };
     // The caller reports each message that stays damaged.
-    sync.run.reportIssuesAsNotice(plan.source);
-    await processMailbox(sync, plan.source, async () => {
-      const existingUids = await sync.session.execute(async (connection) => {
+    accountRun.run.reportIssuesAsNotice(plan.source);
+    await processMailbox(accountRun, plan.source, async () => {
+      const existingUids = await accountRun.session.execute(async (connection) => {
         await ensureMailboxOpen(connection, plan);
         return searchExistingUids(connection, uids);
       });
       plan.source.totalAmount = existingUids.length;
       if (existingUids.length < uids.length) plan.source.errorCode = 'serverCopyGone';
-      const messages = await readMetadata(sync, plan, existingUids);
-      await storeMessages(sync, new MailboxDownload(sync, plan, messages));
+      const messages = await readMetadata(accountRun, plan, existingUids);
+      await storeMessages(accountRun, new MailboxDownload(accountRun, plan, messages));
     });
   }
 }
@@ -55,8 +55,8 @@ export async function refetchMessages(
     if (locations.length === 0) continue;
     const repairAccount = { ...account, ...OPEN_DATE_RANGE, deleteAfterArchive: false };
     try {
-      await withAccountSync(archive, run, repairAccount, (sync) =>
-        refetchLocations(sync, locations),
+      await withAccountRun(archive, run, repairAccount, (accountRun) =>
+        refetchLocations(accountRun, locations),
       );
     } catch (error) {
       const errorCode = run.getErrorCode(error);

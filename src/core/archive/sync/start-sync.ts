@@ -5,7 +5,7 @@ import type { ActiveRun } from '../runs/active-run';
 import { isRunEndingError } from '../runs/run';
 import type { RunHandle } from '../runs/run-manager';
 import { assertOnline } from '../server/assert-online';
-import { reportAccountFailure } from './account-sync';
+import { reportAccountFailure } from './account-run';
 import { syncAccount } from './sync-account';
 
 type AccountSummary = Pick<Account, 'id' | 'label'>;

@@ -3,15 +3,15 @@ import { ingestMessages } from '../ingest/ingest-messages';
 import type { IngestOutcome } from '../ingest/types';
 import type { DownloadedMessage, MailboxDownload } from './download-messages';
 import { getMirrorMailboxId } from './mirror-mailbox';
-import type { AccountSync } from './types';
+import type { AccountRun } from './types';
 
 /** Commits each message of `download` with its location. */
 export async function storeMessages(
-  sync: AccountSync,
+  accountRun: AccountRun,
   download: MailboxDownload,
   onReceived?: () => void,
 ): Promise<void> {
-  const { archive, run, account } = sync;
+  const { archive, run, account } = accountRun;
   const { mailbox } = download;
   const { selection, uidValidity, source } = mailbox;
   const deletesAddedMessages = account.deleteAfterArchive && selection.isDeletionConfirmed;
@@ -39,7 +39,7 @@ export async function storeMessages(
       accountId: account.id,
       dateRange: account,
       fetchExternal: account.fetchExternal,
-      resolveMailboxId: () => getMirrorMailboxId(sync, mailbox),
+      resolveMailboxId: () => getMirrorMailboxId(accountRun, mailbox),
       createStatements,
     });
   } finally {

@@ -5,17 +5,17 @@ import type { ActiveRun } from '../runs/active-run';
 import { getEndState, sumCounts } from '../runs/run';
 import { updateAccountQuota } from '../server/account-quota';
 import { deleteAfterArchiving } from '../server-deletion/delete-after-archiving';
-import { withAccountSync } from './account-sync';
+import { withAccountRun } from './account-run';
 import { archivePendingMessages } from './archive-pending-messages';
 import { findPendingMessages } from './find-pending-messages';
-import type { AccountSync } from './types';
+import type { AccountRun } from './types';
 
 function getAccountSources(run: ActiveRun, account: Account) {
   return run.sources.filter(({ accountId }) => accountId === account.id);
 }
 
 /** iCloud lists mailboxes that cannot be opened, so they fail the account only if all fail. */
-function throwMailboxError({ run, account, mailboxErrors }: AccountSync): void {
+function throwMailboxError({ run, account, mailboxErrors }: AccountRun): void {
   const hasOpenedMailbox = getAccountSources(run, account).some(({ state }) => state !== 'failed');
   const errors = mailboxErrors.filter(
     (error) => !hasOpenedMailbox || getErrorCode(error) !== 'mailboxUnavailable',
@@ -24,15 +24,15 @@ function throwMailboxError({ run, account, mailboxErrors }: AccountSync): void {
   throw errors.find((error) => getErrorCode(error) === 'limitReached') ?? errors[0];
 }
 
-async function archiveAccount(sync: AccountSync): Promise<void> {
-  const { archive, run, session, account } = sync;
-  const pendingMessages = await findPendingMessages(sync);
+async function archiveAccount(accountRun: AccountRun): Promise<void> {
+  const { archive, run, session, account } = accountRun;
+  const pendingMessages = await findPendingMessages(accountRun);
   run.phase = null;
-  await archivePendingMessages(sync, pendingMessages);
-  await deleteAfterArchiving(sync);
+  await archivePendingMessages(accountRun, pendingMessages);
+  await deleteAfterArchiving(accountRun);
   // The mail is saved, so a failure to read the quota does not fail the account.
   await Promise.allSettled([updateAccountQuota(archive, session, account.id)]);
-  throwMailboxError(sync);
+  throwMailboxError(accountRun);
 }
 
 function createStatusUpdate(
@@ -65,7 +65,7 @@ export async function syncAccount(
   await run.commit([createAccountUpdate(account.id, { status: 'running' })]);
   let errorCode: ErrorCode | null = null;
   try {
-    await withAccountSync(archive, run, account, archiveAccount);
+    await withAccountRun(archive, run, account, archiveAccount);
   } catch (error) {
     errorCode = run.getErrorCode(error);
     throw error;

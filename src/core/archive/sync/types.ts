@@ -9,25 +9,25 @@ import type { ServerSession } from '../server/server-session';
 import type { BatchSizer } from './batch-sizer';
 
 /** A mailbox that the server lists, with what the archive records about it. */
-export interface SyncMailbox extends ServerMailbox {
+export interface AccountMailbox extends ServerMailbox {
   selection: ServerMailboxSelection;
 }
 
 /** One account's part of a run. */
-export interface AccountSync {
+export interface AccountRun {
   archive: Archive;
   run: ActiveRun;
   account: Account;
   session: ServerSession;
   batchSizer: BatchSizer;
   isExchange: boolean;
-  mailboxes: SyncMailbox[];
+  mailboxes: AccountMailbox[];
   /** The errors of the mailboxes that failed or stopped while the run went on. */
   mailboxErrors: unknown[];
 }
 
 /** A mailbox whose UIDs are known. */
-export interface MailboxPlan extends SyncMailbox {
+export interface MailboxPlan extends AccountMailbox {
   uidValidity: number;
   source: RunSource;
 }

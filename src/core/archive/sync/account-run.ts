@@ -13,14 +13,14 @@ import { isExchange } from '../server/exchange';
 import { formatMailboxName, readServerMailboxes } from '../server/server-mailbox';
 import { withServerSession, type ServerSession } from '../server/server-session';
 import { BatchSizer } from './batch-sizer';
-import type { AccountSync, SyncMailbox } from './types';
+import type { AccountRun, AccountMailbox } from './types';
 
 /** Lists the server's mailboxes with their rows, and adds a row for each new one. */
 export async function readAccountMailboxes(
   { database }: Archive,
   session: ServerSession,
   account: Account,
-): Promise<Pick<AccountSync, 'mailboxes' | 'isExchange'>> {
+): Promise<Pick<AccountRun, 'mailboxes' | 'isExchange'>> {
   const server = await session.execute(async (connection) => ({
     mailboxes: await readServerMailboxes(connection, account),
     isExchange: isExchange(connection, account),
@@ -43,11 +43,11 @@ export async function readAccountMailboxes(
 }
 
 /** Signs in, lists the mailboxes and runs `task`, then logs out. */
-export function withAccountSync(
+export function withAccountRun(
   archive: Archive,
   run: ActiveRun,
   account: Account,
-  task: (sync: AccountSync) => Promise<void>,
+  task: (accountRun: AccountRun) => Promise<void>,
 ): Promise<void> {
   return withServerSession(archive, account, { run }, async (session) => {
     const server = await readAccountMailboxes(archive, session, account);
@@ -61,18 +61,18 @@ export function startAccountRun(
   archive: Archive,
   kind: RunKind,
   { id, label }: Pick<Account, 'id' | 'label'>,
-  task: (sync: AccountSync) => Promise<void>,
+  task: (accountRun: AccountRun) => Promise<void>,
 ): RunHandle {
   return archive.runs.startRun({ kind, title: label, accountId: id }, async (run) => {
     run.phase = 'connecting';
     await assertOnline(archive.ports.network);
-    await withAccountSync(archive, run, await getAccount(archive.database, id), task);
+    await withAccountRun(archive, run, await getAccount(archive.database, id), task);
   });
 }
 
 export function addMailboxSource(
-  { run, account }: AccountSync,
-  mailbox: Pick<SyncMailbox, 'nameSegments' | 'role'>,
+  { run, account }: AccountRun,
+  mailbox: Pick<AccountMailbox, 'nameSegments' | 'role'>,
 ): RunSource {
   const name = formatMailboxName(mailbox);
   return run.addSource({ name, accountId: account.id, role: mailbox.role });
@@ -96,7 +96,7 @@ export function reportAccountFailure(
  * succeed after it. The message limit leaves the account's later steps possible.
  */
 export async function processMailbox(
-  { run, session, mailboxErrors }: AccountSync,
+  { run, session, mailboxErrors }: AccountRun,
   source: RunSource,
   step: () => Promise<void>,
 ): Promise<void> {
