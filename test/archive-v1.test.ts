@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { searchMessageIds } from '../src/core/search/search-messages';
 import { createMemoryFile, readDialectFixture, readMailItems } from './mail-files';
-import { createTestPorts, listMessages } from './test-archive';
+import { createTestPorts, listMessages, openTestArchive } from './test-archive';
 import { PASSWORD, startTestSession } from './test-session';
 
 // dev/create-archive-fixtures.ts wrote the fixtures. They stand for archives on users' phones, so
@@ -26,6 +26,13 @@ describe.each(['plain', 'encrypted'])('the %s version 1 archive', (name) => {
     const rawMessages = await Promise.all(messages.map((row) => archive.files.readFile(row)));
 
     expect(rawMessages).toEqual(items.map(({ rawMessage }) => rawMessage));
+  });
+
+  it('has the schema of a new archive once it is open', async () => {
+    const readSchema = ({ database }) =>
+      database.query('SELECT sql FROM sqlite_schema ORDER BY name');
+
+    expect(await readSchema(archive)).toEqual(await readSchema(await openTestArchive()));
   });
 
   it('finds a message by its subject', async () => {
