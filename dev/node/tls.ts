@@ -2,7 +2,9 @@ import { isIP } from 'node:net';
 import { connect, type TLSSocket } from 'node:tls';
 
 import { TlsConnectError, type Tls, type TlsFailureReason } from '../../src/core/ports/tls';
-import { toUint8Array } from './encoding';
+
+/** The largest TLS record. */
+const READ_BUFFER_BYTES = 16 * 1024;
 
 function getFailureReason(socket: TLSSocket, error: NodeJS.ErrnoException): TlsFailureReason {
   // Node sets authorizationError only after certificate verification fails.
@@ -18,16 +20,24 @@ export function createNodeTls(trustedCertificates?: string[]): Tls {
     connect: ({ host, port, timeoutMs }, listener) =>
       new Promise((resolve, reject) => {
         const servername = isIP(host) ? undefined : host;
-        const socket = connect({ host, port, servername, ca: trustedCertificates });
         let isOpen = false;
+        const readBuffer = new Uint8Array(READ_BUFFER_BYTES);
+        // A server sends records of a few KB, and the 'data' event costs several ticks for each.
+        const onread = {
+          buffer: readBuffer,
+          callback(byteCount: number) {
+            if (isOpen) listener.onData(readBuffer.slice(0, byteCount));
+            return true;
+          },
+        };
+        // Node documents `onread` for TLS, but its typings omit it.
+        const options = { host, port, servername, ca: trustedCertificates, onread };
+        const socket = connect(options);
         let socketError: Error | null = null;
 
         socket.setNoDelay(true);
         socket.setTimeout(timeoutMs, () => {
           socket.destroy(new Error(`Handshake exceeded timeoutMs ${timeoutMs}`));
-        });
-        socket.on('data', (chunk: Buffer) => {
-          if (isOpen) listener.onData(toUint8Array(chunk));
         });
         socket.on('error', (error: Error) => {
           socketError = error;
