@@ -32,6 +32,7 @@ describe('query syntax', () => {
   it.each([
     ['', ['Lunch', 'Invoice', 'Cabin']],
     ['oak shelves', ['Invoice', 'Cabin']],
+    ['ferreira', ['Invoice', 'Cabin']],
     ['"oak shelves"', ['Invoice']],
     ['“oak shelves”', ['Invoice']],
     ['"oak shel', ['Invoice']],
