@@ -1,17 +1,9 @@
 import { buildMessage } from '../../../../test/build-message';
+import { TEST_CONNECTION } from '../../../../test/test-account';
 import { addMessages, listMessages, openTestArchive } from '../../../../test/test-archive';
 import { getAccount, listAccounts } from '../../storage/accounts';
 import { listServerMailboxSelections } from '../../storage/server-mailboxes';
 import { createAccount, deleteAccount, saveMailboxSelection, updateAccount } from './edit-account';
-
-const CONNECTION = {
-  label: 'Personal',
-  provider: 'imap',
-  authMethod: 'password',
-  host: 'imap.example.com',
-  port: 993,
-  username: 'nora@example.com',
-};
 
 const SELECTION = {
   selectionMode: 'include',
@@ -26,7 +18,7 @@ const SELECTION = {
 
 async function createArchiveWithAccount() {
   const archive = await openTestArchive();
-  const accountId = await createAccount(archive, CONNECTION, 'app-password');
+  const accountId = await createAccount(archive, TEST_CONNECTION, 'app-password');
   return { archive, account: await getAccount(archive.database, accountId) };
 }
 
@@ -40,7 +32,7 @@ it('saves no account when the keychain is unavailable', async () => {
   const archive = await openTestArchive();
   jest.spyOn(archive.ports.secrets, 'setSecret').mockRejectedValue(new Error('Locked'));
 
-  await expect(createAccount(archive, CONNECTION, 'app-password')).rejects.toMatchObject({
+  await expect(createAccount(archive, TEST_CONNECTION, 'app-password')).rejects.toMatchObject({
     code: 'keychainUnavailable',
   });
   expect(await listAccounts(archive.database)).toEqual([]);
@@ -54,7 +46,7 @@ it.each([
   const { archive, account } = await createArchiveWithAccount();
   await saveMailboxSelection(archive, account.id, SELECTION);
 
-  await updateAccount(archive, account.id, { ...CONNECTION, ...changes }, 'new-password');
+  await updateAccount(archive, account.id, { ...TEST_CONNECTION, ...changes }, 'new-password');
 
   expect(await listAccounts(archive.database)).toMatchObject([{ deleteAfterArchive: expected }]);
   expect(await listServerMailboxSelections(archive.database, account.id)).toMatchObject([
@@ -74,7 +66,7 @@ it.each([
 });
 
 describe('editing the login', () => {
-  const OTHER_LOGIN = { ...CONNECTION, host: 'imap.example.org' };
+  const OTHER_LOGIN = { ...TEST_CONNECTION, host: 'imap.example.org' };
 
   async function readSavedLogin({ database, ports }, accountId) {
     const { host, secretRef } = await getAccount(database, accountId);
@@ -90,7 +82,7 @@ describe('editing the login', () => {
     const { archive, account } = await createArchiveWithAccount();
 
     await expect(
-      updateAccount(archive, account.id, { ...CONNECTION, ...changes }, null),
+      updateAccount(archive, account.id, { ...TEST_CONNECTION, ...changes }, null),
     ).rejects.toMatchObject({ code: 'credentialsMissing' });
     expect(await listAccounts(archive.database)).toEqual([account]);
   });
@@ -116,7 +108,7 @@ describe('editing the login', () => {
     );
 
     expect(await readSavedLogin(archive, account.id)).toEqual({
-      host: CONNECTION.host,
+      host: TEST_CONNECTION.host,
       secret: 'app-password',
     });
   });
