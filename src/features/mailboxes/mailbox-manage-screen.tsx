@@ -84,7 +84,7 @@ function MailboxList({ tree, accounts, onSelect }: MailboxListProps) {
         <MailboxSectionRow
           section={section}
           icon={MENU_ICON}
-          aria-label={`${section.title}${LABEL_SUFFIX}`}
+          aria-label={`${section.title}, ${section.detail ?? ''}${LABEL_SUFFIX}`}
           onPress={root && (() => onSelect(root))}
         />
       ),
