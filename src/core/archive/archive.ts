@@ -1,13 +1,13 @@
 import { ArchiveError } from '../errors/archive-error';
-import { MIN_FREE_BYTES } from '../limits';
 import { Listeners } from '../listeners';
 import type { Ports } from '../ports/ports';
 import type { Database } from '../ports/database';
 import { removeQueuedFiles } from '../storage/file-maintenance';
-import { closeStore, openStore, type Store } from '../storage/store';
+import { closeStore, openStore, type Store, type StoreKeys } from '../storage/store';
 import { createTimeSlicer } from '../time-slicer';
 import { deriveStoreKeys } from '../vault/data-key';
 import { getStoreDirectory, loadVault } from '../vault/vault';
+import { isStorageLow } from './free-space';
 import { recoverInterruptedRuns } from './runs/recovery';
 import { RunManager } from './runs/run-manager';
 import type { ArchiveSettings } from './settings';
@@ -22,15 +22,34 @@ export interface Archive extends Store {
   subscribeToChanges: (listener: () => void) => () => void;
 }
 
+/** Notifies `listeners` after each commit, and reports a failed one as `writeFailed`. */
 function observeCommits(database: Database, listeners: Listeners): Database {
   return {
     query: (sql, parameters) => database.query(sql, parameters),
     async executeBatch(statements) {
-      await database.executeBatch(statements);
+      await database.executeBatch(statements).catch((cause: unknown) => {
+        throw new ArchiveError('writeFailed', `Cannot commit ${statements.length} statements`, {
+          cause,
+        });
+      });
       listeners.notify();
     },
     close: () => database.close(),
   };
+}
+
+/** Even a reader needs space, for the shared-memory file of SQLite's WAL. */
+async function openArchiveStore(
+  ports: Ports,
+  directory: string,
+  keys: StoreKeys | null,
+): Promise<Store> {
+  try {
+    return await openStore(ports, directory, keys);
+  } catch (cause) {
+    if (cause instanceof ArchiveError || !(await isStorageLow(ports.fileSystem))) throw cause;
+    throw new ArchiveError('storageLow', `Cannot open the store in ${directory}`, { cause });
+  }
 }
 
 /**
@@ -42,7 +61,7 @@ async function finishInterruptedWork({ clock, fileSystem }: Ports, store: Store)
     await recoverInterruptedRuns(clock, store);
     await removeQueuedFiles(store, createTimeSlicer(clock));
   } catch (error) {
-    if ((await fileSystem.getFreeBytes()) >= MIN_FREE_BYTES) throw error;
+    if (!(await isStorageLow(fileSystem))) throw error;
   }
 }
 
@@ -60,7 +79,7 @@ export async function openArchive(
 
   const directory = getStoreDirectory(ports, storeName);
   const keys = encryption && deriveStoreKeys(ports, dataKey);
-  const { database, files } = await openStore(ports, directory, keys);
+  const { database, files } = await openArchiveStore(ports, directory, keys);
   const changeListeners = new Listeners();
   const store = { directory, database: observeCommits(database, changeListeners), files };
   try {

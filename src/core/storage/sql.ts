@@ -1,3 +1,4 @@
+import { ArchiveError } from '../errors/archive-error';
 import type { Database, SqlStatement, SqlValue } from '../ports/database';
 
 /** Follows `IN`. Takes one parameter, a JSON array, so a list of any length is one statement. */
@@ -53,5 +54,7 @@ export async function queryNumber(
  * database, so the WAL would otherwise keep the earlier versions of deleted rows.
  */
 export async function checkpointDatabase(database: Database): Promise<void> {
-  await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
+  await database.query('PRAGMA wal_checkpoint(TRUNCATE)').catch((cause: unknown) => {
+    throw new ArchiveError('writeFailed', 'Cannot checkpoint the WAL', { cause });
+  });
 }

@@ -1,10 +1,11 @@
 import { deleteAllSecrets } from '../archive/accounts/account-secrets';
+import { isStorageLow } from '../archive/free-space';
 import type { Ports } from '../ports/ports';
 import { closeStore, openStore } from '../storage/store';
 import { convertStore, type ConversionOptions, type ConversionResult } from './convert-store';
 import { createVaultEncryption, deriveStoreKeys } from './data-key';
 import { getPreferencesPath } from './lock-preferences';
-import { createStoreName, getStoreDirectory, loadVault } from './vault';
+import { createStoreName, getStoreDirectory, loadVault, removeVault } from './vault';
 import { removeObsoleteRecords, writeVaultRecord, type VaultEncryption } from './vault-record';
 
 // Each change takes effect in one step, `writeVaultRecord`. Whether or not it got that far, the
@@ -44,6 +45,12 @@ export async function replacePassword(
   await removeObsoleteRecords(ports).catch(() => undefined);
 }
 
+async function switchToEmptyStore(ports: Ports): Promise<void> {
+  const storeName = createStoreName(ports);
+  await closeStore(await openStore(ports, getStoreDirectory(ports, storeName), null));
+  await writeVaultRecord(ports, { storeName, encryption: null });
+}
+
 /**
  * Needs no key. The archive must be closed. Credentials go first: they can be entered again, and
  * nothing would remove them after an interruption that followed the switch.
@@ -51,7 +58,10 @@ export async function replacePassword(
 export async function eraseVault(ports: Ports): Promise<void> {
   await deleteAllSecrets(ports.secrets);
   await ports.fileSystem.remove(getPreferencesPath(ports));
-  const storeName = createStoreName(ports);
-  await closeStore(await openStore(ports, getStoreDirectory(ports, storeName), null));
-  await writeVaultRecord(ports, { storeName, encryption: null });
+  try {
+    await switchToEmptyStore(ports);
+  } catch (error) {
+    if (!(await isStorageLow(ports.fileSystem))) throw error;
+    await removeVault(ports);
+  }
 }

@@ -166,3 +166,9 @@ export async function removeObsoleteRecords(ports: Ports): Promise<void> {
   }
   await fileSystem.fsyncPaths([fileSystem.dataDirectory]);
 }
+
+export async function removeAllRecords(ports: Ports): Promise<void> {
+  for (const sequenceNumber of await listSequenceNumbers(ports)) {
+    await ports.fileSystem.remove(getRecordPath(ports, sequenceNumber));
+  }
+}

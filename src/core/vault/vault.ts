@@ -4,6 +4,7 @@ import { createRandomId } from '../random-id';
 import { getDatabasePath, hasStoredFiles } from '../storage/store';
 import {
   readVaultRecord,
+  removeAllRecords,
   removeObsoleteRecords,
   repairVaultRecord,
   STORE_NAME_PATTERN,
@@ -78,4 +79,20 @@ export async function loadVault(ports: Ports): Promise<VaultRecord> {
     await fileSystem.fsyncPaths([fileSystem.dataDirectory]);
   }
   return record;
+}
+
+/**
+ * Removes every store and record, which needs no free space but is not atomic. Each database goes
+ * before its files, so that after an interruption the rest does not open as an archive.
+ */
+export async function removeVault(ports: Ports): Promise<void> {
+  const { fileSystem } = ports;
+  for (const storeName of await listStoreNames(ports)) {
+    const directory = getStoreDirectory(ports, storeName);
+    await fileSystem.remove(getDatabasePath(directory));
+    await fileSystem.fsyncPaths([directory]);
+    await fileSystem.remove(directory);
+  }
+  await removeAllRecords(ports);
+  await fileSystem.fsyncPaths([fileSystem.dataDirectory]);
 }
