@@ -1,5 +1,5 @@
 import type { Address, ParsedMessage } from '../mime/types';
-import type { SqlStatement } from '../ports/database';
+import type { SqlStatement, SqlValue } from '../ports/database';
 import { truncateText } from '../truncate-text';
 import { convertToIndexText, type IndexedText } from './index-text';
 
@@ -7,6 +7,10 @@ import { convertToIndexText, type IndexedText } from './index-text';
 export const MAX_SNIPPET_SOURCE_LENGTH = 50_000;
 /** Past this many messages, rewriting a full index is faster than erasing word by word. */
 const MAX_SECURE_DELETE_COUNT = 50;
+
+const INDEX_COLUMNS = `rowid, subject, sender, recipients, cc, bcc, body, filenames,
+  original_body, original_filenames`;
+const INDEX_PLACEHOLDERS = '?, ?, ?, ?, ?, ?, ?, ?, ?, ?';
 
 export type SearchColumn =
   'subject' | 'sender' | 'recipients' | 'cc' | 'bcc' | 'body' | 'filenames';
@@ -19,43 +23,56 @@ function convertAddresses(addresses: readonly Address[]): string {
   return convertToIndexText(text).indexText;
 }
 
+/** Returns the values of `INDEX_COLUMNS`. */
+function getIndexValues(messageId: number, message: ParsedMessage, body: IndexedText): SqlValue[] {
+  const filenames = convertToIndexText(
+    message.attachments.flatMap(({ filename }) => filename ?? []).join(', '),
+  );
+  return [
+    messageId,
+    convertToIndexText(message.subject).indexText,
+    convertAddresses(message.from ? [message.from] : []),
+    convertAddresses(message.to),
+    convertAddresses(message.cc),
+    convertAddresses(message.bcc),
+    body.indexText,
+    filenames.indexText,
+    body.originalText && truncateText(body.originalText, MAX_SNIPPET_SOURCE_LENGTH),
+    filenames.originalText,
+  ];
+}
+
 export function createIndexStatements(
   messageId: number,
   message: ParsedMessage,
   body: IndexedText,
 ): SqlStatement[] {
-  const filenames = convertToIndexText(
-    message.attachments.flatMap(({ filename }) => filename ?? []).join(', '),
-  );
   return [
     {
-      sql: `INSERT INTO message_search (rowid, subject, sender, recipients, cc, bcc, body,
-        filenames, original_body, original_filenames) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      parameters: [
-        messageId,
-        convertToIndexText(message.subject).indexText,
-        convertAddresses(message.from ? [message.from] : []),
-        convertAddresses(message.to),
-        convertAddresses(message.cc),
-        convertAddresses(message.bcc),
-        body.indexText,
-        filenames.indexText,
-        body.originalText && truncateText(body.originalText, MAX_SNIPPET_SOURCE_LENGTH),
-        filenames.originalText,
-      ],
+      sql: `INSERT INTO message_search (${INDEX_COLUMNS}) VALUES (${INDEX_PLACEHOLDERS})`,
+      parameters: getIndexValues(messageId, message, body),
     },
   ];
 }
 
-/** Replaces the indexed text of a message, whether or not it has any. */
+/**
+ * Replaces the indexed text of a message, whether or not it has any. Indexes nothing if the message
+ * was deleted while `body` was computed.
+ */
 export function createReindexStatements(
   messageId: number,
   message: ParsedMessage,
   body: IndexedText,
 ): SqlStatement[] {
+  const deletion = { sql: 'DELETE FROM message_search WHERE rowid = ?', parameters: [messageId] };
   return [
-    { sql: 'DELETE FROM message_search WHERE rowid = ?', parameters: [messageId] },
-    ...createIndexStatements(messageId, message, body),
+    // Deleting the message later erases only the words that its row has then.
+    ...createErasingDeletion(deletion, 1),
+    {
+      sql: `INSERT INTO message_search (${INDEX_COLUMNS})
+        SELECT ${INDEX_PLACEHOLDERS} FROM messages WHERE id = ?`,
+      parameters: [...getIndexValues(messageId, message, body), messageId],
+    },
   ];
 }
 
