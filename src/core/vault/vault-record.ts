@@ -119,7 +119,7 @@ export async function readVaultRecord(ports: Ports): Promise<VaultRecord | null>
 
 /**
  * Makes `record` current. It goes to new files, because an overwriting move is not atomic. Resolves
- * only once every copy is durable, so that damage to one file cannot revive the previous record.
+ * only once every copy is durable, so that damage to one file cannot restore the previous record.
  */
 export async function writeVaultRecord(ports: Ports, record: VaultRecord): Promise<void> {
   const { fileSystem, encoding } = ports;
@@ -150,7 +150,7 @@ export async function writeVaultRecord(ports: Ports, record: VaultRecord): Promi
 export async function repairVaultRecord(ports: Ports): Promise<void> {
   const current = await findCurrentRecord(ports);
   if (current === null || current.copyPaths.length === COPY_COUNT) return;
-  // A full disk must not keep the owner out. The next start tries again.
+  // A full disk must not prevent opening the archive. The next start tries again.
   await Promise.allSettled([writeVaultRecord(ports, current.record)]);
 }
 

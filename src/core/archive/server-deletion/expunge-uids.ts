@@ -17,15 +17,12 @@ export async function selectForDeletion(
   if (selected.isReadOnly) throw new ArchiveError('mailboxReadOnly', 'SELECT answered READ-ONLY');
 }
 
-/** Throws if a flagged message is not one of `uids`. */
-async function countOwnFlagged(connection: ImapConnection, uids: readonly number[]) {
+function assertNoOtherFlagged(flaggedUids: readonly number[], uids: readonly number[]): void {
   const ownUids = new Set(uids);
-  const flaggedUids = await searchDeletedUids(connection);
   const otherUid = flaggedUids.find((uid) => !ownUids.has(uid));
   if (otherUid !== undefined) {
     throw new ArchiveError('otherMailFlagged', `EXPUNGE would also remove uid ${otherUid}`);
   }
-  return flaggedUids.length;
 }
 
 /**
@@ -43,12 +40,14 @@ export async function expungeUids(
     await addDeletedFlag(connection, uids);
     await expungeMessages(connection, uids);
   } else {
-    await countOwnFlagged(connection, uids);
+    assertNoOtherFlagged(await searchDeletedUids(connection), uids);
     await addDeletedFlag(connection, uids);
     // Another client may have flagged a message in the meantime.
-    const flaggedCount = await countOwnFlagged(connection, uids);
+    const flaggedUids = await searchDeletedUids(connection);
+    assertNoOtherFlagged(flaggedUids, uids);
     // IMAP has no lock, so a flag that is set during this round trip can only be detected.
-    if ((await expungeMailbox(connection)) > flaggedCount) source.errorCode = 'otherMailExpunged';
+    const expungedCount = await expungeMailbox(connection);
+    if (expungedCount > flaggedUids.length) source.errorCode = 'otherMailExpunged';
   }
   // STORE and EXPUNGE answer OK even when they change nothing.
   return searchExistingUids(connection, uids);
