@@ -7,35 +7,53 @@ import { completeSteps, convertLines, convertSections, type Steps } from '../ste
 // postal-mime's decodeWords uses the global TextDecoder, and Expo's decodes only UTF-8.
 Object.assign(globalThis, { TextDecoder });
 
-/** Labels that mail software writes and the WHATWG Encoding Standard lacks. */
+/** Labels that mail software writes and the WHATWG Encoding Standard lacks, without separators. */
 const CHARSET_ALIASES = new Map([
-  ['cp874', 'windows-874'],
   ['cp932', 'shift_jis'],
   ['cp936', 'gbk'],
-  ['cp949', 'euc-kr'],
   ['cp950', 'big5'],
   ['cp50220', 'iso-2022-jp'],
   ['cp50221', 'iso-2022-jp'],
   ['cp51932', 'euc-jp'],
+  ['cp65001', 'utf-8'],
   ['eucjp', 'euc-jp'],
   ['euckr', 'euc-kr'],
-  ['iso-2022-jp-1', 'iso-2022-jp'],
-  ['iso-2022-jp-2', 'iso-2022-jp'],
-  ['latin-1', 'windows-1252'],
+  ['iso2022jp', 'iso-2022-jp'],
+  ['iso2022jp1', 'iso-2022-jp'],
+  ['iso2022jp2', 'iso-2022-jp'],
+  ['latin9', 'iso-8859-15'],
+  ['macroman', 'macintosh'],
   ['shiftjis', 'shift_jis'],
   ['tis620', 'windows-874'],
-  ['unicode-1-1-utf-7', 'utf-7'],
-  ['utf-7', 'utf-7'],
+  ['unicode11utf7', 'utf-7'],
+  ['utf7', 'utf-7'],
 ]);
+const CODE_PAGE_PREFIX = /^(?:ms|win|windows)(?=\d)/;
 const MAX_BOM_LENGTH = 3;
 const UTF8_ENCODER = new TextEncoder();
 const ENCODER_BUFFER = new Uint8Array(4096);
 const ASCII_INCOMPATIBLE_CHARSETS = ['iso-2022-jp', 'utf-16be', 'utf-16le', 'utf-7'];
 
-/** Returns the WHATWG name for `label`, "utf-7", or "utf-8" if `label` is null or has no decoder. */
+/** Java, PHP and iconv spell labels in their own ways, such as "8859_1", "MS949" and "win-1251". */
+function findAliasedCharset(label: string): string | null {
+  const name = label
+    .toLowerCase()
+    .replace(/^x-|[-_]/g, '')
+    .replace(CODE_PAGE_PREFIX, 'cp');
+  return (
+    CHARSET_ALIASES.get(name) ??
+    normalizeEncoding(name.replace(/^cp/, 'windows-').replace(/^(?:iso)?8859/, 'iso-8859-'))
+  );
+}
+
+/** Returns the WHATWG name for `label`, "utf-7", or null if `label` is null or has no decoder. */
+export function findCharset(label: string | null): string | null {
+  const charset = label && (normalizeEncoding(label) ?? findAliasedCharset(label));
+  return !charset || charset === 'replacement' ? null : charset;
+}
+
 function resolveCharset(label: string | null): string {
-  const charset = label && (normalizeEncoding(label) ?? CHARSET_ALIASES.get(label.toLowerCase()));
-  return !charset || charset === 'replacement' ? 'utf-8' : charset;
+  return findCharset(label) ?? 'utf-8';
 }
 
 /** True if ASCII bytes such as "<" and "=" always stand for themselves in the charset. */

@@ -1,6 +1,6 @@
 import type { Encoding } from '../ports/encoding';
 import { completeSteps, type Steps } from '../steps';
-import { decodeCharsetInSteps } from './charset';
+import { decodeCharsetInSteps, findCharset } from './charset';
 import { unwrapFlowedText } from './flowed-text';
 import { decodeQuotedPrintable } from './quoted-printable';
 import { decodeBase64, decodeUuencode } from './transfer-encoding';
@@ -71,7 +71,7 @@ export function* readPartContent(
   const byteText = yield* decodePartByteText(message, part, encoding);
   const charset =
     message.charsetOverride ??
-    part.charset ??
+    findCharset(part.charset) ??
     (part.mimeType === 'text/html' ? findMetaCharset(byteText) : null);
   return { byteText, charset };
 }

@@ -1,30 +1,36 @@
-import { addressParser, decodeWords } from 'postal-mime';
+import { decodeWords } from 'postal-mime';
 
 import type { Encoding } from '../ports/encoding';
-import { decodeCharset } from './charset';
+import { decodeCharset, isAsciiCompatible } from './charset';
 import { decodeBase64 } from './transfer-encoding';
-import type { Address } from './types';
 
 /** ESC starts an ISO-2022-JP sequence. */
 const NON_ASCII_BYTE = /[\x1b\x80-\xff]/;
 const ENCODED_WORD = /=\?([^?\s]+)\?([bq])\?([^?]*)\?=/gi;
+const EIGHT_BIT_BYTE = /[\x80-\xff]/;
+/** The content ends at the next "=?" at the latest, which keeps the search linear. */
+const LENIENT_Q_WORD = /(=\?[^?\s]+\?q\?)((?:(?!=\?).){0,1000}?)\?=/gi;
 const UTF7_LABEL = /utf-7/i;
-const PLAIN_NAME = String.raw`[\w.'-]+(?: [\w.'-]+){0,9}`;
-const PLAIN_ADDRESS = String.raw`[\w+-]+(?:\.[\w+-]+){0,9}@[\w-]+(?:\.[\w-]+){0,9}`;
-/** Most values hold only plain ASCII mailboxes, and addressParser is a quarter of the parsing time. */
-const PLAIN_MAILBOX = new RegExp(
-  `^[ \\t]*(?:(?:"(${PLAIN_NAME})" |(${PLAIN_NAME}) )?<(${PLAIN_ADDRESS})>|(${PLAIN_ADDRESS}))$`,
-);
 
-const BRACKETED_ADDRESS = /<([^<>\s:;]+)>/;
-const LEADING_ADDRESS = /^([^\s<>"@]+@[^\s<>"@]+) /;
-/** Pipermail archives write "nora at example.com (Nora)". */
-const OBSCURED_MAILBOX = /^([\w.+-]+) at ([\w.-]+ \(.*\))$/;
-const LOCAL_ADDRESS = /^([\w.+-]+)(?: *\((.*)\))?$/;
+const escapeByte = (byte: number) => `=${byte.toString(16).padStart(2, '0')}`;
+
+/** Scripts leave "?" and 8-bit bytes unescaped in Q words, and decodeWords accepts neither. */
+function repairQWords(value: string): string {
+  return value.replace(LENIENT_Q_WORD, (_word, prefix: string, content: string) => {
+    const escaped = content.replace(/[?\x80-\xff]/g, (byte) => escapeByte(byte.charCodeAt(0)));
+    return `${prefix}${escaped}?=`;
+  });
+}
 
 /** Decodes the bytes of a header value (one character per byte) and leaves encoded words. */
-function decodeRawBytes(value: string, encoding: Encoding, charset: string | null): string {
-  return NON_ASCII_BYTE.test(value) ? decodeCharset(value, charset, encoding) : value;
+export function decodeRawBytes(value: string, encoding: Encoding, charset: string | null): string {
+  const byteText = value.includes('=?') ? repairQWords(value) : value;
+  if (!NON_ASCII_BYTE.test(byteText)) {
+    return byteText;
+  }
+  // ISO-2022-JP and UTF-7 have no 8-bit bytes, so their label says nothing about such a value.
+  const isCharsetUsable = isAsciiCompatible(charset) || !EIGHT_BIT_BYTE.test(byteText);
+  return decodeCharset(byteText, isCharsetUsable ? charset : null, encoding);
 }
 
 /**
@@ -32,9 +38,8 @@ function decodeRawBytes(value: string, encoding: Encoding, charset: string | nul
  * alike and the first has no base64 padding. Q words with a lower-case charset always qualify.
  * It also lacks UTF-7, in which Exchange writes the subjects of bounces.
  */
-function convertToQWords(value: string, encoding: Encoding): string {
-  const escapeBytes = (bytes: Uint8Array) =>
-    Array.from(bytes, (byte) => `=${byte.toString(16).padStart(2, '0')}`).join('');
+export function convertToQWords(value: string, encoding: Encoding): string {
+  const escapeBytes = (bytes: Uint8Array) => Array.from(bytes, escapeByte).join('');
   return value.replace(ENCODED_WORD, (word, charset: string, scheme: string, content: string) => {
     if (UTF7_LABEL.test(charset)) {
       const text = decodeCharset(decodeWords(word), 'utf-7', encoding);
@@ -46,7 +51,7 @@ function convertToQWords(value: string, encoding: Encoding): string {
   });
 }
 
-function decodeEncodedWords(value: string, encoding: Encoding): string {
+export function decodeEncodedWords(value: string, encoding: Encoding): string {
   if (!value.includes('=?')) {
     return value;
   }
@@ -65,48 +70,4 @@ export function decodeHeaderValue(
   charset: string | null = null,
 ): string {
   return decodeEncodedWords(decodeRawBytes(value, encoding, charset), encoding);
-}
-
-/**
- * addressParser returns no address for a mailbox that mail could not safely be sent to: one with no
- * domain, as from cron and in bounces, or with a second address or stray text beside its own.
- */
-function parseIrregularMailbox(text: string, encoding: Encoding): Address | null {
-  const [, localAddress, comment] = LOCAL_ADDRESS.exec(text) ?? [];
-  const address = localAddress ?? (BRACKETED_ADDRESS.exec(text) ?? LEADING_ADDRESS.exec(text))?.[1];
-  if (address === undefined) {
-    return null;
-  }
-  const name = comment ?? text.replace(BRACKETED_ADDRESS, '').replaceAll('"', '');
-  return { name: decodeEncodedWords(name.trim(), encoding), address };
-}
-
-function parsePlainMailbox(text: string): Address | null {
-  const match = PLAIN_MAILBOX.exec(text);
-  return match && { name: match[1] ?? match[2] ?? '', address: match[3] ?? match[4] ?? '' };
-}
-
-/** Returns the mailboxes of an address header, with the members of each group in its place. */
-export function parseAddresses(
-  value: string,
-  encoding: Encoding,
-  charset: string | null,
-): Address[] {
-  if (value === '') {
-    return [];
-  }
-  const plainMailboxes = value.split(',').map(parsePlainMailbox);
-  if (plainMailboxes.every((mailbox) => mailbox !== null)) {
-    return plainMailboxes;
-  }
-  const text = decodeRawBytes(value, encoding, charset).replace(OBSCURED_MAILBOX, '$1@$2');
-  let mailboxes = addressParser(text, { flatten: true });
-  if (mailboxes.some(({ name }) => name.includes('\ufffd'))) {
-    mailboxes = addressParser(convertToQWords(text, encoding), { flatten: true });
-  }
-  const irregularMailbox =
-    mailboxes.length === 1 && !mailboxes[0]?.address ? parseIrregularMailbox(text, encoding) : null;
-  return (irregularMailbox ? [irregularMailbox] : mailboxes)
-    .map(({ name, address }) => ({ name, address: address ?? '' }))
-    .filter(({ name, address }) => name !== '' || address !== '');
 }

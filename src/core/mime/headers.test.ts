@@ -42,6 +42,9 @@ describe('subject', () => {
     ['=?koi8-r?B?5MHMwQ==?=', 'Дала'],
     ['=?unicode-1-1-utf-7?Q?+AOk-t?= =?UTF-7?Q?+AOk-?=', 'été'],
     ['=?utf-8?Q?a=0D=0Ab?=', 'a b'],
+    ['=?utf-8?Q?Ready?_Caf=C3=A9??= =?utf-8?Q?_Yes?=', 'Ready? Café? Yes'],
+    ['=?iso-8859-1?Q?Caf\xe9?=', 'Café'],
+    [toUtf8ByteText('=?utf-8?Q?Voilà?='), 'Voilà'],
     [toUtf8ByteText('Voilà'), 'Voilà'],
   ])('decodes %j', (value, expected) => {
     expect(parseText(`Subject: ${value}\n\n`).subject).toBe(expected);
@@ -65,6 +68,15 @@ describe('subject', () => {
     expect(parseText(`Subject: ${toUtf8ByteText('Да')}\n${body}`).subject).toBe('Да');
   });
 
+  it.each([
+    ['escape sequences as ISO-2022-JP', '\x1b$BF|K\\\x1b(B'],
+    ['8-bit bytes as UTF-8', toUtf8ByteText('日本')],
+  ])('decodes %s beside an ISO-2022-JP body', (_description, value) => {
+    const text = `Subject: ${value}\nContent-Type: text/plain; charset=iso-2022-jp\n\n`;
+
+    expect(parseText(text).subject).toBe('日本');
+  });
+
   it('decodes raw bytes with charsetOverride', () => {
     expect(parseText('Subject: \xe4\xc1\n\n', 'koi8-r').subject).toBe('Да');
   });
@@ -74,6 +86,10 @@ describe('addresses', () => {
   it.each([
     ['"Lind, Nora" <nora@example.com>', 'Lind, Nora'],
     ['nora@example.com (Nora)', 'Nora'],
+    ['(Nora) <nora@example.com>', 'Nora'],
+    ['Oak Shop: Nora <nora@example.com>', 'Oak Shop: Nora'],
+    ['Nora (Oak Shop) <nora@example.com>', 'Nora (Oak Shop)'],
+    ['=?utf-8?Q?Lind,_N=C3=B3ra?= <nora@example.com>', 'Lind, Nóra'],
     ['nora at example.com (Nora Lind)', 'Nora Lind'],
     ['=?utf-8?Q?Lind=2C_N=C3=B3ra?= <nora@example.com>', 'Lind, Nóra'],
     ['=?utf-8?B?TsM=?= =?utf-8?B?s3Jh?= <nora@example.com>', 'Nóra'],
@@ -89,6 +105,8 @@ describe('addresses', () => {
     ['<nora@example.com> =?utf-8?Q?N=C3=B3ra?=', 'Nóra', 'nora@example.com'],
     ['"Nora <nora@example.com>', 'Nora', 'nora@example.com'],
     ['a@example.com b@example.com', 'a@example.com b@example.com', 'a@example.com'],
+    ['"Lind, Nora" </O=OAK/OU=FIRST GROUP/CN=NORA>', 'Lind, Nora', '/O=OAK/OU=FIRST GROUP/CN=NORA'],
+    ['=?utf-8?Q?Nora_=3Cnora=40example.com=3E?=', 'Nora <nora@example.com>', ''],
     ['Nora Lind', 'Nora Lind', ''],
   ])('parses the irregular mailbox %j', (value, name, address) => {
     expect(parseText(`From: ${value}\n\n`).from).toEqual({ name, address });
@@ -108,6 +126,13 @@ describe('addresses', () => {
       }),
       { seed: 1, numRuns: 500 },
     );
+  });
+
+  it('keeps the address of an irregular mailbox in a list', () => {
+    expect(parseText('To: Nora@Work <nora@example.com>, bo@example.com\n\n').to).toEqual([
+      { name: 'Nora@Work', address: 'nora@example.com' },
+      { name: '', address: 'bo@example.com' },
+    ]);
   });
 
   it('lists group members and repeated fields', () => {

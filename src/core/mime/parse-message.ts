@@ -1,9 +1,10 @@
 import { getErrorCode } from '../errors/archive-error';
 import type { Encoding } from '../ports/encoding';
 import { completeSteps, type Steps } from '../steps';
+import { parseAddresses } from './addresses';
 import { decodePartByteText } from './decode-part';
 import { findLineEnd, readHeaderBlock, type HeaderBlock } from './header-block';
-import { decodeHeaderValue, parseAddresses } from './header-text';
+import { decodeHeaderValue } from './header-text';
 import { createLeafPart, getDeclaredCharset, parseIdentifier } from './leaf-part';
 import { parseMailDate } from './mail-date';
 import { assignPartRoles } from './part-roles';
