@@ -60,7 +60,7 @@ export const SERVER_WRITE_ERROR_TEXTS = {
   },
   otherMailExpunged: {
     title: 'The server also erased other mail here',
-    explanation: 'Another mail app deleted it at the same moment, and can no longer undo that.',
+    explanation: 'Another mail app had just marked it for deletion.',
   },
   deletionIgnored: {
     title: 'The server didn’t remove it',

@@ -68,7 +68,7 @@ it('offers a backup after a removal', async () => {
 
   await pressButton('Remove');
 
-  expect(await screen.findByText('2 messages may now exist only on this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('2 messages may now exist only here')).toBeOnTheScreen();
 });
 
 it('warns about starred mail', async () => {

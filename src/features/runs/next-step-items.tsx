@@ -32,7 +32,11 @@ const ENCRYPT_STEP: NextStep = {
 function listQuotaSteps({ id, label, quotaUsedBytes, quotaLimitBytes }: Account): NextStep[] {
   if (quotaUsedBytes === null || quotaLimitBytes === null) return [];
   if (!isUsageHigh(quotaUsedBytes, quotaLimitBytes)) return [];
-  const subtitle = `${label} still uses ${formatBytes(quotaUsedBytes)} of ${formatBytes(quotaLimitBytes)}`;
+  const limit = formatBytes(quotaLimitBytes);
+  const subtitle =
+    quotaUsedBytes > quotaLimitBytes
+      ? `${label} is still over its limit of ${limit}`
+      : `${label} still uses ${formatBytes(quotaUsedBytes)} of ${limit}`;
   const href = `/account/${id}/free-up-space` as const;
   return [{ icon: Server, title: 'Free up space', subtitle, href }];
 }
@@ -45,7 +49,7 @@ function listCredentialSteps(account: Account): NextStep[] {
 
 function listBackupSteps(run: Run, unprotectedCount: number): NextStep[] {
   if (sumCounts(run.sources).removedCount === 0 || unprotectedCount === 0) return [];
-  const subtitle = `${formatPlural(unprotectedCount, 'message')} may now exist only on this phone`;
+  const subtitle = `${formatPlural(unprotectedCount, 'message')} may now exist only here`;
   return [{ icon: ShieldAlert, title: 'Back up', subtitle, href: '/backup' }];
 }
 

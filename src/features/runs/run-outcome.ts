@@ -10,6 +10,7 @@ export type OutcomeStatus = 'success' | 'partial' | 'cancelled' | 'limitReached'
 /** For a source that is a check, and so has no counts. */
 const CHECK_TEXTS: Record<RunSource['state'], string> = {
   pending: 'Not reached',
+  excluded: 'Not selected',
   running: 'Not finished',
   stopped: 'Not finished',
   completed: 'Passed',
@@ -120,8 +121,13 @@ function describeResult(run: Run): string {
 function explainCompletion(run: Run): string {
   const lines = [`Finished in ${formatDuration((run.endedAt ?? run.startedAt) - run.startedAt)}.`];
   const { removedCount, retainedCount } = sumCounts(run.sources);
+  const warningCount = countMailboxWarnings(run.sources);
   if (countFailedSources(run.sources) > 0) {
     lines.push('Some steps had problems. See below.');
+  } else if (warningCount > 0) {
+    lines.push(
+      `${formatPlural(warningCount, 'mailbox has', 'mailboxes have')} a warning. See below.`,
+    );
   }
   if (run.kind === 'serverDeletion') {
     lines.push('Your archive keeps every copy.');
@@ -154,6 +160,12 @@ function countUnreadMessages({ state, totalAmount, completedAmount, counts }: Ru
 
 function countFailedSources(sources: readonly RunSource[]): number {
   return sources.filter(({ state }) => state === 'failed').length;
+}
+
+/** Such as a mailbox of which the server shows only a part. Its row may be far down the summary. */
+function countMailboxWarnings(sources: readonly RunSource[]): number {
+  return sources.filter(({ accountId, errorCode }) => accountId !== null && errorCode !== null)
+    .length;
 }
 
 /** "1 was", "3,518 were" */

@@ -44,9 +44,11 @@ export function RunProgressView({ run, time }: RunSnapshot) {
     </Footnote>
   );
   // A mailbox with nothing new would only push the others out of view.
-  const sources = run.sources.filter(
-    ({ state, totalAmount }) => run.kind === 'verify' || state !== 'completed' || totalAmount > 0,
-  );
+  const sources = run.sources
+    .filter(({ state }) => state !== 'excluded')
+    .filter(
+      ({ state, totalAmount }) => run.kind === 'verify' || state !== 'completed' || totalAmount > 0,
+    );
   const sourceItems = [
     createItem('sources-header', <SectionHeader title={sourcesTitle} />),
     ...createGroupItems('sources', sources, (source) => (

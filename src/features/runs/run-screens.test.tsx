@@ -148,6 +148,18 @@ describe('the summary', () => {
     expect(await screen.findByText('can be freed')).toBeOnTheScreen();
   });
 
+  it('names the mailboxes that were not selected', async () => {
+    const app = await renderWithAccount({
+      seed: (archive) => addTestAccount(archive, { selection: { selectedPaths: ['Spam'] } }),
+    });
+    addServerMessages(app.user, 'Spam', ['Prize']);
+
+    await pressButton('Archive now');
+
+    expect(await screen.findByText('1 mailbox not selected')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Spam, not selected')).toBeOnTheScreen();
+  });
+
   it('offers the account’s settings after a rejected password', async () => {
     const app = await renderWithAccount();
     await app.ports.secrets.setSecret(app.account.secretRef, 'wrong-password');

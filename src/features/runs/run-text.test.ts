@@ -54,6 +54,12 @@ describe('describeOutcome', () => {
     );
   });
 
+  it('points to the warning of a mailbox that completed', () => {
+    const run = createRun([createSource({ accountId: 'a', errorCode: 'mailboxTruncated' })]);
+
+    expect(describeOutcome(run).explanation).toContain('1 mailbox has a warning. See below.');
+  });
+
   it('does not say "No new messages" when a mailbox failed', () => {
     const run = createRun([createSource({ state: 'failed', errorCode: 'mailboxUnavailable' })]);
 

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 
 import type { RunKind, RunSource } from '../../core/archive/runs/run';
@@ -16,6 +17,7 @@ const STATE_ICONS = {
   completed: { icon: CircleCheck, color: 'accent' },
   stopped: { icon: CircleStop, color: 'outline' },
   failed: { icon: CircleAlert, color: 'danger' },
+  excluded: { icon: CircleMinus, color: 'outline' },
 } as const;
 
 const STATE_LABELS = {
@@ -24,6 +26,7 @@ const STATE_LABELS = {
   completed: 'done',
   stopped: 'stopped',
   failed: 'failed',
+  excluded: 'not selected',
 };
 
 interface SourceRowProps {
@@ -51,6 +54,19 @@ export function SourceProgressRow({ name, source }: SourceRowProps) {
       isEmphasized={state === 'running'}
       color={state === 'pending' ? 'textSecondary' : undefined}
       leading={state === 'running' ? <Spinner /> : <Icon {...STATE_ICONS[state]} />}
+    />
+  );
+}
+
+export function ExcludedSourceRow({ name, onPress }: { name: string; onPress?: () => void }) {
+  return (
+    <ListRow
+      role={onPress ? 'button' : 'group'}
+      aria-label={`${name}, ${STATE_LABELS.excluded}`}
+      title={name}
+      leading={<Icon {...STATE_ICONS.excluded} />}
+      hasChevron={onPress !== undefined}
+      onPress={onPress}
     />
   );
 }

@@ -9,7 +9,7 @@ import { sumCounts, type Run, type RunIssue } from '../../core/archive/runs/run'
 import { getErrorText } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
 import type { Action } from '../../ui/button';
-import { formatCount, NO_SUBJECT_TEXT } from '../../ui/format';
+import { formatCount, formatPlural, NO_SUBJECT_TEXT } from '../../ui/format';
 import { Group } from '../../ui/group';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
@@ -20,12 +20,13 @@ import { createAccountItems, createFailedAccountItems, openAccount } from './acc
 import { createNextStepItems } from './next-step-items';
 import type { RunDetails } from './queries';
 import { RUN_KIND_TEXTS } from './run-kinds';
-import { getSourceName } from './run-outcome';
-import { SourceResultRow } from './source-rows';
+import { getOutcomeStatus, getSourceName } from './run-outcome';
+import { ExcludedSourceRow, SourceResultRow } from './source-rows';
 
 /** Up to this many issues come before the per-source counts. More would push those off the screen. */
 const MAX_LEADING_ISSUE_COUNT = 10;
-const SYNC_SCOPE_NOTE = 'Only the mailboxes and dates that you chose are archived.';
+const EXCLUSION_NOTE = 'Only selected mailboxes are archived.';
+const NO_EXCLUSION_NOTE = 'Every mailbox on the server was selected.';
 
 /** Returns the sections below a summary's counts. */
 export function createSummaryItems(
@@ -48,7 +49,10 @@ export function createSummaryItems(
     }),
   ];
   const nextStepItems = createNextStepItems(run, details);
-  const sourceItems = createSourceItems(run, details.accounts);
+  const sourceItems = [
+    ...createSourceItems(run, details.accounts),
+    ...createExclusionItems(run, details.accounts),
+  ];
   return [
     ...(run.state === 'limitReached' ? [createItem('limit-actions', <LimitActionsSection />)] : []),
     ...createAccountItems(run, details.accounts),
@@ -94,12 +98,13 @@ function createNoteItem(key: string, note: string): ListItem {
 }
 
 function createSourceItems(run: Run, accounts: Account[]): ListItem[] {
-  if (run.sources.length === 0) {
+  const sources = run.sources.filter(({ state }) => state !== 'excluded');
+  if (sources.length === 0) {
     return [];
   }
   return [
     createItem('sources-header', <SectionHeader title={RUN_KIND_TEXTS[run.kind].sourcesTitle} />),
-    ...createGroupItems('sources', run.sources, (source) => {
+    ...createGroupItems('sources', sources, (source) => {
       const account = accounts.find(({ id }) => id === source.accountId);
       const canFixAccount = account !== undefined && source.state === 'failed';
       return (
@@ -112,7 +117,30 @@ function createSourceItems(run: Run, accounts: Account[]): ListItem[] {
         />
       );
     }),
-    ...(run.kind === 'sync' ? [createNoteItem('sources-note', SYNC_SCOPE_NOTE)] : []),
+  ];
+}
+
+/** Lets a user who is closing an account see that no mailbox was left behind. */
+function createExclusionItems(run: Run, accounts: Account[]): ListItem[] {
+  const sources = run.sources.filter(({ state }) => state === 'excluded');
+  if (sources.length === 0) {
+    // An account that failed may not have listed its mailboxes.
+    const isComplete = run.kind === 'sync' && getOutcomeStatus(run) === 'success';
+    return isComplete ? [createNoteItem('excluded-note', NO_EXCLUSION_NOTE)] : [];
+  }
+  const title = `${formatPlural(sources.length, 'mailbox', 'mailboxes')} not selected`;
+  return [
+    createItem('excluded-header', <SectionHeader title={title} />),
+    ...createGroupItems('excluded', sources, (source) => {
+      const account = accounts.find(({ id }) => id === source.accountId);
+      return (
+        <ExcludedSourceRow
+          name={getSourceName(run, source, accounts)}
+          onPress={account && (() => router.push(`/account/${account.id}/mailboxes`))}
+        />
+      );
+    }),
+    createNoteItem('excluded-note', EXCLUSION_NOTE),
   ];
 }
 

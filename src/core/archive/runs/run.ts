@@ -39,8 +39,11 @@ export interface RunSource {
   name: string;
   accountId: string | null;
   role: MailboxRole | null;
-  /** `stopped`: the run ended, by cancellation or the limit, while on this source. */
-  state: 'pending' | 'running' | 'completed' | 'stopped' | 'failed';
+  /**
+   * `stopped`: the run ended, by cancellation or the limit, while on this source.
+   * `excluded`: a server mailbox that the account's selection omits.
+   */
+  state: 'pending' | 'running' | 'completed' | 'stopped' | 'failed' | 'excluded';
   /** Why the source failed or, if it completed, a notice about it. */
   errorCode: ErrorCode | null;
   /** The unit of `totalAmount` and `completedAmount`. */

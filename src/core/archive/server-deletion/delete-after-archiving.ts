@@ -6,12 +6,15 @@ import type { AccountRun, AccountMailbox } from '../sync/types';
 import { deleteServerCopies, groupByMailbox } from './delete-server-copies';
 import { createAutomaticScope } from './deletion-scope';
 
-/** A mailbox that this run did not read has no source yet. */
+/** A mailbox that this run did not read has no source for its counts yet. */
 function findOrAddSource(accountRun: AccountRun, mailbox: AccountMailbox): RunSource {
   const mailboxName = formatMailboxName(mailbox);
   const source = accountRun.run.sources.find(
-    ({ accountId, name, role }) =>
-      accountId === accountRun.account.id && name === mailboxName && role === mailbox.role,
+    ({ accountId, name, role, state }) =>
+      state !== 'excluded' &&
+      accountId === accountRun.account.id &&
+      name === mailboxName &&
+      role === mailbox.role,
   );
   if (source) return source;
   const newSource = addMailboxSource(accountRun, mailbox);

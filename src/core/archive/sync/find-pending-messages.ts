@@ -7,7 +7,11 @@ import {
 } from '../../storage/server-mailboxes';
 import type { RunSource } from '../runs/run';
 import { isDisconnection } from '../server/classify-error';
-import { getExcludedGmailLabels, getIncludedMailboxes } from '../server/mailbox-selection';
+import {
+  getExcludedGmailLabels,
+  getIncludedMailboxes,
+  type MailboxChoice,
+} from '../server/mailbox-selection';
 import { findNewUids, scanMailbox } from '../server/scan-mailbox';
 import { addMailboxSource, processMailbox } from './account-run';
 import { readMetadata } from './read-metadata';
@@ -87,7 +91,15 @@ function reportMissingMailboxes(accountRun: AccountRun, selectedPaths: readonly 
   }
 }
 
-/** Adds a source per included mailbox, and returns the messages to fetch in reading order. */
+function reportExcludedMailboxes(accountRun: AccountRun, choice: MailboxChoice): void {
+  const includedMailboxes = new Set(getIncludedMailboxes(accountRun.mailboxes, choice));
+  for (const mailbox of accountRun.mailboxes) {
+    if (!mailbox.isSelectable || includedMailboxes.has(mailbox)) continue;
+    addMailboxSource(accountRun, mailbox).state = 'excluded';
+  }
+}
+
+/** Adds a source per server mailbox, and returns the messages to fetch in reading order. */
 export async function findPendingMessages(accountRun: AccountRun): Promise<PendingMessage[]> {
   const { archive, account, mailboxes } = accountRun;
   const selections = await listServerMailboxSelections(archive.database, account.id);
@@ -106,6 +118,7 @@ export async function findPendingMessages(accountRun: AccountRun): Promise<Pendi
   if (included.length === 0) {
     throw new ArchiveError('noMailboxesSelected', `accountId ${account.id} includes no mailbox`);
   }
+  reportExcludedMailboxes(accountRun, choice);
 
   const messageLists: PendingMessage[][] = [];
   for (const { mailbox, source } of included) {

@@ -109,6 +109,24 @@ describe('mailbox selection', () => {
     expect(await listSubjects(archive)).toEqual(expectedSubjects);
   });
 
+  it('reports each mailbox that the selection omits', async () => {
+    const selection = { selectionMode: 'include', selectedPaths: ['INBOX'] };
+    const { user, sync } = await openSyncFixture({ selection });
+    addServerMessages(user, 'Clients', ['Contract']);
+    expect((await sync()).sources).toMatchObject([
+      { name: 'Inbox', state: 'completed' },
+      { name: 'Clients', state: 'excluded' },
+    ]);
+  });
+
+  it('fails if no included mailbox opens, although another is excluded', async () => {
+    const selection = { selectionMode: 'include', selectedPaths: ['INBOX'] };
+    const { server, user, sync } = await openSyncFixture({ selection });
+    addServerMessages(user, 'Clients', ['Contract']);
+    server.addFault({ command: 'EXAMINE', before: { type: 'no', text: 'No such mailbox' } });
+    expect(await sync()).toMatchObject({ state: 'failed', errorCode: 'mailboxUnavailable' });
+  });
+
   it('reports a checked mailbox that the server no longer has', async () => {
     const selection = { selectionMode: 'include', selectedPaths: ['INBOX', 'Entw&APw-rfe'] };
     const { sync } = await openSyncFixture({ selection });

@@ -11,7 +11,9 @@ import { findPendingMessages } from './find-pending-messages';
 import type { AccountRun } from './types';
 
 function getAccountSources(run: ActiveRun, account: Account) {
-  return run.sources.filter(({ accountId }) => accountId === account.id);
+  return run.sources.filter(
+    ({ accountId, state }) => accountId === account.id && state !== 'excluded',
+  );
 }
 
 /** iCloud lists mailboxes that cannot be opened, so they fail the account only if all fail. */
