@@ -102,11 +102,13 @@ export function useMatchDates(request: SearchRequest | null) {
   });
 }
 
+/** Keeps the previous count while the next loads, so that typing does not move the layout. */
 export function useMatchCount(request: SearchRequest | null) {
   const { database } = useArchive();
   return useQuery({
     queryKey: ['matchCount', request],
     queryFn: request ? async () => (await searchMessageIds(database, request)).length : skipToken,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }

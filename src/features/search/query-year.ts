@@ -1,4 +1,4 @@
-const YEAR = /^(19|20)\d\d$/;
+const YEAR_PATTERN = /^(19|20)\d\d$/;
 
 interface QueryYear {
   year: number;
@@ -10,7 +10,7 @@ interface QueryYear {
 export function findQueryYear(query: string): QueryYear | null {
   if (/["“”]/.test(query)) return null;
   const words = query.split(/\s+/);
-  const yearIndex = words.findIndex((word) => YEAR.test(word));
+  const yearIndex = words.findIndex((word) => YEAR_PATTERN.test(word));
   if (yearIndex === -1) return null;
   const remainingQuery = words.filter((_word, index) => index !== yearIndex).join(' ');
   return { year: Number(words[yearIndex]), remainingQuery };

@@ -42,6 +42,17 @@ it('highlights the match and shows its mailbox', async () => {
   expect(screen.getByLabelText(/, Recipe, .*, in Inbox$/)).toBeOnTheScreen();
 });
 
+it('keeps the year suggestion while the next word is counted', async () => {
+  await renderSearch();
+  await typeQuery('2023 inv');
+  await screen.findByText('“inv” from 2023');
+
+  fireEvent.changeText(screen.getByLabelText('Search all mail'), '2023 invoice');
+
+  expect(screen.getByText('“invoice” from 2023')).toBeOnTheScreen();
+  await screen.findByText(/matches “2023 invoice”/);
+});
+
 it('offers a year in the query as a date filter', async () => {
   await renderSearch();
   await typeQuery('invoice 2023');

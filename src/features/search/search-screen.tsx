@@ -83,8 +83,8 @@ export function SearchScreen() {
         <>
           <YearSuggestion
             request={request}
-            onSelect={(yearQuery, dateRange) => {
-              setText(yearQuery);
+            onSelect={(remainingQuery, dateRange) => {
+              setText(remainingQuery);
               setFilters({ ...filters, dateRange });
             }}
           />

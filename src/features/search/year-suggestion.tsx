@@ -11,7 +11,7 @@ import { findQueryYear } from './query-year';
 
 interface YearSuggestionProps {
   request: SearchRequest;
-  onSelect: (query: string, dateRange: DateRange) => void;
+  onSelect: (remainingQuery: string, dateRange: DateRange) => void;
 }
 
 /** "invoice 2014" matches the word 2014, but the user probably means mail dated in that year. */
