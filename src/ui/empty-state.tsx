@@ -6,7 +6,7 @@ import { IconTile } from './icon-tile';
 import { ScreenBodyContext } from './screen/contexts';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { SPACING, type Tone } from './tokens';
+import { CONTENT_COLUMN, SPACING, type Tone } from './tokens';
 
 const MAX_LINE_WIDTH = 340;
 
@@ -49,16 +49,25 @@ export function ScreenHeading(props: StatusHeadingProps) {
 }
 
 /** Fills the free space of a screen. `children` are the next actions. */
-export function EmptyState({ children, ...heading }: PropsWithChildren<StatusHeadingProps>) {
+export function EmptyState(props: PropsWithChildren<StatusHeadingProps>) {
   const { bottomInset } = useContext(ScreenBodyContext);
   return (
     <ScrollView
       contentContainerStyle={[styles.emptyState, { paddingBottom: bottomInset + SPACING.xxl }]}
       keyboardShouldPersistTaps="handled"
     >
+      <EmptyStateContent {...props} />
+    </ScrollView>
+  );
+}
+
+/** An EmptyState that does not scroll by itself, for a ScreenScroll with `isFilling`. */
+export function EmptyStateContent({ children, ...heading }: PropsWithChildren<StatusHeadingProps>) {
+  return (
+    <View style={styles.content}>
       <StatusHeading {...heading} />
       <View style={styles.actions}>{children}</View>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -66,6 +75,7 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
   screenHeading: { paddingTop: SPACING.xxl, paddingBottom: SPACING.sm },
   icon: { marginBottom: SPACING.sm },
-  emptyState: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xxl },
+  emptyState: { ...CONTENT_COLUMN, flexGrow: 1, padding: SPACING.xxl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
   actions: { alignSelf: 'center', minWidth: 132, maxWidth: '100%', gap: SPACING.sm },
 });

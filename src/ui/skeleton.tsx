@@ -2,7 +2,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { useTheme } from './theme';
-import { RADIUS, SPACING } from './tokens';
+import { CONTENT_COLUMN, RADIUS, SPACING } from './tokens';
 
 /** Faster loads show nothing, which avoids a flash. */
 const SKELETON_DELAY_MS = 150;
@@ -88,7 +88,7 @@ function Shape({ width, height }: { width: DimensionValue; height: number }) {
 }
 
 const styles = StyleSheet.create({
-  rows: { flexShrink: 1, overflow: 'hidden' },
+  rows: { ...CONTENT_COLUMN, flexShrink: 1, overflow: 'hidden' },
   row: {
     flexDirection: 'row',
     gap: SPACING.md,

@@ -1,12 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, ReduceMotion } from 'react-native-reanimated';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { DURATION_MS, RADIUS, SPACING } from './tokens';
+import { CONTENT_COLUMN, DURATION_MS, RADIUS, SPACING } from './tokens';
 
 const TOAST_DURATION_MS = 4000;
 const FADE_IN = FadeIn.duration(DURATION_MS.fade).reduceMotion(ReduceMotion.Never);
@@ -57,24 +57,22 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }) {
       role="status"
       entering={FADE_IN}
       exiting={FADE_OUT}
-      style={[
-        styles.toast,
-        { bottom: bottomInset + SPACING.md, backgroundColor: colors.textPrimary },
-      ]}
+      style={[styles.column, { bottom: bottomInset + SPACING.md }]}
     >
-      <Icon icon={CircleCheck} size={20} color="surface" />
-      <Text variant="subhead" weight="medium" color="surface" style={styles.text}>
-        {toast.text}
-      </Text>
+      <View style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+        <Icon icon={CircleCheck} size={20} color="surface" />
+        <Text variant="subhead" weight="medium" color="surface" style={styles.text}>
+          {toast.text}
+        </Text>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { ...CONTENT_COLUMN, position: 'absolute', pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    marginHorizontal: SPACING.lg,
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,7 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
     boxShadow: '0 6px 16px #00000033',
-    pointerEvents: 'none',
   },
   text: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { getErrorCode, getErrorText } from '../../core/errors/archive-error';
 import type { Account } from '../../core/storage/accounts';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyStateContent } from '../../ui/empty-state';
 import { getCredentialFixLabel } from './account-errors';
 
 interface ServerErrorStateProps {
@@ -17,7 +17,7 @@ interface ServerErrorStateProps {
   onRetry: () => void;
 }
 
-/** Takes the position of content that the account's server did not deliver. */
+/** Takes the position of content that the account's server did not deliver, in a ScreenScroll. */
 export function ServerErrorState(props: ServerErrorStateProps) {
   const code = getErrorCode(props.error);
   const { title, explanation } = getErrorText(code);
@@ -25,7 +25,7 @@ export function ServerErrorState(props: ServerErrorStateProps) {
   const fixLabel = getCredentialFixLabel(props.account, code);
   useAnnouncement(title);
   return (
-    <EmptyState
+    <EmptyStateContent
       icon={isOffline ? WifiOff : CircleAlert}
       tone={isOffline ? 'warning' : 'danger'}
       title={title}
@@ -33,6 +33,6 @@ export function ServerErrorState(props: ServerErrorStateProps) {
     >
       {fixLabel !== null && <Button label={fixLabel} onPress={props.onEditAccount} />}
       <Button label="Try again" variant="tonal" onPress={props.onRetry} />
-    </EmptyState>
+    </EmptyStateContent>
   );
 }

@@ -8,7 +8,7 @@ import { useStartRun } from '../runs/start-run';
 import { useArchive } from '../session/archive-context';
 import { useSession } from '../session/session-context';
 
-/** Starts a restore and shows it. `keepFilesUntil` receives the time for which it reads the file. */
+/** Starts a restore and shows it. `keepFilesUntil` delays the picked file's release. */
 export function useStartBackupRestore(keepFilesUntil: (completion: Promise<unknown>) => void) {
   const archive = useArchive();
   const { session, convertArchive, dismissConversion } = useSession();

@@ -1,4 +1,5 @@
 import type { RemovableMessage } from '../../core/archive/server-deletion/list-removable-messages';
+import { formatBytes } from '../../ui/format';
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
@@ -19,11 +20,11 @@ export const AGE_OPTIONS: FilterOption[] = [
 
 /** In bytes. */
 export const SIZE_OPTIONS: FilterOption[] = [
-  { label: 'Larger than 100 KB', value: 100 * KILOBYTE },
-  { label: 'Larger than 1 MB', value: MEGABYTE },
-  { label: 'Larger than 5 MB', value: 5 * MEGABYTE },
-  { label: 'Larger than 10 MB', value: 10 * MEGABYTE },
-];
+  100 * KILOBYTE,
+  MEGABYTE,
+  5 * MEGABYTE,
+  10 * MEGABYTE,
+].map((value) => ({ label: `Larger than ${formatBytes(value)}`, value }));
 
 export interface Filters {
   age: FilterOption | null;

@@ -5,6 +5,7 @@ import type { Account } from '../../core/storage/accounts';
 import { Banner } from '../../ui/banner';
 import { formatBytes } from '../../ui/format';
 import { QueryView } from '../../ui/query-view';
+import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { AccountNotFound } from '../accounts/account-not-found';
 import { useAccounts } from '../accounts/queries';
 import { ServerErrorState } from '../accounts/server-error-state';
@@ -68,13 +69,15 @@ function ServerMailView({ account, firstUsedBytes, onFirstQuota }: ServerMailVie
         {isFetching ? (
           <LoadingState />
         ) : (
-          <ServerErrorState
-            account={account}
-            error={error}
-            offlineExplanation="Connect to see what’s still on the server."
-            onEditAccount={() => router.push(`/account/${account.id}`)}
-            onRetry={() => void refetch()}
-          />
+          <ScreenScroll isFilling>
+            <ServerErrorState
+              account={account}
+              error={error}
+              offlineExplanation="Connect to see what’s still on the server."
+              onEditAccount={() => router.push(`/account/${account.id}`)}
+              onRetry={() => void refetch()}
+            />
+          </ScreenScroll>
         )}
       </FreeUpSpaceFrame>
     );

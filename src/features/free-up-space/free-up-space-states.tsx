@@ -1,13 +1,13 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Quota } from '../../core/imap/commands/quota';
 import type { Account } from '../../core/storage/accounts';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { EmptyState, StatusHeading } from '../../ui/empty-state';
+import { EmptyState, EmptyStateContent } from '../../ui/empty-state';
 import { ScreenScroll } from '../../ui/screen/screen-scroll';
 import { SkeletonRows } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
@@ -48,29 +48,24 @@ interface NothingToRemoveStateProps {
 export function NothingToRemoveState({ account, quota, banner }: NothingToRemoveStateProps) {
   const start = useStartRun();
   return (
-    <ScreenScroll contentContainerStyle={styles.filling}>
+    <ScreenScroll isFilling>
       {banner}
       {quota && <QuotaPanel quota={quota} />}
       {start.error && <ErrorBanner error={start.error} />}
-      <View style={[styles.filling, styles.centered]}>
-        <StatusHeading
-          icon={Server}
-          title="Nothing to remove"
-          explanation="Only mail with a copy in your archive can be removed from the server. Mail that you restored stays there."
-        />
+      <EmptyStateContent
+        icon={Server}
+        title="Nothing to remove"
+        explanation="Only mail with a copy in your archive can be removed from the server. Mail that you restored stays there."
+      >
         <Button
           label="Archive now"
           variant="tonal"
           isBusy={start.isPending}
           onPress={() => start.mutate(createSyncRequest([account]))}
         />
-      </View>
+      </EmptyStateContent>
     </ScreenScroll>
   );
 }
 
-const styles = StyleSheet.create({
-  loadingText: { padding: SPACING.lg },
-  filling: { flexGrow: 1 },
-  centered: { alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
-});
+const styles = StyleSheet.create({ loadingText: { padding: SPACING.lg } });

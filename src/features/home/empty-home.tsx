@@ -30,7 +30,7 @@ export function EmptyHome({ mainAction, banner }: EmptyHomeProps) {
   const { isLargeText } = useTheme();
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
-    <ScreenScroll contentContainerStyle={styles.screen}>
+    <ScreenScroll isFilling>
       <LabelledUsageBar label="Messages archived" messageCount={0} messageLimit={messageLimit} />
       {banner}
       <View style={styles.content}>
@@ -69,7 +69,6 @@ export function EmptyHome({ mainAction, banner }: EmptyHomeProps) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flexGrow: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
   actions: { width: '100%', maxWidth: 320, gap: SPACING.sm, marginTop: SPACING.xs },
 });

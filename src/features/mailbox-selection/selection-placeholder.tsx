@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { disableServerDeletion } from '../../core/archive/accounts/edit-account';
 import type { Account } from '../../core/storage/accounts';
@@ -25,13 +24,13 @@ interface SelectionPlaceholderProps {
 /** Shown until the server has listed its mailboxes. Deletion can be turned off without them. */
 export function SelectionPlaceholder({ account, error, onRetry }: SelectionPlaceholderProps) {
   return (
-    <>
+    <ScreenScroll isFilling>
       <DeletionSwitch account={account} />
       {error === null ? (
-        <ScreenScroll>
+        <>
           <Footnote isCentered>Getting the mailboxes from {account.host}…</Footnote>
           <SkeletonRows />
-        </ScreenScroll>
+        </>
       ) : (
         <ServerErrorState
           account={account}
@@ -41,7 +40,7 @@ export function SelectionPlaceholder({ account, error, onRetry }: SelectionPlace
           onRetry={onRetry}
         />
       )}
-    </>
+    </ScreenScroll>
   );
 }
 
@@ -56,7 +55,7 @@ function DeletionSwitch({ account }: { account: Account }) {
     return null;
   }
   return (
-    <ScreenScroll style={styles.deletionSwitch}>
+    <>
       <Group>
         <SwitchRow
           title={DELETION_SWITCH_TITLE}
@@ -71,8 +70,6 @@ function DeletionSwitch({ account }: { account: Account }) {
         />
       </Group>
       {disableDeletion.isError && <ErrorBanner error={disableDeletion.error} />}
-    </ScreenScroll>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ deletionSwitch: { flexGrow: 0 } });

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CONTENT_COLUMN } from '../../ui/tokens';
 import type { MessageListItem } from './list-items';
 import { MonthHeader } from './month-header';
 import type { Period } from './periods';
@@ -50,7 +51,9 @@ export function PinnedMonthHeader({ months, onPress, ref }: PinnedMonthHeaderPro
   return (
     month && (
       <View style={[styles.pinned, { transform: [{ translateY }] }]}>
-        <MonthHeader month={month} onPress={onPress} />
+        <View style={CONTENT_COLUMN}>
+          <MonthHeader month={month} onPress={onPress} />
+        </View>
       </View>
     )
   );

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import type { MessageReference } from '../../core/archive/viewer/read-message';
 import { getErrorCode } from '../../core/errors/archive-error';
@@ -8,6 +9,7 @@ import { goBack } from '../../ui/navigation';
 import type { HeaderAction } from '../../ui/screen/header-button';
 import { StackScreen } from '../../ui/screen/screen';
 import { SkeletonMessage } from '../../ui/skeleton';
+import { CONTENT_COLUMN } from '../../ui/tokens';
 import {
   MessageActionBar,
   type MessageActionName,
@@ -60,7 +62,9 @@ export function MessageScreen() {
         !isMissing && <MessageActionBar messageIds={[reference.messageId]} onRequest={setRequest} />
       }
     >
-      {!isDeleted && <MessageLoader key={reference.messageId} reference={reference} />}
+      <View style={[CONTENT_COLUMN, { flex: 1 }]}>
+        {!isDeleted && <MessageLoader key={reference.messageId} reference={reference} />}
+      </View>
       <MessageActionSheets
         request={request}
         onClose={() => setRequest(null)}

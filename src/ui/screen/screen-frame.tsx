@@ -20,6 +20,7 @@ export interface ScreenProps {
   isFooterRaised?: boolean;
   /** An ActionBar. It replaces the tab bar while the screen is focused. */
   actionBar?: ReactNode;
+  /** Spans the window, so that the side margins scroll too. It applies CONTENT_COLUMN itself. */
   children?: ReactNode;
 }
 
@@ -64,10 +65,8 @@ export function ScreenFrame({
         <View style={CONTENT_COLUMN}>{renderHeader(isScrolled)}</View>
       </View>
       <View style={[styles.screen, sideInsets]}>
-        <View style={styles.body}>
-          <ScreenBodyContext value={body}>{children}</ScreenBodyContext>
-          {isFocused && <ToastOutlet bottomInset={bottomInset} />}
-        </View>
+        <ScreenBodyContext value={body}>{children}</ScreenBodyContext>
+        {isFocused && <ToastOutlet bottomInset={bottomInset} />}
       </View>
       {Boolean(footer) && (
         <KeyboardStickyView
@@ -116,7 +115,6 @@ function useBottomBar(hasActionBar: boolean): boolean {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { borderBottomWidth: HAIRLINE_WIDTH },
-  body: { ...CONTENT_COLUMN, flex: 1 },
   footer: { borderTopWidth: HAIRLINE_WIDTH },
   footerContent: {
     ...CONTENT_COLUMN,

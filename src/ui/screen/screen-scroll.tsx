@@ -12,7 +12,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-import { SPACING } from '../tokens';
+import { CONTENT_COLUMN, SPACING } from '../tokens';
 import { ScreenBodyContext } from './contexts';
 
 /** Returns the props that connect a scrolling view to its screen's header, footer and safe area. */
@@ -34,6 +34,7 @@ function useScrollProps(paddingHorizontal: number, gap?: number) {
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
       setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.sm),
     contentContainerStyle: {
+      ...CONTENT_COLUMN,
       gap,
       paddingHorizontal,
       paddingTop: paddingHorizontal === 0 ? 0 : SPACING.xs,
@@ -42,13 +43,18 @@ function useScrollProps(paddingHorizontal: number, gap?: number) {
   } as const;
 }
 
+interface ScreenScrollProps extends ScrollViewProps {
+  /** Makes short content as tall as the screen, so that a child can grow into the free space. */
+  isFilling?: boolean;
+}
+
 /** Scrolls a screen's content, with the screen margin and a gap between children. */
-export function ScreenScroll({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function ScreenScroll({ isFilling, ...props }: ScreenScrollProps) {
   const scrollProps = useScrollProps(SPACING.lg, SPACING.md);
   return (
     <ScrollView
       {...scrollProps}
-      contentContainerStyle={[scrollProps.contentContainerStyle, contentContainerStyle]}
+      contentContainerStyle={[scrollProps.contentContainerStyle, isFilling && { flexGrow: 1 }]}
       {...props}
     />
   );
