@@ -3,7 +3,7 @@ import type { ErrorText } from './error-text';
 export const STORAGE_ERROR_TEXTS = {
   unexpected: {
     title: 'Something went wrong',
-    explanation: 'Everything already in your archive is kept. Try again.',
+    explanation: 'Everything in your archive is kept. If this happens again, restart the app.',
   },
   cancelled: {
     title: 'Cancelled',
