@@ -1,3 +1,4 @@
+import { fitQuotaToUsage } from '../../dev/preview/host/sample-users';
 import { generateSampleMail } from '../../dev/sample-mail/generate-sample-mail';
 import type { Driver } from './driver';
 
@@ -40,6 +41,7 @@ export function addServerMail(driver: Driver, count: number): void {
   for (const { mailboxName, rawMessage, internalDate } of generateSampleMail({ count, seed: 4 })) {
     getSampleUser(driver).addMessage(mailboxName, rawMessage, { internalDate });
   }
+  fitQuotaToUsage(getSampleUser(driver));
 }
 
 export async function fillNewPassword(driver: Driver, label: string): Promise<void> {

@@ -23,13 +23,18 @@ function addMessages(user: FakeUser, messages: Iterable<SampleMessage>): void {
   }
 }
 
+/** Sets the quota that the user's mail nearly fills. */
+export function fitQuotaToUsage(user: FakeUser): void {
+  user.quotaBytes = Math.round(user.getUsedBytes() / USED_QUOTA_FRACTION);
+}
+
 /** Replaces the sample user with one whose quota `seedName` nearly fills. */
 export function addSampleUser(server: FakeImapServer, seedName: SeedName): void {
   const user = server.addUser(SAMPLE_LOGIN.username, SAMPLE_LOGIN.password);
   user.addMailbox('Sent', { attributes: ['\\Sent'] });
   user.addMailbox('Spam', { attributes: ['\\Junk'] });
   addMessages(user, SAMPLE_SETS[seedName]());
-  user.quotaBytes = Math.round(user.getUsedBytes() / USED_QUOTA_FRACTION);
+  fitQuotaToUsage(user);
 }
 
 export function addWorkUser(server: FakeImapServer, username: string): void {

@@ -62,6 +62,8 @@ export const accountsFlow: Flow = {
     await driver.pressControl('Save and choose mailboxes');
     await driver.pressControl('Save and archive');
     await driver.waitFor('View new messages');
+    await driver.getControl('Junk Email, not selected').scrollIntoViewIfNeeded();
+    await driver.captureScene('excluded-mailboxes', 'mailboxes not selected');
 
     await driver.app.restart('/');
     await driver.captureScene('home', 'n.lindqvist@work.example.com');
