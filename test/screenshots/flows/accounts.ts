@@ -1,6 +1,8 @@
 import type { Flow } from '../flow';
 import { chooseAccountAction, getLoadingIndicator } from '../steps';
 
+const SUMMARY_SCROLL_DISTANCE = 2000;
+
 export const accountFormFlow: Flow = {
   name: 'account-form',
   async execute(driver) {
@@ -62,8 +64,11 @@ export const accountsFlow: Flow = {
     await driver.pressControl('Save and choose mailboxes');
     await driver.pressControl('Save and archive');
     await driver.waitFor('View new messages');
-    await driver.getControl('Junk Email, not selected').scrollIntoViewIfNeeded();
+    await driver.page.getByText('Finished in').hover();
+    await driver.page.mouse.wheel(0, SUMMARY_SCROLL_DISTANCE);
     await driver.captureScene('excluded-mailboxes', 'mailboxes not selected');
+    await driver.pressControl('Junk Email, not selected');
+    await driver.waitFor('Mailboxes to archive');
 
     await driver.app.restart('/');
     await driver.captureScene('home', 'n.lindqvist@work.example.com');
