@@ -9,7 +9,7 @@ import type { IngestOutcome } from './types';
 const MAX_MESSAGE_COUNT = 500;
 const MAX_TEXT_LENGTH = 1024 * 1024;
 /** A pending header value may be a slice that keeps the text of its whole message in memory. */
-const MAX_MESSAGE_BYTE_COUNT = 8 * 1024 * 1024;
+const MAX_MESSAGE_BYTE_COUNT = 4 * 1024 * 1024;
 const MAX_AGE_MS = 1000;
 
 /** Collects the outcomes of several messages, because each transaction costs an fsync. */
