@@ -7,7 +7,7 @@ const CONTENT_HEADER_NAMES = ['from', 'to', 'cc', 'bcc', 'date', 'subject'];
 
 /** Converts CRLF to LF and removes trailing newlines. */
 function* normalizeLines(text: string): Steps<string> {
-  const lfText = yield* convertLines(text, (lines) => lines.replaceAll('\r\n', '\n'));
+  const lfText = yield* convertLines(text, (lines) => lines.split('\r\n').join('\n'));
   let endIndex = lfText.length;
   while (lfText[endIndex - 1] === '\n') endIndex -= 1;
   return lfText.slice(0, endIndex);
